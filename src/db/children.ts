@@ -1,0 +1,28 @@
+import { RECORD_KINDS } from '../../domain/records/kinds';
+import type { Reader, Writer } from './connection';
+import { findRecord, saveChange, selectRecords } from './records';
+
+export const listChildren = (sql: Reader) => selectRecords(sql, 'children', "ORDER BY data ->> 'createdAt', id");
+
+/** Marks all that belongs to a deleted child as deleted. The child's own deletion is what syncs, so these need not. */
+export async function cascadeChildDeletion(sql: Writer, childId: string, now: number): Promise<void> {
+  for (const kind of RECORD_KINDS.filter((each) => each !== 'children')) {
+    await sql.change(
+      kind,
+      `UPDATE ${kind} SET deleted = 1, data = json_set(data, '$.deleted', json('true')), updated_ms = ?,
+         sync_state = 'synced', rival = NULL, refusal = NULL
+       WHERE child_id = ? AND (deleted = 0 OR sync_state != 'synced')`,
+      [now, childId],
+    );
+  }
+  await sql.change('photos', 'DELETE FROM photos WHERE child_id = ?', [childId]);
+  await sql.change('drafts', 'DELETE FROM drafts WHERE child_id = ?', [childId]);
+}
+
+export async function deleteChild(sql: Writer, childId: string, now: number): Promise<void> {
+  const child = await findRecord(sql, 'children', childId);
+  if (!child) return;
+  await sql.change('children', 'UPDATE children SET rival = NULL WHERE id = ?', [childId]);
+  await saveChange(sql, 'children', { ...child, deleted: true }, now);
+  await cascadeChildDeletion(sql, childId, now);
+}

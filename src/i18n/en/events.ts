@@ -1,0 +1,25 @@
+export default {
+  type: {
+    diaper: 'Diaper',
+    symptom: 'Symptom',
+    sleep: 'Sleep',
+    meal: 'Meal',
+    bottle: 'Bottle',
+    mood: 'Mood',
+    growth: 'Growth',
+  },
+  kind: { wet: 'Wet', dirty: 'Dirty', both: 'Both' },
+  stool: { normal: 'Normal', loose: 'Loose', mucus: 'Mucus', blood: 'Blood' },
+  symptom: {
+    rash: 'Rash',
+    hives: 'Hives',
+    vomit: 'Vomit',
+    diarrhea: 'Diarrhea',
+    reflux: 'Reflux',
+    cough: 'Cough',
+    swelling: 'Swelling',
+    other: 'Other',
+  },
+  severity: { 1: 'Very mild', 2: 'Mild', 3: 'Moderate', 4: 'Strong', 5: 'Severe' },
+  mood: { happy: 'Happy', content: 'Content', fussy: 'Fussy', upset: 'Upset' },
+} as const;

@@ -1,0 +1,44 @@
+import account from './account';
+import allergens from './allergens';
+import cards from './cards';
+import charts from './charts';
+import children from './children';
+import common from './common';
+import content from './content';
+import documents from './documents';
+import events from './events';
+import forms from './forms';
+import growth from './growth';
+import history from './history';
+import photos from './photos';
+import release from './release';
+import reports from './reports';
+import rules from './rules';
+import settings from './settings';
+import sync from './sync';
+import today from './today';
+import units from './units';
+
+/** A namespace for each feature. */
+export default {
+  account,
+  allergens,
+  cards,
+  charts,
+  children,
+  common,
+  content,
+  documents,
+  events,
+  forms,
+  growth,
+  history,
+  photos,
+  release,
+  reports,
+  rules,
+  settings,
+  sync,
+  today,
+  units,
+};

@@ -1,0 +1,21 @@
+/** A sentence for each rule that a record can break. */
+export default {
+  required: 'This is needed.',
+  invalid: 'This is missing or not valid.',
+  tooLong: 'This is too long. The limit is {{limit}} characters.',
+  tooMany: 'There are too many. The limit is {{limit}}.',
+  tooHigh: 'This is too high. The limit is {{limit}}.',
+  tooLow: 'This is too low. The least is {{limit}}.',
+  notAnId: 'This is not a valid id.',
+  notATime: 'This is not a time in ISO 8601 form, such as 2027-01-06T03:10:00Z.',
+  notADate: 'This is not a date.',
+  notAZone: 'This is not a known time zone.',
+  notAPhone: 'Enter a number that can be dialled.',
+  notAnEmail: 'Enter an e-mail address, such as name@example.com.',
+  notALink: 'Enter a link that starts with http:// or https://.',
+  endBeforeStart: 'The end is before the start.',
+  sleepTooLong: 'A sleep cannot be longer than 24 hours.',
+  noMeasure: 'Enter at least one measure.',
+  noAllergen: 'Add at least one allergen.',
+  bornInFuture: 'The birth date is in the future.',
+} as const;

@@ -1,0 +1,15 @@
+const { transformSync } = require('esbuild');
+
+module.exports = {
+  process: (source, sourcefile) =>
+    transformSync(source, {
+      sourcefile,
+      loader: sourcefile.endsWith('x') ? 'tsx' : 'ts',
+      format: 'cjs',
+      target: 'node20',
+      jsx: 'automatic',
+      jsxImportSource: 'hono/jsx',
+      supported: { 'dynamic-import': false },
+      sourcemap: 'inline',
+    }),
+};
