@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+
+import { currentDiary } from '../services/currentDiary';
+import { onPhotoArrival } from '../services/device/photoArrivals';
+import { photoFiles } from '../services/device/photoFiles';
+
+/** A photo belongs to one record, so another record takes a copy. Null if its file has not arrived on this device. */
+export async function copyPhoto(id: string): Promise<string | null> {
+  const { name } = currentDiary();
+  const bytes = await photoFiles.read(name, id);
+  if (!bytes) return null;
+  const copyId = randomUUID();
+  await photoFiles.write(name, copyId, bytes);
+  return copyId;
+}
+
+/** The photo as a `data:` URI, for documents. Null if its file has not arrived on this device. */
+export async function photoDataUri(id: string): Promise<string | null> {
+  const bytes = await photoFiles.read(currentDiary().name, id);
+  if (!bytes) return null;
+  const { strFromU8 } = await import('fflate');
+  return `data:image/jpeg;base64,${btoa(strFromU8(bytes, true))}`;
+}
+
+/** Undefined while it is looked up; null without an id, or until the file arrives on this device. */
+export function usePhotoUri(id: string | undefined): string | null | undefined {
+  const [found, setFound] = useState<{ id: string; uri: string | null }>();
+
+  useEffect(() => {
+    if (!id) return;
+    let wanted = true;
+    const look = async () => {
+      const uri = await photoFiles.uri(currentDiary().name, id).catch(() => null);
+      if (wanted) setFound({ id, uri });
+    };
+    void look();
+    const stop = onPhotoArrival((arrived) => void (arrived === id && look()));
+    return () => {
+      wanted = false;
+      stop();
+    };
+  }, [id]);
+
+  if (!id) return null;
+  return found?.id === id ? found.uri : undefined;
+}
