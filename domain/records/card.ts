@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isDiallable } from '../phone';
 import {
   ALLERGEN_LIMITS,
   allergenList,
@@ -12,12 +13,21 @@ import {
 } from './fields';
 
 export const CARD_LANGUAGES = ['es', 'fr', 'de', 'it', 'pt', 'nl'] as const;
-export const CARD_LIMITS = { title: 60, note: 80, prose: 2000, medication: 500, contacts: 5, contact: 60 } as const;
+export const CARD_LIMITS = {
+  title: 60,
+  note: 80,
+  prose: 2000,
+  medication: 500,
+  contacts: 5,
+  contact: 60,
+  phone: 40,
+  relationship: 40,
+} as const;
 
 const contactSchema = z.object({
   name: text(CARD_LIMITS.contact).min(1),
-  phone: text(40).min(1),
-  relationship: text(40).optional(),
+  phone: text(CARD_LIMITS.phone).min(1).refine(isDiallable, 'notAPhone'),
+  relationship: text(CARD_LIMITS.relationship).optional(),
 });
 
 export const cardSchema = z.object({
