@@ -1,0 +1,15 @@
+const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+
+let reporter: Promise<(error: unknown, source: string) => void> | undefined;
+
+/** Loads Sentry, which then also reports unhandled errors. A build with no DSN never loads it. */
+export function startCrashReports(): void {
+  if (!dsn) return;
+  reporter ??= import('./sentry').then(({ startSentry }) => startSentry(dsn)).catch(() => () => undefined);
+}
+
+/** Reports an error that the app caught. `source` is a fixed word, such as `sync`, and never diary text. */
+export function reportError(error: unknown, source: string): void {
+  startCrashReports();
+  void reporter?.then((report) => report(error, source));
+}

@@ -1,0 +1,34 @@
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+
+/** A message that runs over several lines can be mistaken for frames, but its lines name no script and column. */
+const isCode = ({ filename = '', colno }: StackFrame) =>
+  colno !== undefined && /\.(js|bundle|jsbundle)\b/.test(filename);
+
+const placeOf = ({ type, mechanism, stacktrace }: Exception): Exception => ({
+  type,
+  mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  stacktrace: {
+    frames: stacktrace?.frames
+      ?.filter(isCode)
+      .map(({ filename, function: name, lineno, colno, in_app }) => ({
+        filename,
+        function: name,
+        lineno,
+        colno,
+        in_app,
+      })),
+  },
+});
+
+/**
+ * A report built from named fields alone: the kind of error, and where in the code it arose.
+ * Messages are left out, since any of them may quote a note or a name.
+ */
+export function withoutDiaryText(event: ErrorEvent): ErrorEvent {
+  const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta, tags } = event;
+  return {
+    ...{ type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta },
+    tags: { source: tags?.source ?? 'unhandled', status: tags?.status, code: tags?.code },
+    exception: { values: event.exception?.values?.map(placeOf) },
+  };
+}
