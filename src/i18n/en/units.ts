@@ -1,1 +1,5 @@
-export default {} as const;
+export default {
+  amount: '{{value}} {{unit}}',
+  poundsOunces: '{{pounds}} lb {{ounces}} oz',
+  name: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', oz: 'oz', cm: 'cm', in: 'in' },
+} as const;
