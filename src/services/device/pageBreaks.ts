@@ -17,13 +17,13 @@ const styleOf = (element: Element) => getComputedStyle(element);
 
 function piecesOf(element: Element, startsPage = false): Piece[] {
   const style = styleOf(element);
-  const children = [...element.children].filter((child) => !/^(none|table-column)/.test(styleOf(child).display));
+  const children = Array.from(element.children).filter((child) => !/^(none|table-column)/.test(styleOf(child).display));
   const breaksBefore = startsPage || style.breakBefore === 'page';
   const divides =
     STACKS.test(style.display) &&
     style.breakInside !== 'avoid' &&
     children.length > 0 &&
-    ![...element.childNodes].some(isBare) &&
+    !Array.from(element.childNodes).some(isBare) &&
     !children.some((child) => styleOf(child).display.startsWith('inline'));
   if (divides) return children.flatMap((child, index) => piecesOf(child, breaksBefore && index === 0));
   const { top, bottom } = element.getBoundingClientRect();
@@ -57,7 +57,7 @@ function pageOf(paper: HTMLElement, pieces: Piece[]): HTMLElement {
       const repeated = element.querySelectorAll(
         headAbove(piece) ? ':scope > :is(colgroup, thead)' : ':scope > colgroup',
       );
-      copy.append(...[...repeated].map((part) => part.cloneNode(true)));
+      copy.append(...Array.from(repeated).map((part) => part.cloneNode(true)));
     }
     copies.set(element, copy);
     return copyOf(element.parentElement ?? paper, piece).appendChild(copy);
@@ -75,7 +75,7 @@ function bandsOf(page: HTMLElement, pageHeight: number): Band[] {
   const range = page.ownerDocument.createRange();
   while (texts.nextNode()) {
     range.selectNode(texts.currentNode);
-    lineTops.push(...[...range.getClientRects()].map((line) => Math.floor(line.top - box.top)));
+    lineTops.push(...Array.from(range.getClientRects()).map((line) => Math.floor(line.top - box.top)));
   }
   const bands: Band[] = [];
   for (let top = 0; top < box.height;) {
@@ -90,7 +90,7 @@ function bandsOf(page: HTMLElement, pageHeight: number): Band[] {
 
 /** Replaces `paper` by its pages, each at most `pageHeight` CSS pixels tall. */
 export function breakIntoPages(paper: HTMLElement, pageHeight: number): { page: HTMLElement; band: Band }[] {
-  const pieces = [...paper.children].flatMap((child) => piecesOf(child));
+  const pieces = Array.from(paper.children).flatMap((child) => piecesOf(child));
   const pages: HTMLElement[] = [];
   for (let first = pieces[0]; first; first = pieces[0]) pages.push(pageOf(paper, takePage(pieces, first, pageHeight)));
   paper.replaceWith(...pages);
