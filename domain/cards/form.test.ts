@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+
+import { aCard, aChild } from '../../test/records';
+import { ALLERGENS } from '../allergens/catalogue';
+import { cardSchema } from '../records/card';
+import { contactsToOffer, withContact } from './contacts';
+import { BLANK_CONTACT, cardOf, formOf, formProblems, rebased } from './form';
+
+const child = aChild();
+const card = aCard(child);
+const identity = { id: card.id, childId: card.childId, updatedAt: card.updatedAt };
+const problems = (fields) => formProblems({ ...formOf(card), ...fields }, identity);
+const rows = (...names) => names.map((name) => ({ name, note: '' }));
+const contact = (name, phone, relationship = '') => ({ name, phone, relationship });
+
+test('one allergen is all that a card needs', () => {
+  expect(formProblems(formOf({ allergens: ['Egg'] }), identity)).toEqual([]);
+  expect(formProblems(formOf({}), identity)).toEqual([{ path: 'allergens', code: 'noAllergen' }]);
+});
+
+test.each([
+  ['title', 60, (text) => ({ title: text })],
+  ['allergens', 60, (text) => ({ allergens: rows(text) })],
+  ['allergens.1.note', 80, (text) => ({ allergens: [...rows('Egg'), { name: 'Milk', note: text }] })],
+  ['reactions', 2000, (text) => ({ reactions: text })],
+  ['actionPlan', 2000, (text) => ({ actionPlan: text })],
+  ['medication', 500, (text) => ({ medication: text })],
+  ['contacts.0.name', 60, (text) => ({ contacts: [contact(text, '999')] })],
+])('%s takes %i characters and refuses more', (path, limit, fields) => {
+  expect(problems(fields('x'.repeat(limit)))).toEqual([]);
+  expect(problems(fields('x'.repeat(limit + 1)))).toEqual([{ path, code: 'tooLong', limit }]);
+});
+
+test('a card holds thirty allergens and five contacts', () => {
+  const full = (allergens, contacts) => ({
+    allergens: rows(...ALLERGENS.slice(0, allergens)),
+    contacts: Array(contacts).fill(contact('Home', '999')),
+  });
+  expect(problems(full(30, 5))).toEqual([]);
+  expect(problems(full(31, 6))).toEqual([
+    { path: 'allergens', code: 'tooMany', limit: 30 },
+    { path: 'contacts', code: 'tooMany', limit: 5 },
+  ]);
+});
+
+test('an empty contact row is dropped, and a half-filled one is refused at its own field', () => {
+  const contacts = [contact(' ', ''), contact('Home', ''), BLANK_CONTACT, contact('', 'soon')];
+  expect(problems({ contacts })).toEqual([
+    { path: 'contacts.1.phone', code: 'required' },
+    { path: 'contacts.3.name', code: 'required' },
+    { path: 'contacts.3.phone', code: 'notAPhone' },
+  ]);
+  const kept = cardOf({ ...formOf(card), contacts: [BLANK_CONTACT, contact(' Home ', '999')] }, identity);
+  expect(kept.contacts).toEqual([{ name: 'Home', phone: '999' }]);
+});
+
+test('problems come in the order of the editor', () => {
+  const found = problems({ contacts: [contact('Home', '')], medication: 'x'.repeat(501), allergens: [] });
+  expect(found.map(({ path }) => path)).toEqual(['allergens', 'medication', 'contacts.0.phone']);
+});
+
+test('any card comes back unchanged from the editor and from a stored draft', () => {
+  const words = fc.string({ unit: 'grapheme', maxLength: 10 }).map((text) => `a${text}z`);
+  const fields = fc.record(
+    {
+      allergens: fc.uniqueArray(fc.constantFrom(...ALLERGENS), { minLength: 1, maxLength: 30 }),
+      title: words,
+      reactions: words,
+      actionPlan: fc.constant('1. One\n2. Two\n- <b>5 < 6</b> & "x"'),
+      medication: words,
+      hasAsthma: fc.boolean(),
+      hadAnaphylaxis: fc.boolean(),
+      formulaName: words,
+      reviewOn: fc.constant('2027-06-01'),
+      contacts: fc.array(fc.record({ name: words, phone: fc.constant('999'), relationship: words }), { maxLength: 5 }),
+    },
+    { requiredKeys: ['allergens'] },
+  );
+  fc.assert(
+    fc.property(fields, words, (some, note) => {
+      const extras = {
+        allergenNotes: [{ allergen: some.allergens[0], note }],
+        weightKg: 5.44,
+        weighedOn: '2026-03-01',
+      };
+      const stored = cardSchema.parse({ ...identity, ...some, ...extras });
+      expect(cardOf(JSON.parse(JSON.stringify(formOf(stored))), identity)).toEqual(stored);
+    }),
+    { seed: 4 },
+  );
+});
+
+describe('a card that changed while it was being edited', () => {
+  const start = formOf({ title: 'Nursery', allergens: ['Egg', 'Milk'] });
+
+  test('keeps the other change where the user left a field alone', () => {
+    const merged = rebased({ ...start, title: 'School' }, start, { ...start, title: 'Gran', medication: 'In the bag' });
+    expect(merged).toMatchObject({ title: 'School', medication: 'In the bag' });
+  });
+
+  test('keeps the allergens that either added, without the one that the user removed', () => {
+    const edited = { ...start, allergens: rows('Egg', 'Soy') };
+    const current = { ...start, allergens: rows('Egg', 'Milk', 'Sesame', 'soya') };
+    expect(rebased(edited, start, current).allergens).toEqual(rows('Egg', 'Soy', 'Sesame'));
+  });
+});
+
+test('other cards’ contacts are offered once each, while there is room', () => {
+  const [home, clinic] = [contact('Home', '555-0100'), contact('Clinic', '555-0199')];
+  expect(contactsToOffer([home, clinic, clinic], [contact('home', '555 0100')])).toEqual([clinic]);
+  expect(contactsToOffer([clinic], Array(5).fill(home))).toEqual([]);
+  expect(withContact([BLANK_CONTACT, home], clinic)).toEqual([home, clinic]);
+});

@@ -1,0 +1,72 @@
+import { allergenKey, uniqueAllergens } from '../allergens/catalogue';
+import { fold } from '../fold';
+import type { AllergyCard } from '../records/card';
+import type { Child } from '../records/child';
+import { ALLERGEN_LIMITS } from '../records/fields';
+import type { Day } from '../time/calendar';
+import { noteOn, type Weighing } from './form';
+
+/** A way in which a card is out of date. */
+export type Mark =
+  | { kind: 'allergens'; missing: string[] }
+  | { kind: 'weight'; latest: Weighing }
+  | { kind: 'formula'; current: string | undefined }
+  | { kind: 'review'; due: Day };
+
+/** What a card is compared with. */
+export interface Present {
+  child: Pick<Child, 'allergens' | 'formulaName'>;
+  weight: Weighing | null;
+  today: Day;
+}
+
+export function missingAllergens(shown: string[], wanted: string[]): string[] {
+  const keys = new Set(shown.map(allergenKey));
+  return uniqueAllergens(wanted).filter((allergen) => !keys.has(allergenKey(allergen)));
+}
+
+/** A different figure for the same day is a correction, and so newer too. */
+export const isNewerWeight = (latest: Weighing, shown: Weighing): boolean =>
+  latest.on > shown.on || (latest.on === shown.on && latest.kg !== shown.kg);
+
+/** A card that shows no weight or formula is never out of date about them. */
+export function marksOf(card: AllergyCard, { child, weight, today }: Present): Mark[] {
+  const marks: Mark[] = [];
+  const missing = missingAllergens(card.allergens, child.allergens);
+  if (missing.length > 0) marks.push({ kind: 'allergens', missing });
+  if (weight && card.weightKg && isNewerWeight(weight, { kg: card.weightKg, on: card.weighedOn ?? '' })) {
+    marks.push({ kind: 'weight', latest: weight });
+  }
+  if (card.formulaName && fold(card.formulaName) !== fold(child.formulaName ?? '')) {
+    marks.push({ kind: 'formula', current: child.formulaName || undefined });
+  }
+  if (card.reviewOn && card.reviewOn < today) marks.push({ kind: 'review', due: card.reviewOn });
+  return marks;
+}
+
+/** The change that clears a mark, or nothing where it takes the editor: a review, or more allergens than a card holds. */
+export function cureFor(card: AllergyCard, mark: Mark): Partial<AllergyCard> | undefined {
+  switch (mark.kind) {
+    case 'allergens': {
+      const allergens = [...card.allergens, ...mark.missing];
+      return allergens.length > ALLERGEN_LIMITS.count ? undefined : { allergens };
+    }
+    case 'weight':
+      return { weightKg: mark.latest.kg, weighedOn: mark.latest.on };
+    case 'formula':
+      return { formulaName: mark.current };
+    case 'review':
+      return undefined;
+  }
+}
+
+/** A card in conflict, for showing only: it has every allergen of both copies, and only notes that they agree on. */
+export function withBothCopies(card: AllergyCard, rival: AllergyCard): AllergyCard {
+  const allergens = uniqueAllergens([...card.allergens, ...rival.allergens]);
+  const allergenNotes = allergens.flatMap((allergen) => {
+    const listing = [card, rival].filter((copy) => missingAllergens(copy.allergens, [allergen]).length === 0);
+    const [note, ...differing] = new Set(listing.map((copy) => noteOn(copy, allergen)));
+    return note && differing.length === 0 ? [{ allergen, note }] : [];
+  });
+  return { ...card, allergens, allergenNotes };
+}
