@@ -1,4 +1,7 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
-};
+module.exports = (api) => ({
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  // Jest loads modules with `require` alone.
+  plugins: api.env('test')
+    ? ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']
+    : [],
+});

@@ -36,7 +36,14 @@ module.exports = [
   },
   { files: ['**/*.{ts,tsx}'], ignores: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
-  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: TESTS,
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+    },
+  },
   { files: ['server/**'], rules: { 'react/jsx-key': 'off', 'react/no-unknown-property': 'off' } },
   ...layerRules,
   forbid(['domain/**'], '^(react|expo|@expo|@react|node:|(\\.\\./)+(src|server)/)', 'domain/ is pure TypeScript.'),

@@ -6,3 +6,13 @@
   outline: 2px solid theme(colors.action);
   outline-offset: 2px;
 }
+
+html {
+  color-scheme: dark;
+  background: theme(colors.screen);
+}
+
+/* A phone's multi-line fields grow with their text; this asks the same of a browser. */
+textarea {
+  field-sizing: content;
+}

@@ -30,6 +30,10 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        '^expo-file-system$': '<rootDir>/test/standIns/expoFileSystem.ts',
+      },
       testMatch: ['**/*.test.ts'],
       transform: { '\\.tsx?$': '<rootDir>/test/esbuildTransform.js' },
     },

@@ -19,7 +19,7 @@ export function eventsOnDays(sql: Reader, { childId, from, to }: DayRange): Prom
        UNION ALL
        SELECT rowid FROM events INDEXED BY events_overnight
        WHERE deleted = 0 AND last_day > first_day AND child_id = ? AND last_day >= ? AND first_day < ?)
-     ORDER BY start_ms, id`,
+     ORDER BY start_ms, rowid`,
     [childId, from, to, childId, from, from],
   );
 }

@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { systemLocale } from './systemLocale';
 
 export interface Region {
   /** English as the phone's region writes it, as in `en-DE`. */
@@ -13,8 +13,7 @@ const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'CR', 'DO', 'GT', 'N
 
 /** Asks the system each time: a phone's JavaScript engine can keep an old zone after travel. */
 export function currentRegion(): Region {
-  const { regionCode, measurementSystem } = getLocales()[0];
-  const { timeZone, uses24hourClock } = getCalendars()[0];
+  const { regionCode, measurementSystem, timeZone, uses24hourClock } = systemLocale();
   const country = regionCode ?? '001';
   return {
     locale: `en-${country}`,

@@ -1,6 +1,7 @@
 import { recordSchemas, type RecordKind, type RecordOf } from '../../domain/records/kinds';
 import { dropDraft, type DraftKey } from '../db/drafts';
-import { saveChange } from '../db/records';
+import { ChildGoneError, saveChange } from '../db/records';
+import { t } from '../i18n/i18n';
 import { currentDiary } from '../services/currentDiary';
 
 export { randomUUID as newId } from 'expo-crypto';
@@ -29,3 +30,6 @@ export async function saveRecord<Kind extends RecordKind>(
 
 export const deleteRecord = <Kind extends Exclude<RecordKind, 'children'>>(kind: Kind, record: RecordOf[Kind]) =>
   saveRecord(kind, { ...record, deleted: true });
+
+export const saveFailureText = (error: unknown) =>
+  t(error instanceof ChildGoneError ? 'common:childGone' : 'common:saveFailed');

@@ -22,7 +22,11 @@ export default `
     type TEXT, start_ms INTEGER, end_ms INTEGER, first_day TEXT, last_day TEXT, search TEXT);
   ${['children', 'cards', 'reports', 'events'].map(recordIndexes).join('')}
   CREATE INDEX events_by_day ON events (child_id, first_day, start_ms, id) WHERE deleted = 0;
-  CREATE INDEX events_overnight ON events (child_id, last_day) WHERE deleted = 0 AND last_day > first_day;
+  CREATE INDEX events_by_type_day ON events (child_id, type, first_day, start_ms, id) WHERE deleted = 0;
+  CREATE INDEX events_by_words ON events (child_id, first_day, start_ms, id, type, search)
+    WHERE deleted = 0 AND search != '';
+  CREATE INDEX events_overnight ON events (child_id, last_day, start_ms, id, type, search)
+    WHERE deleted = 0 AND last_day > first_day;
   CREATE INDEX events_by_type ON events (child_id, type, start_ms) WHERE deleted = 0;
   CREATE INDEX events_running ON events (child_id, start_ms) WHERE deleted = 0 AND type = 'sleep' AND end_ms IS NULL;
 

@@ -1,1 +1,26 @@
-export default {} as const;
+export default {
+  title: 'Children',
+  add: 'Add child',
+  empty: 'Add your first child to start logging.',
+  emptyHint: 'Keeping a diary for yourself? Add a profile in your own name.',
+  edit: 'Edit {{name}}',
+  editTitle: 'Edit profile',
+  noAllergens: 'No allergens listed',
+  name: 'Name',
+  nameHint: 'A child’s, or your own.',
+  nameNeeded: 'Enter a name.',
+  birthDate: 'Birth date',
+  sex: 'Sex',
+  sexes: { f: 'Female', m: 'Male', unspecified: 'Unspecified' },
+  allergens: 'Allergens',
+  feeding: 'Feeding',
+  formula: 'Formula',
+  photo: 'Photo',
+  photoOf: 'Photo of {{name}}',
+  saved: '{{name}} saved',
+  gone: 'This profile is no longer in the diary.',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    'This also deletes all of {{name}}’s entries, allergy cards, reports and photos, on every device that shares this diary. It cannot be undone.',
+  deleted: '{{name}} deleted',
+} as const;

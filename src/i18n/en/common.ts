@@ -25,6 +25,8 @@ export default {
   undone: 'Undone',
   undoFailed: 'That could not be undone.',
   notSet: 'Not set',
+  failed: 'That did not work. Please try again.',
+  count: '{{length}} of {{limit}} characters',
   today: 'Today',
   yesterday: 'Yesterday',
   zone: '{{place}} time',

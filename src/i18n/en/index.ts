@@ -15,6 +15,7 @@ import release from './release';
 import reports from './reports';
 import rules from './rules';
 import settings from './settings';
+import shell from './shell';
 import sync from './sync';
 import today from './today';
 import units from './units';
@@ -38,6 +39,7 @@ export default {
   reports,
   rules,
   settings,
+  shell,
   sync,
   today,
   units,

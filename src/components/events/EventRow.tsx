@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DiaryEvent } from '../../../domain/records/event';
+import type { Day } from '../../../domain/time/calendar';
+import { describeEvent, eventTimeText } from '../../i18n/describeEvent';
+import { useSettings } from '../../store/store';
+import { EVENT_ICONS } from '../../theme/eventLooks';
+import Icon from '../ui/Icon';
+import IconDisc from '../ui/IconDisc';
+import Tap from '../ui/Tap';
+import Txt from '../ui/Txt';
+
+interface EventRowProps {
+  event: DiaryEvent;
+  /** The day that it is listed under. */
+  day: Day;
+  /** Named in a list of several children's entries. */
+  childName?: string;
+  /** Keep it the same between renders, so that unchanged rows are not drawn again. */
+  onOpen: (eventId: string) => void;
+}
+
+function EventRow({ event, day, childName, onOpen }: EventRowProps) {
+  const { t } = useTranslation();
+  const { title, figure, summary } = describeEvent(event, useSettings());
+  const time = eventTimeText(event, day);
+  const photos = event.photoIds.length > 0 && t('events:photos', { count: event.photoIds.length });
+  return (
+    <Tap
+      aria-label={[title, childName, time, figure, summary, event.note, photos].filter(Boolean).join(', ')}
+      onPress={() => onOpen(event.id)}
+      className="flex-row items-center gap-3 rounded-entry border border-hairline bg-card p-3 pr-4"
+    >
+      <IconDisc icon={EVENT_ICONS[event.type]} tone={event.type} size={48} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Txt variant="title" className="shrink">
+            {childName ? `${title} · ${childName}` : title}
+          </Txt>
+          {figure ? (
+            <Txt variant="title" figures>
+              {figure}
+            </Txt>
+          ) : null}
+        </View>
+        <Txt tone="muted" figures numberOfLines={3}>
+          {summary ? `${time} · ${summary}` : time}
+        </Txt>
+        {event.note ? (
+          <Txt tone="faint" numberOfLines={1}>
+            {event.note}
+          </Txt>
+        ) : null}
+      </View>
+      {photos && <Icon name="image-outline" />}
+    </Tap>
+  );
+}
+
+export default memo(EventRow);

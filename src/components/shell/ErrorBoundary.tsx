@@ -1,0 +1,14 @@
+import { reloadAppAsync } from 'expo';
+import { Component, type PropsWithChildren } from 'react';
+
+import Trouble from './Trouble';
+
+export default class ErrorBoundary extends Component<PropsWithChildren, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError = () => ({ failed: true });
+
+  override render() {
+    return this.state.failed ? <Trouble reason="crash" onRetry={reloadAppAsync} /> : this.props.children;
+  }
+}

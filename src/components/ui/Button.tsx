@@ -1,0 +1,41 @@
+import { ActivityIndicator } from 'react-native';
+
+import { palette } from '../../theme/tokens';
+import Icon, { type IconName } from './Icon';
+import Tap, { type TapProps } from './Tap';
+import Txt from './Txt';
+
+const KINDS = {
+  /** The screen's one main action. */
+  main: { look: 'min-h-13 bg-action', tone: 'on-action' },
+  plain: { look: 'min-h-12 border border-line bg-field', tone: 'ink' },
+  quiet: { look: 'min-h-12', tone: 'ink' },
+  danger: { look: 'min-h-12 border border-line', tone: 'danger' },
+} as const;
+
+export type ButtonKind = keyof typeof KINDS;
+
+interface ButtonProps extends Omit<TapProps, 'children'> {
+  label: string;
+  kind?: ButtonKind;
+  icon?: IconName;
+  busy?: boolean;
+}
+
+export default function Button({ label, kind = 'plain', icon, busy, onPress, className = '', ...rest }: ButtonProps) {
+  const { look, tone } = KINDS[kind];
+  return (
+    <Tap
+      aria-label={label}
+      aria-busy={busy}
+      onPress={busy ? undefined : onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-full px-5 py-2 ${look} ${rest.disabled ? 'opacity-40' : ''} ${className}`}
+      {...rest}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon name={icon} tone={tone} />}
+      <Txt variant="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Txt>
+    </Tap>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import IconButton from './IconButton';
+import Txt from './Txt';
+
+interface ScreenProps {
+  title: string;
+  /** A muted line over the title, such as the date or the child's name. */
+  eyebrow?: string;
+  /** Drawn in place of the title's text. */
+  heading?: ReactNode;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays under the thumb and above the keyboard: the main action. */
+  footer?: ReactNode;
+  width?: 'form' | 'reading';
+  /** False where the content is a list that scrolls by itself, and so sets its own gutter. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** False on a first screen, which has nothing behind it. */
+  back?: boolean;
+  children: ReactNode;
+}
+
+/** Every screen's frame: safe areas, title, Back, a scrolling column with its gutter, and a footer. */
+export default function Screen(props: ScreenProps) {
+  const { title, eyebrow, heading, actions, footer, width = 'reading', scroll = true, scrollRef, children } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = navigation.getState()?.type === 'tab';
+  const back = props.back ?? !isTab;
+  const column = `w-full self-center ${width === 'form' ? 'max-w-form' : 'max-w-reading'}`;
+
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-screen"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: isTab ? 0 : insets.bottom,
+      }}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View className={`min-h-18 flex-row items-center gap-1 py-3 pr-5 ${back ? 'pl-2' : 'pl-5'} ${column}`}>
+          {back && (
+            <IconButton
+              icon="arrow-left"
+              label={t('common:back')}
+              onPress={() =>
+                navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: 'Tabs' }] })
+              }
+            />
+          )}
+          <View className="flex-1">
+            {eyebrow ? (
+              <Txt tone="muted" numberOfLines={1}>
+                {eyebrow}
+              </Txt>
+            ) : null}
+            {heading ?? (
+              <Txt variant="headline" heading={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                {title}
+              </Txt>
+            )}
+          </View>
+          {actions}
+        </View>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            className="flex-1"
+            contentContainerClassName="grow"
+          >
+            <View className={`grow gap-4 px-5 pb-6 pt-1 ${column}`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`flex-1 ${column}`}>{children}</View>
+        )}
+        {footer ? (
+          <View className="border-t border-hairline">
+            <View className={`gap-2 px-5 py-3 ${column}`}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { Text, type TextProps } from 'react-native';
+
+import { palette, type Tone } from '../../theme/tokens';
+
+const VARIANTS = {
+  display: 'font-bold text-4xl',
+  headline: 'font-bold text-2xl',
+  title: 'font-semibold text-base',
+  reading: 'font-regular text-base',
+  strong: 'font-semibold text-sm',
+  body: 'font-regular text-sm',
+  label: 'font-semibold text-xs',
+  caption: 'font-regular text-xs',
+  chart: 'font-medium text-chart',
+} as const;
+
+export interface TxtProps extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  /** Digits of equal width, for times and amounts. */
+  figures?: boolean;
+  /** Makes it a heading of this level. A screen's title is 1. */
+  heading?: 1 | 2 | 3;
+}
+
+export default function Txt({
+  variant = 'body',
+  tone = 'ink',
+  figures,
+  heading,
+  className = '',
+  style,
+  ...rest
+}: TxtProps) {
+  return (
+    <Text
+      className={`${VARIANTS[variant]} ${className}`}
+      style={[{ color: palette[tone] }, figures && { fontVariant: ['tabular-nums'] }, style]}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+
+import { saveFailureText } from '../store/records';
+
+/**
+ * Runs `work` one call at a time: presses that come while it runs are dropped. What it throws becomes `error`, in the
+ * words of `explain`, which by default are those of a failed save.
+ */
+export function useAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+  explain: (error: unknown) => string = saveFailureText,
+) {
+  const running = useRef(false);
+  const [state, setState] = useState<{ busy: boolean; error?: string }>({ busy: false });
+
+  async function run(...args: Args): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setState({ busy: true });
+    try {
+      await work(...args);
+      setState({ busy: false });
+    } catch (error) {
+      setState({ busy: false, error: explain(error) });
+    } finally {
+      running.current = false;
+    }
+  }
+
+  return { run, ...state };
+}

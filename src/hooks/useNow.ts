@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { dayOf, MINUTE, type Day } from '../../domain/time/calendar';
+import { currentRegion } from '../i18n/region';
+
+/** Reads the clock at each new minute and on each return to the app, since timers sleep while it is away. */
+function useClock<Reading>(read: () => Reading): Reading {
+  const [reading, setReading] = useState(read);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const wait = () => (timer = setTimeout(update, MINUTE - (Date.now() % MINUTE)));
+    function update() {
+      clearTimeout(timer);
+      setReading(read());
+      wait();
+    }
+    wait();
+    const resume = AppState.addEventListener('change', (state) => state === 'active' && update());
+    return () => {
+      clearTimeout(timer);
+      resume.remove();
+    };
+  }, [read]);
+  return reading;
+}
+
+const readNow = () => Date.now();
+const readToday = () => dayOf(Date.now(), currentRegion().zone);
+
+/** The time, right to the minute. */
+export const useNow = (): number => useClock(readNow);
+
+/** The phone's date. */
+export const useToday = (): Day => useClock(readToday);

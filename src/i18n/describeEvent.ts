@@ -1,0 +1,101 @@
+import type { DiaryEvent, EventOf, EventType } from '../../domain/records/event';
+import { dayOf, type Day } from '../../domain/time/calendar';
+import { dayText, durationText, timeText, zoneText } from './dates';
+import type events from './en/events';
+import { t } from './i18n';
+import { lengthText, volumeText, weightText } from './measures';
+import { currentRegion } from './region';
+
+export interface UnitChoice {
+  units: 'metric' | 'imperial';
+  volumeUnit: 'ml' | 'floz';
+}
+
+type Field = keyof typeof events.field;
+
+interface Wording {
+  /** The amount that stands at the right of a row. */
+  figure?: string;
+  /** The rest, in a few words each. */
+  summary: (string | false | undefined)[];
+  fields: Partial<Record<Field, string | false | undefined>>;
+}
+
+const yesOrNo = (value: boolean) => t(value ? 'events:yes' : 'events:no');
+
+const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice) => Wording } = {
+  diaper(event) {
+    const kind = event.kind === 'both' ? t('events:wetAndDirty') : t(`events:kind.${event.kind}`);
+    const stool = event.stool && t(`events:stool.${event.stool}`);
+    return { summary: [kind, stool && t('events:stoolWas', { stool })], fields: { kind, stool } };
+  },
+  symptom({ suspectedFood, ...event }) {
+    const symptoms = event.symptoms.map((symptom) => t(`events:symptom.${symptom}`)).join(', ');
+    const severity = t('events:severityOf', { word: t(`events:severity.${event.severity}`), severity: event.severity });
+    return {
+      summary: [symptoms, severity, suspectedFood && t('events:suspected', { food: suspectedFood })],
+      fields: { symptoms, severity, suspectedFood },
+    };
+  },
+  sleep({ startAt, endAt }) {
+    if (!endAt) return { summary: [t('events:noEnd')], fields: { end: t('events:noEnd') } };
+    const length = durationText(Date.parse(endAt) - Date.parse(startAt));
+    return { figure: length, summary: [], fields: { length } };
+  },
+  meal: ({ foods }) => ({ summary: [foods.join(', ')], fields: { foods: foods.join(', ') } }),
+  bottle({ volumeMl, productName, isFormula }, { volumeUnit }) {
+    const amount = volumeText(volumeMl, volumeUnit);
+    return {
+      figure: amount,
+      summary: [productName, t(isFormula ? 'events:formula' : 'events:notFormula')],
+      fields: { amount, product: productName, formula: yesOrNo(isFormula) },
+    };
+  },
+  mood: ({ value }) => ({ summary: [t(`events:mood.${value}`)], fields: { mood: t(`events:mood.${value}`) } }),
+  growth({ weightKg, heightCm, headCm, atVisit }, { units }) {
+    const weight = weightKg === undefined ? undefined : weightText(weightKg, units);
+    const [height, head] = [heightCm, headCm].map((cm) => (cm === undefined ? undefined : lengthText(cm, units)));
+    return {
+      figure: weight,
+      summary: [height, head && t('events:head', { length: head }), atVisit && t('events:atVisit')],
+      fields: { weight, height, head, atVisit: yesOrNo(atVisit) },
+    };
+  },
+};
+
+const wordingOf = (event: DiaryEvent, choice: UnitChoice) => WORDINGS[event.type](event as never, choice);
+
+/** An event in a few words, without its time and note: "Bottle", "120 ml", "Formula". */
+export function describeEvent(event: DiaryEvent, choice: UnitChoice) {
+  const { figure, summary } = wordingOf(event, choice);
+  return { title: t(`events:type.${event.type}`), figure, summary: summary.filter(Boolean).join(' · ') };
+}
+
+/** "21:00 – 05:30", in the event's own zone. Listed under a later `day`, it also names the day that it began. */
+export function eventTimeText({ startAt, endAt, timeZone }: DiaryEvent, day?: Day, region = currentRegion()): string {
+  const startMs = Date.parse(startAt);
+  const time = timeText(startMs, timeZone, region);
+  const startDay = dayOf(startMs, timeZone);
+  const start = day && day !== startDay ? t('events:onDay', { day: dayText(startDay, 'short', region), time }) : time;
+  const span = endAt ? t('events:span', { start, end: timeText(Date.parse(endAt), timeZone, region) }) : start;
+  return [span, zoneText(startMs, timeZone, region)].filter(Boolean).join(' · ');
+}
+
+/** Every field of an event that has a value, with its label. */
+export function eventFields(event: DiaryEvent, choice: UnitChoice): { label: string; value: string }[] {
+  const { timeZone } = event;
+  const startMs = Date.parse(event.startAt);
+  const dateOf = (ms: number) => dayText(dayOf(ms, timeZone));
+  const moment = (ms: number) => t('events:onDay', { day: dateOf(ms), time: timeText(ms, timeZone) });
+  const fields: Wording['fields'] = {
+    date: dateOf(startMs),
+    time: timeText(startMs, timeZone),
+    end: event.endAt && moment(Date.parse(event.endAt)),
+    zone: zoneText(startMs, timeZone),
+    ...wordingOf(event, choice).fields,
+    note: event.note,
+  };
+  return Object.entries(fields).flatMap(([field, value]) =>
+    value ? [{ label: t(`events:field.${field as Field}`), value }] : [],
+  );
+}

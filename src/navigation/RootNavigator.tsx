@@ -1,0 +1,37 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSettings } from '../store/store';
+import { palette } from '../theme/tokens';
+import { linking } from './linking';
+import { stackRoutes } from './routes/all';
+import ScreenFrame from './ScreenFrame';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.screen } };
+
+export default function RootNavigator() {
+  const { t } = useTranslation();
+  const { welcomed } = useSettings();
+  return (
+    // Titles can hold a child's name, which has no place in a browser's history.
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common:appName') }}>
+      <View className="flex-1">
+        <Stack.Navigator
+          initialRouteName={welcomed || !stackRoutes.Welcome ? 'Tabs' : 'Welcome'}
+          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+          screenOptions={{ headerShown: false }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(stackRoutes).map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </View>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
+
+import { widths } from '../theme/tokens';
+import { tabRoutes } from './routes/all';
+import ScreenFrame from './ScreenFrame';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  const rail = useWindowDimensions().width >= widths.railFrom;
+  const navigation = useNavigation();
+  const add = () => navigation.navigate('ChildEditor');
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} rail={rail} onAdd={add} />}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+    >
+      {Object.entries(tabRoutes).map(([name, { component }]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import { lazy } from 'react';
+
+import TodayScreen from '../../screens/today/TodayScreen';
+import accounts from './accounts';
+import cards from './cards';
+import content from './content';
+import diary from './diary';
+import insights, { insightTabs } from './insights';
+import sync from './sync';
+import type { Routes, TabRoutes } from './types';
+
+export const tabRoutes: TabRoutes = {
+  Today: { path: 'today', component: TodayScreen },
+  ...insightTabs,
+  More: { path: 'more', component: lazy(() => import('../../screens/more/MoreScreen')) },
+};
+
+export const stackRoutes: Routes = { ...accounts, ...diary, ...cards, ...insights, ...content, ...sync };

@@ -1,0 +1,5 @@
+import type { Routes, TabRoutes } from './types';
+
+export const insightTabs = {} satisfies TabRoutes;
+
+export default {} satisfies Routes;

@@ -1,0 +1,4 @@
+export type StorageObstacle = 'otherTab' | 'insecure';
+
+/** Resolves once this copy of the app alone may use the database. A phone runs only one. */
+export const claimStorage = async (_onObstacle: (obstacle: StorageObstacle) => void): Promise<void> => {};

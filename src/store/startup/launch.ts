@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { NewerDatabaseError } from '../../db/migrations/migrate';
+import { sweepSharedFiles } from '../../services/device/share';
+import { claimStorage, type StorageObstacle } from '../../services/device/storageClaim';
+import { loadSettings, settingsChanged } from '../settings';
+import { addSlice, store } from '../store';
+import { openFirstDiary } from './accounts';
+import { startPlatform } from './platform';
+import { startSync } from './sync';
+
+type Phase = 'opening' | 'ready' | 'newer' | 'unopened' | StorageObstacle;
+
+const slice = createSlice({
+  name: 'launch',
+  initialState: 'opening' as Phase,
+  reducers: { reached: (_phase, { payload }: PayloadAction<Phase>) => payload },
+});
+
+export const useLaunchPhase = addSlice(slice).useValue;
+
+const reach = (phase: Phase) => void store.dispatch(slice.actions.reached(phase));
+
+export async function launch(): Promise<void> {
+  try {
+    await claimStorage(reach);
+    store.dispatch(settingsChanged(await loadSettings()));
+    await openFirstDiary();
+  } catch (error) {
+    return reach(error instanceof NewerDatabaseError ? 'newer' : 'unopened');
+  }
+  reach('ready');
+  startPlatform();
+  startSync();
+  sweepSharedFiles();
+}

@@ -1,0 +1,2 @@
+/** Runs once, after the diary has opened. */
+export function startPlatform(): void {}
