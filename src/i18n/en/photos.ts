@@ -1,1 +1,34 @@
-export default {} as const;
+export default {
+  take: 'Take photo',
+  choose: 'Choose photo',
+  adding: 'Adding the photo',
+  numbered: 'Photo {{number}} of {{total}}',
+  view: 'View photo {{number}} of {{total}}',
+  remove: 'Remove photo {{number}}',
+  held: '{{held}} of {{max}}',
+  notArrived: 'Not on this device yet',
+  notArrivedLabel: '{{label}}: not on this device yet',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  camera: 'Camera',
+  shutter: 'Take this photo',
+  switchCamera: 'Switch camera',
+  interrupted: 'The app closed while you were choosing a photo. You can add it here.',
+  addInterrupted: 'Add that photo',
+  openSettings: 'Open Settings',
+  allowInSettings: 'You can allow it in Settings. Everything else here works without it.',
+  allowInBrowser:
+    'You can allow it in the browser’s site settings, beside the address. Everything else here works without it.',
+  denied: {
+    camera: 'To take a photo the app needs the camera, and access to it is turned off.',
+    library: 'To add a photo the app needs the one you choose, and access to photos is turned off.',
+  },
+  problem: {
+    noCamera: 'The camera could not be started. You can choose a photo instead.',
+    notTaken: 'The photo could not be taken. Try again.',
+    notAPhoto: 'That file could not be read as a photo, so it was left out. A JPEG or PNG will work.',
+    tooLarge: 'That picture is over {{megabytes}} MB or {{megapixels}} megapixels, so it was left out.',
+    notStored: 'The photo could not be stored. Check that the device has free space.',
+    tooMany: 'There is room for {{max}} here, so the other photos were left out.',
+  },
+} as const;

@@ -1,1 +1,3 @@
-export default {} as const;
+export default {
+  downloaded: 'A new version is ready. It starts when you next open or reload the app.',
+} as const;

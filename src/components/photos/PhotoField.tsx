@@ -1,0 +1,81 @@
+import { lazy, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PHOTO_RULES } from '../../../domain/photoSize';
+import { usePhotoIntake } from '../../hooks/usePhotoIntake';
+import { openSystemSettings } from '../../services/device/systemSettings';
+import Button from '../ui/Button';
+import ErrorText from '../ui/ErrorText';
+import Notice from '../ui/Notice';
+import Txt from '../ui/Txt';
+import PhotoGallery from './PhotoGallery';
+
+const CameraCapture = lazy(() => import('./CameraCapture'));
+
+interface PhotoFieldProps {
+  label: string;
+  ids: string[];
+  onChange: (ids: string[]) => void;
+  /** With 1, a new photo replaces the old. */
+  max: number;
+  /** Awaited before the camera or the library opens: keep the form's draft here. */
+  beforeLeave?: () => unknown;
+}
+
+export default function PhotoField({ label, ids, onChange, max, beforeLeave }: PhotoFieldProps) {
+  const { t } = useTranslation();
+  const intake = usePhotoIntake({ ids, onChange, max, beforeLeave });
+  const limits = { max, megabytes: PHOTO_RULES.sourceMegabytes, megapixels: PHOTO_RULES.sourceMegapixels };
+  const howToAllow = t(openSystemSettings ? 'photos:allowInSettings' : 'photos:allowInBrowser');
+  const count = max > 1 && ids.length > 0 ? t('photos:held', { held: ids.length, max }) : '';
+
+  return (
+    <View role="group" aria-label={label} className="gap-2">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Txt variant="label" tone="muted">
+          {label}
+        </Txt>
+        <Txt variant="caption" tone="muted" figures aria-live="polite">
+          {intake.adding ? t('photos:adding') : count}
+        </Txt>
+      </View>
+      <PhotoGallery ids={ids} onRemove={(removed) => onChange(ids.filter((id) => id !== removed))} />
+      {intake.hasRoom ? (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('photos:take')}
+            icon="camera-outline"
+            disabled={intake.adding}
+            onPress={intake.openCamera}
+            className="max-w-full grow"
+          />
+          <Button
+            label={t('photos:choose')}
+            icon="image-outline"
+            busy={intake.adding}
+            onPress={intake.choose}
+            className="max-w-full grow"
+          />
+        </View>
+      ) : null}
+      {intake.hasInterrupted ? (
+        <Notice message={t('photos:interrupted')}>
+          <Button label={t('photos:addInterrupted')} onPress={() => intake.settleInterrupted(true)} />
+          <Button label={t('common:dismiss')} kind="quiet" onPress={() => intake.settleInterrupted(false)} />
+        </Notice>
+      ) : null}
+      {intake.denied ? (
+        <Notice tone="danger" message={`${t(`photos:denied.${intake.denied}`)} ${howToAllow}`}>
+          {openSystemSettings && <Button label={t('photos:openSettings')} onPress={openSystemSettings} />}
+        </Notice>
+      ) : null}
+      <ErrorText message={intake.problem && t(`photos:problem.${intake.problem}`, limits)} />
+      {intake.cameraOpen ? (
+        <Suspense>
+          <CameraCapture onDone={intake.closeCamera} />
+        </Suspense>
+      ) : null}
+    </View>
+  );
+}
