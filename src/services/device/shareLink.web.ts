@@ -1,0 +1,11 @@
+/** Opens the browser's share sheet, or copies the link where there is none. */
+export async function shareLink(title: string, url: string): Promise<'offered' | 'copied'> {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(url);
+    return 'copied';
+  }
+  await navigator.share({ title, url }).catch((error: DOMException) => {
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'offered';
+}
