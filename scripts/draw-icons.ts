@@ -1,8 +1,8 @@
 // Draws the icon, splash and web icons. Run `npx tsx scripts/draw-icons.ts` after a change, and commit the pictures.
 import { chromium } from '@playwright/test';
 
+import { launchOptions } from '../e2e/support/browser';
 import { palette } from '../src/theme/tokens';
-import { findProgram } from './lib/programs.mjs';
 
 const tabs = [palette.bottle, palette.meal, palette.sleep].map(
   (colour, index) => `<rect x="62" y="${19 + index * 21}" width="22" height="17" rx="5" fill="${colour}"/>`,
@@ -26,7 +26,7 @@ const PICTURES = [
 ];
 
 async function drawAll() {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH || findProgram('chromium') });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
   for (const { path, size, share, ground } of PICTURES) {
     await page.setViewportSize({ width: size, height: size });

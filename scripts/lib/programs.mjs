@@ -17,7 +17,7 @@ export function findProgram(name) {
 
 /** Each program's Debian package, and the setting that makes it unnecessary. */
 const PROGRAMS = {
-  chromium: { debian: 'chromium', setting: 'CHROMIUM_PATH' },
+  chromium: { debian: 'chromium', setting: 'CHROMIUM' },
   pdftotext: { debian: 'poppler-utils' },
   tesseract: { debian: 'tesseract-ocr' },
   initdb: { debian: 'postgresql', setting: 'TEST_DATABASE_URL' },

@@ -1,0 +1,19 @@
+// The browser tests, then the server's tests on PostgreSQL. Arguments go to Playwright, and then only it runs.
+import { buildStale } from './lib/builds.mjs';
+import { installMissing } from './lib/install.mjs';
+import { startPostgres } from './lib/postgres.mjs';
+import { requirePrograms } from './lib/programs.mjs';
+import { runTool } from './lib/run.mjs';
+
+const args = process.argv.slice(2);
+const withPostgres = args.length === 0;
+
+requirePrograms(['chromium', 'pdftotext', 'tesseract', ...(withPostgres ? ['initdb'] : [])]);
+await installMissing({ dev: true });
+await buildStale();
+await runTool('@playwright/test', ['test', ...args]);
+
+if (withPostgres) {
+  const env = { TEST_DATABASE_URL: process.env.TEST_DATABASE_URL || (await startPostgres()) };
+  await runTool('jest', ['server/', 'src/services/sync/', '--selectProjects', 'node'], { env });
+}

@@ -1,0 +1,3 @@
+import { installMissing } from './lib/install.mjs';
+
+await installMissing({ dev: true });
