@@ -1,17 +1,42 @@
 import { z } from 'zod';
 
+import { daysBetween, MINUTE } from '../time/calendar';
 import { EVENT_TYPES } from './event';
 import { calendarDate, instant, recordBase, recordId, text } from './fields';
 
-export const reportSchema = z.object({
-  ...recordBase,
-  childId: recordId,
-  from: calendarDate,
-  to: calendarDate,
-  types: z.array(z.enum(EVENT_TYPES)).min(1).max(EVENT_TYPES.length),
-  sentTo: text(254).optional(),
-  status: z.enum(['draft', 'sending', 'sent', 'failed']).default('draft'),
-  createdAt: instant,
-});
+export const REPORT_STATUSES = ['draft', 'sending', 'sent', 'failed'] as const;
+export const MAIL_FAILURES = ['noMailService', 'mailUnreachable', 'mailRefused', 'interrupted'] as const;
+export const REPORT_LIMITS = { days: 366, entries: 2500 } as const;
+
+/** Longer than any attempt to send. A report that has been `sending` for this long was interrupted. */
+export const SENDING_LIMIT_MS = 2 * MINUTE;
+
+/** What a report covers. The PDF is made from the diary when it is needed, and only the server changes `status`. */
+export const reportSchema = z
+  .object({
+    ...recordBase,
+    childId: recordId,
+    from: calendarDate,
+    to: calendarDate,
+    types: z.array(z.enum(EVENT_TYPES)).min(1).max(EVENT_TYPES.length),
+    sentTo: text(254).optional(),
+    status: z.enum(REPORT_STATUSES).default('draft'),
+    /** Why `status` is `failed`. */
+    failure: z.enum(MAIL_FAILURES).optional(),
+    createdAt: instant,
+  })
+  .superRefine(({ from, to }, context) => {
+    const refuse = (message: string) => context.addIssue({ code: 'custom', path: ['to'], message });
+    if (to < from) refuse('endBeforeStart');
+    else if (daysBetween(from, to) >= REPORT_LIMITS.days) refuse('rangeTooLong');
+  });
 
 export type Report = z.infer<typeof reportSchema>;
+export type ReportStatus = Report['status'];
+export type MailFailure = (typeof MAIL_FAILURES)[number];
+
+/** The report as it stands at `now`, whether or not its server lived to record how the sending ended. */
+export function reportAsOf(report: Report, now: number): Report {
+  const lapsed = report.status === 'sending' && Math.abs(now - Date.parse(report.updatedAt)) > SENDING_LIMIT_MS;
+  return lapsed ? { ...report, status: 'failed', failure: 'interrupted' } : report;
+}
