@@ -22,7 +22,7 @@ async function checkBundles() {
 }
 
 async function generateProjects() {
-  for (const entry of ['app.config.ts', 'package.json', 'assets', 'public']) {
+  for (const entry of ['app.config.js', 'package.json', 'assets', 'public']) {
     cpSync(inRoot(entry), path.join(scratch, entry), { recursive: true });
   }
   symlinkSync(inRoot('node_modules'), path.join(scratch, 'node_modules'), 'junction');

@@ -12,7 +12,7 @@ const SOURCES = {
   web: [
     ...SHARED,
     ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'global.css', 'scripts/build-web.mjs'],
-    ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts'],
+    ...['app.config.js', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts'],
   ],
 };
 

@@ -1,7 +1,6 @@
-import type { ExpoConfig } from 'expo/config';
-
-import { description, version } from './package.json';
-import { background_color as backgroundColor, name } from './public/manifest.json';
+// JavaScript, because an installed package has no TypeScript compiler to read it with.
+const { description, version } = require('./package.json');
+const { background_color: backgroundColor, name } = require('./public/manifest.json');
 
 const appId = process.env.APP_ID || 'org.foodallergydiary.app';
 const mapsKey = process.env.ANDROID_MAPS_KEY || undefined;
@@ -12,7 +11,8 @@ const linkHost = server?.startsWith('https://') ? new URL(server).hostname : und
 
 const cameraPermission = 'The camera is used only when you take a photo for an entry, a profile or an allergy card.';
 
-const config: ExpoConfig = {
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
   name,
   description,
   version,
@@ -80,5 +80,3 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
   ],
 };
-
-export default config;
