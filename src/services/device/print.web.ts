@@ -33,6 +33,17 @@ export async function renderPdf(source: PaperDocument): Promise<Uint8Array> {
   }
 }
 
+/** The whole document as one PNG. It is laid out `width` points wide. */
+export async function renderPng(source: PaperDocument, width: number, pixelWidth: number): Promise<Uint8Array> {
+  const { frame, paper } = await openFrame(source, width);
+  try {
+    const band = { top: 0, height: paper.offsetHeight };
+    return encodeCanvas(await drawBand(source, paper, band, pixelWidth / paper.clientWidth), 'image/png');
+  } finally {
+    frame.remove();
+  }
+}
+
 let printed: HTMLIFrameElement | undefined;
 
 /** Some browsers read the frame after `print` returns, so it stays until the next one. */

@@ -1,0 +1,60 @@
+import { sameAllergen } from '../allergens/catalogue';
+import type { Paper } from '../paper';
+import type { AllergyCard, CardLanguage } from '../records/card';
+import type { Child } from '../records/child';
+import type { Day } from '../time/calendar';
+import type { Drawing, Shape } from './shapes';
+
+export const CARD_LAYOUTS = ['carer', 'wallet', 'restaurant'] as const;
+export type CardLayoutName = (typeof CARD_LAYOUTS)[number];
+
+export type CardContent = Omit<AllergyCard, 'id' | 'childId' | 'updatedAt' | 'deleted'>;
+
+export type CardPhrase =
+  | 'heading'
+  | 'allergicTo'
+  | 'born'
+  | 'weight'
+  | 'weighed'
+  | 'asthma'
+  | 'anaphylaxis'
+  | 'reactions'
+  | 'plan'
+  | 'medication'
+  | 'contacts'
+  | 'formula'
+  | 'continued'
+  | 'page'
+  | 'updated'
+  | 'review'
+  | 'disclaimer'
+  | 'planElsewhere'
+  | 'moreElsewhere'
+  | 'medicationElsewhere'
+  | 'cutAndFold'
+  | 'cutOut';
+
+/** The app's words and the region's way of writing dates and weights. */
+export interface Wording {
+  say: (phrase: CardPhrase, values?: Record<string, string | number>) => string;
+  day: (day: Day) => string;
+  weight: (kg: number) => string;
+}
+
+export interface CardSubject {
+  card: CardContent;
+  child: Pick<Child, 'name' | 'birthDate'>;
+  updatedOn: Day;
+  photoUri?: string;
+  /** Restaurant's second language. */
+  language?: CardLanguage;
+  wording: Wording;
+}
+
+export interface CardLayout {
+  image: Drawing;
+  pages: (paper: Paper) => Shape[];
+}
+
+export const noteOn = (card: CardContent, allergen: string): string | undefined =>
+  card.allergenNotes.find((entry) => sameAllergen(entry.allergen, allergen))?.note.trim() || undefined;

@@ -1,0 +1,119 @@
+import { findAllergen } from '../allergens/catalogue';
+import { INKS, printableArea, type Paper } from '../paper';
+import { printedHeight, sheetOfCopies } from './copies';
+import { noteOn, type CardContent, type CardLayout, type CardSubject } from './layout';
+import { withSpare } from './measure';
+import { paginate } from './paginate';
+import { alertHeading, allergenTags, CARD, cardShaped, face, ruled, smallPrint } from './parts';
+import { fill, padding, row, stack, words, type Shape } from './shapes';
+import { examplesOf, foodName, SENTENCES, type KitchenLanguage } from './translations';
+
+/** All that this layout may know: no name, title, photo, phone or medicine. */
+interface Order {
+  allergens: { name: string; note?: string }[];
+  /** The kitchen's language first, then English. */
+  languages: KitchenLanguage[];
+  dateIn: (language: KitchenLanguage) => string;
+}
+
+const INSET = 10;
+/** A card that would be taller than this is set two cards wide. */
+const TALLEST_NARROW_CARD = 215;
+
+/** What is shown as typed, whatever the language. */
+export const untranslatedText = (card: CardContent): string[] =>
+  card.allergens.flatMap((allergen) => [findAllergen(allergen) ? [] : allergen, noteOn(card, allergen) ?? []].flat());
+
+/** One line of the card, once in each language, side by side. */
+const line = ({ languages }: Order, draw: (language: KitchenLanguage) => Shape): Shape =>
+  row({ gap: 2 * INSET }, ...languages.map((language) => fill(draw(language))));
+
+function allergenEntry({ name, note }: Order['allergens'][number], language: KitchenLanguage, size: number): Shape {
+  const known = findAllergen(name);
+  const examples = known && examplesOf(known, language);
+  const { note: noteLead, asTyped } = SENTENCES[language];
+  return stack(
+    { paddingLeft: 6, borderLeftWidth: 3, borderColor: INKS.red },
+    words(known ? foodName(known, language) : name, size, { bold: true }),
+    !known && asTyped && smallPrint(asTyped),
+    examples && words(examples, 9),
+    note && words(note, 9, { lead: noteLead }),
+  );
+}
+
+const allergenLines = (order: Order, size: number): Shape[] =>
+  order.allergens.map((allergen) => line(order, (language) => allergenEntry(allergen, language, size)));
+
+/** In English alone they can share lines, with examples and notes below. */
+function allergenBlock({ allergens }: Order, size: number): Shape[] {
+  const remarks = allergens.flatMap(({ name, note }) => {
+    const known = findAllergen(name);
+    const remark = [known && examplesOf(known, 'en'), note].filter(Boolean).join('; ');
+    return remark ? [words(remark, 9, { lead: `${name}:` })] : [];
+  });
+  const names = allergens.map(({ name }) => name);
+  return [stack({ gap: 2 }, allergenTags(names, size), ...remarks)];
+}
+
+const opening = (order: Order): Shape[] => [
+  line(order, (language) => alertHeading(SENTENCES[language].heading, 12)),
+  line(order, (language) => words(SENTENCES[language].lead, 9.5, { bold: true })),
+];
+
+const request = (order: Order): Shape =>
+  stack(
+    { gap: 2, paddingTop: 2 },
+    ...(['ingredients', 'utensils', 'unsure'] as const).map((part) =>
+      line(order, (language) => words(SENTENCES[language][part], 9)),
+    ),
+  );
+
+const dateLine = (order: Order): Shape =>
+  line(order, (language) => smallPrint(`${SENTENCES[language].updated} ${order.dateIn(language)}`));
+
+function faceOf(order: Order, size: number, inset: number): Shape {
+  const allergens = (order.languages.length > 1 ? allergenLines : allergenBlock)(order, size);
+  return face(inset, stack({ gap: 4 }, ...opening(order), ...allergens, request(order)), dateLine(order));
+}
+
+/** A list that is longer than a page runs on, and each page repeats the request. */
+function longList(order: Order, paper: Paper): Shape[] {
+  const section = { rows: allergenLines(order, 11), frame: (rows: Shape[]) => stack({ gap: 5 }, ...rows) };
+  return paginate([section], withSpare(printableArea(paper)), (sections, page, pages) =>
+    stack(
+      { ...padding(14), gap: 6, borderWidth: 2.5, borderRadius: 12, borderColor: INKS.red },
+      ...opening(order),
+      ...sections,
+      ruled({}, request(order)),
+      dateLine(order),
+      pages > 1 && words(`${page} / ${pages}`, 11, { bold: true }),
+    ),
+  );
+}
+
+function orderOf({ card, language, updatedOn, wording }: CardSubject): Order {
+  const longDate = { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' } as const;
+  const foreignDate = language && new Intl.DateTimeFormat(language, longDate).format(Date.parse(updatedOn));
+  return {
+    allergens: card.allergens.map((name) => ({ name, note: noteOn(card, name) })),
+    languages: language ? [language, 'en'] : ['en'],
+    dateIn: (wanted) => (wanted !== 'en' && foreignDate) || wording.day(updatedOn),
+  };
+}
+
+/** The allergens, their notes and a fixed request, with nothing that tells who carries the card. */
+export function restaurantLayout(subject: CardSubject): CardLayout {
+  const order = orderOf(subject);
+  const isBilingual = order.languages.length > 1;
+  const sizes = order.allergens.length > 6 ? [12] : order.allergens.length > 2 ? [14] : [18, 15];
+  const faces = sizes.map((size) => faceOf(order, size, 13));
+
+  const pages = (paper: Paper) => {
+    const content = faceOf(order, order.allergens.length > 6 ? 11 : 13, INSET);
+    const isNarrow = !isBilingual && printedHeight(content, CARD.width) <= TALLEST_NARROW_CARD;
+    const hint = subject.wording.say(isBilingual ? 'cutAndFold' : 'cutOut');
+    const sheet = sheetOfCopies(content, isNarrow ? 1 : 2, hint, paper);
+    return sheet ? [sheet] : longList(order, paper);
+  };
+  return { image: cardShaped(faces, isBilingual ? [400, 440, 480] : [300, 340, 380, 420]), pages };
+}

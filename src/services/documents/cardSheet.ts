@@ -1,0 +1,60 @@
+import { carerLayout } from '../../../domain/cardLayouts/carer';
+import type { CardContent, CardLayout, CardLayoutName, CardSubject } from '../../../domain/cardLayouts/layout';
+import { restaurantLayout } from '../../../domain/cardLayouts/restaurant';
+import type { Drawing } from '../../../domain/cardLayouts/shapes';
+import { walletLayout } from '../../../domain/cardLayouts/wallet';
+import { dayOf } from '../../../domain/time/calendar';
+import type { UnitSystem } from '../../../domain/units/convert';
+import { dayText } from '../../i18n/dates';
+import { t } from '../../i18n/i18n';
+import { weightText } from '../../i18n/measures';
+import { currentRegion } from '../../i18n/region';
+import type { PaperDocument } from './paperDocument';
+import { shapeDocument } from './shapeHtml';
+
+export interface CardRequest extends Pick<CardSubject, 'child' | 'photoUri' | 'language'> {
+  /** A card that has not been saved yet is dated today. */
+  card: CardContent & { updatedAt?: string };
+  layout: CardLayoutName;
+  units: UnitSystem;
+}
+
+export interface CardSheet {
+  /** Also the file's name. */
+  title: string;
+  image: Drawing;
+  document: () => PaperDocument;
+}
+
+const LAYOUTS: Record<CardLayoutName, (subject: CardSubject) => CardLayout | null> = {
+  carer: carerLayout,
+  wallet: walletLayout,
+  restaurant: restaurantLayout,
+};
+
+function titleOf({ card, child, layout, language }: CardRequest): string {
+  const detail = layout === 'restaurant' ? language && t(`documents:languages.${language}`) : card.title;
+  return [t(`documents:fileName.${layout}`, { name: child.name }), detail].filter(Boolean).join(' - ');
+}
+
+/** A card in one layout, in this region's dates and paper. Null when that layout cannot hold its allergens. */
+export function cardSheet(request: CardRequest): CardSheet | null {
+  const region = currentRegion();
+  const layout = LAYOUTS[request.layout]({
+    ...request,
+    updatedOn: dayOf(Date.parse(request.card.updatedAt ?? '') || Date.now(), region.zone),
+    wording: {
+      say: (phrase, values) => t(`documents:card.${phrase}`, { defaultValue: phrase, replace: values }),
+      day: (day) => dayText(day, 'dated', region),
+      weight: (kg) => weightText(kg, request.units),
+    },
+  });
+  const title = titleOf(request);
+  return (
+    layout && {
+      title,
+      image: layout.image,
+      document: () => shapeDocument(title, region.paper, layout.pages(region.paper)),
+    }
+  );
+}
