@@ -8,7 +8,7 @@ import { saveFailureText } from '../store/records';
  */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  explain: (error: unknown) => string = saveFailureText,
+  explain: (error: unknown, ...args: Args) => string = saveFailureText,
 ) {
   const running = useRef(false);
   const [state, setState] = useState<{ busy: boolean; error?: string }>({ busy: false });
@@ -21,7 +21,7 @@ export function useAction<Args extends unknown[]>(
       await work(...args);
       setState({ busy: false });
     } catch (error) {
-      setState({ busy: false, error: explain(error) });
+      setState({ busy: false, error: explain(error, ...args) });
     } finally {
       running.current = false;
     }

@@ -2,13 +2,13 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import type { RootStackParamList } from '../config/routes';
+import { serverUrl } from '../services/device/serverUrl';
 import { stackRoutes, tabRoutes } from './routes/all';
 
-const pathsOf = (routes: Record<string, { path: string }>) =>
-  Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
+const pathsOf = (routes: Record<string, { path: string; alias?: string[] }>) =>
+  Object.fromEntries(Object.entries(routes).map(([name, { path, alias }]) => [name, { path, alias }]));
 
 export const linking: LinkingOptions<RootStackParamList> = {
-  // The system hands the app only those web links that name its own server.
-  prefixes: [createURL('/'), 'https://*.*'],
+  prefixes: [createURL('/'), serverUrl()],
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) } },
 };

@@ -18,4 +18,5 @@ export default {
   noMeasure: 'Enter at least one measure.',
   noAllergen: 'Add at least one allergen.',
   bornInFuture: 'The birth date is in the future.',
+  rangeTooLong: 'A report can cover at most 366 days.',
 } as const;

@@ -1,3 +1,7 @@
+import { lazy } from 'react';
+
 import type { Routes } from './types';
 
-export default {} satisfies Routes;
+export default {
+  Settings: { path: 'settings', component: lazy(() => import('../../screens/settings/SettingsScreen')) },
+} satisfies Routes;
