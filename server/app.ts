@@ -1,0 +1,60 @@
+import { Hono } from 'hono';
+import { createMiddleware } from 'hono/factory';
+import { routePath } from 'hono/route';
+import { sql } from 'kysely';
+
+import { adminRoutes } from './admin/admin';
+import { limitBody } from './bodyLimits';
+import { answerError, notFound } from './errors';
+import { securityHeaders } from './headers';
+import { apiRoutes } from './openapi';
+import { associationRoutes, authRoutes } from './routes/auth';
+import { contentRoutes, publicPages } from './routes/content';
+import { reportRoutes } from './routes/reports';
+import { webRoutes } from './routes/web';
+import type { AppEnv, Services } from './services';
+
+/** Logs the route's pattern and not its URL, which can hold a place, a postcode or a link's secret. */
+const logRequest = createMiddleware<AppEnv>(async (c, next) => {
+  const started = performance.now();
+  await next();
+  const ms = Math.round(performance.now() - started);
+  c.var.log.info({ method: c.req.method, route: routePath(c), status: c.res.status, ms }, 'request');
+});
+
+function createApi() {
+  const api = apiRoutes();
+  for (const routes of [authRoutes, contentRoutes, reportRoutes]) api.route('/', routes);
+  api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
+  api.doc31('/openapi.json', {
+    openapi: '3.1.0',
+    info: { title: 'Food Allergy Diary', version: '1' },
+    servers: [{ url: '/api' }],
+  });
+  api.all('*', () => {
+    throw notFound('API route');
+  });
+  return api;
+}
+
+export function createApp(services: Services) {
+  return new Hono<AppEnv>()
+    .onError(answerError)
+    .use((c, next) => {
+      for (const name of Object.keys(services) as (keyof Services)[]) c.set(name, services[name]);
+      return next();
+    })
+    .use(securityHeaders)
+    .use('/api/*', logRequest)
+    .use('/admin/*', logRequest)
+    .use(limitBody)
+    .get('/health', async (c) => {
+      await sql`SELECT 1`.execute(services.db);
+      return c.json({ status: 'ok' });
+    })
+    .route('/api', createApi())
+    .route('/admin', adminRoutes)
+    .route('/', associationRoutes)
+    .route('/', publicPages)
+    .route('/', webRoutes(services.config));
+}

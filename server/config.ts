@@ -1,0 +1,54 @@
+import { resolve } from 'node:path';
+
+import { z } from 'zod';
+
+const addressList = z
+  .string()
+  .transform((list) =>
+    list
+      .toLowerCase()
+      .split(/[\s,;]+/)
+      .filter(Boolean),
+  )
+  .pipe(z.array(z.email()));
+
+const environment = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
+    .optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Must start with http:// or https://' }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must start with smtp:// or smtps://' }).optional(),
+  EDITOR_EMAILS: addressList.default([]),
+  WEB_DIR: z.string().default('dist/web'),
+  PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export class ConfigError extends Error {}
+
+/** Reads the settings from environment variables. An empty one counts as not set. */
+export function readConfig(variables: Record<string, string | undefined>) {
+  const parsed = environment.safeParse(Object.fromEntries(Object.entries(variables).filter(([, value]) => value)));
+  if (!parsed.success) throw new ConfigError(z.prettifyError(parsed.error));
+  const env = parsed.data;
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    /** An origin, with no slash at its end. */
+    publicUrl: new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).origin,
+    smtpUrl: env.SMTP_URL,
+    editorEmails: env.EDITOR_EMAILS,
+    webDir: resolve(env.WEB_DIR),
+    /** How many reverse proxies stand in front, each adding to X-Forwarded-For. */
+    proxyCount: env.PROXY_COUNT,
+    logLevel: env.LOG_LEVEL,
+  };
+}
+
+export type Config = ReturnType<typeof readConfig>;

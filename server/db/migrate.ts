@@ -1,0 +1,26 @@
+import { Migrator, type Migration } from 'kysely';
+
+import type { ColumnTypes, CreateTables, Db } from './schema';
+import { createAccountTables } from './tables/accounts';
+import { createAuthTables } from './tables/auth';
+import { createContentTables } from './tables/content';
+import { createRateLimitTables } from './tables/rateLimits';
+import { createReportTables } from './tables/reports';
+
+/** The steps of each format, in order. A released format never changes. */
+const FORMATS: Record<string, CreateTables[]> = {
+  '001': [createAccountTables, createRateLimitTables, createAuthTables, createContentTables, createReportTables],
+};
+
+/** Brings the database to the newest format. One with a format that is not known here is refused. */
+export async function migrate(db: Db, types: ColumnTypes): Promise<Db> {
+  const migrationOf = (steps: CreateTables[]): Migration => ({
+    async up(inside: Db) {
+      for (const step of steps) await step(inside, types);
+    },
+  });
+  const migrations = Object.fromEntries(Object.entries(FORMATS).map(([name, steps]) => [name, migrationOf(steps)]));
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  if (error) throw error;
+  return db;
+}

@@ -1,0 +1,3 @@
+import { secureHeaders } from 'hono/secure-headers';
+
+export const securityHeaders = secureHeaders();

@@ -1,0 +1,3 @@
+import { apiRoutes } from '../openapi';
+
+export const reportRoutes = apiRoutes();

@@ -1,0 +1,20 @@
+import { HOUR } from '../domain/time/calendar';
+import { sweepRateLimits } from './rateLimit';
+import type { Services } from './services';
+
+/** Each removes what has expired, and is safe to run on several servers at once. */
+const SWEEPS: ((services: Services) => Promise<unknown>)[] = [sweepRateLimits];
+
+export async function sweep(services: Services): Promise<void> {
+  for (const each of SWEEPS) await each(services).catch((err: unknown) => services.log.error({ err }, 'sweep failed'));
+}
+
+/** Sweeps now and every hour. Gives a way to stop, which waits for a sweep under way. */
+export function startSweeps(services: Services): () => Promise<void> {
+  let running = sweep(services);
+  const timer = setInterval(() => (running = running.then(() => sweep(services))), HOUR);
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}

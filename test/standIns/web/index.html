@@ -1,0 +1,1 @@
+<!doctype html><title>Food Allergy Diary</title>
