@@ -47,7 +47,7 @@ export function createApp(services: Services) {
     .use(securityHeaders)
     .use('/api/*', logRequest)
     .use('/admin/*', logRequest)
-    .use(limitBody)
+    .use('/api/*', limitBody)
     .get('/health', async (c) => {
       await sql`SELECT 1`.execute(services.db);
       return c.json({ status: 'ok' });

@@ -11,7 +11,6 @@ const LARGER_LIMITS: [path: RegExp, bytes: number][] = [
   [/^\/api\/sync\/push$/, 2 * MB],
   [/^\/api\/photos$/, 8 * MB],
   [/^\/api\/reports\//, 20 * MB],
-  [/^\/admin\//, 10 * MB],
 ];
 
 export const limitBody = createMiddleware((c, next) => {

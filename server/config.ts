@@ -2,15 +2,12 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
-const addressList = z
-  .string()
-  .transform((list) =>
-    list
-      .toLowerCase()
-      .split(/[\s,;]+/)
-      .filter(Boolean),
-  )
-  .pipe(z.array(z.email()));
+const listOf = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([]);
 
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -22,8 +19,19 @@ const environment = z.object({
     .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Must start with http:// or https://' }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must start with smtp:// or smtps://' }).optional(),
-  EDITOR_EMAILS: addressList.default([]),
+  EDITOR_EMAILS: listOf(z.email().toLowerCase()),
   WEB_DIR: z.string().default('dist/web'),
+  MAIL_FROM: z.string().optional(),
+  APP_ID: z.string().default('org.foodallergydiary.app'),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Must be a SHA-256 fingerprint'),
+  ),
+  EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
+  SAMPLE_CONTENT: z.stringbool().default(false),
   PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -45,6 +53,12 @@ export function readConfig(variables: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     editorEmails: env.EDITOR_EMAILS,
     webDir: resolve(env.WEB_DIR),
+    mailFrom: env.MAIL_FROM,
+    appId: env.APP_ID,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidCerts: env.ANDROID_CERT_SHA256,
+    sentryOrigin: env.EXPO_PUBLIC_SENTRY_DSN && new URL(env.EXPO_PUBLIC_SENTRY_DSN).origin,
+    sampleContent: env.SAMPLE_CONTENT,
     /** How many reverse proxies stand in front, each adding to X-Forwarded-For. */
     proxyCount: env.PROXY_COUNT,
     logLevel: env.LOG_LEVEL,
