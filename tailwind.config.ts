@@ -20,6 +20,7 @@ export default {
       xs: ['0.75rem', '1rem'],
       sm: ['0.875rem', '1.25rem'],
       base: ['1rem', '1.375rem'],
+      xl: ['1.25rem', '1.75rem'],
       '2xl': ['1.5rem', '1.875rem'],
       '4xl': ['2.25rem', '2.75rem'],
     },

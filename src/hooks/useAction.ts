@@ -8,7 +8,7 @@ import { saveFailureText } from '../store/records';
  */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  explain: (error: unknown, ...args: Args) => string = saveFailureText,
+  explain: (error: unknown, ...args: Args) => string = (error, ..._args) => saveFailureText(error),
 ) {
   const running = useRef(false);
   const [state, setState] = useState<{ busy: boolean; error?: string }>({ busy: false });

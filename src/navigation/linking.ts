@@ -9,6 +9,6 @@ const pathsOf = (routes: Record<string, { path: string; alias?: string[] }>) =>
   Object.fromEntries(Object.entries(routes).map(([name, { path, alias }]) => [name, { path, alias }]));
 
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: [createURL('/'), serverUrl()],
+  prefixes: [createURL('/'), serverUrl],
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) } },
 };

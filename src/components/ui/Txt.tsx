@@ -5,6 +5,7 @@ import { palette, type Tone } from '../../theme/tokens';
 const VARIANTS = {
   display: 'font-bold text-4xl',
   headline: 'font-bold text-2xl',
+  large: 'font-medium text-xl',
   title: 'font-semibold text-base',
   reading: 'font-regular text-base',
   strong: 'font-semibold text-sm',
