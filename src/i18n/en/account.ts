@@ -1,1 +1,80 @@
-export default {} as const;
+export default {
+  welcome: {
+    headline: 'See the patterns. Share what matters.',
+    pitch: 'Log food, symptoms, sleep and growth, for a child or for yourself, and share allergy cards and reports.',
+    offline: 'Continue offline',
+    offlineMeans: 'With no account, the diary lives only on this device. You can sign in later.',
+  },
+  signIn: 'Sign in',
+  why: 'Sign in to keep the diary on every phone that uses the same address. A new address makes a new account.',
+  expired: 'You have been signed out. The diary is still on this device and works offline. Sign in to sync it again.',
+  email: 'E-mail',
+  emailExample: 'name@example.com',
+  notAnEmail: 'Enter an e-mail address, such as name@example.com.',
+  sendCode: 'Send code',
+  code: 'Code',
+  notACode: 'Enter the {{digits}} digits of the code.',
+  sent: {
+    mail: 'A code is on its way to {{email}}. It works for {{minutes}} minutes.',
+    terminal: 'This server sends no e-mail, so it printed the code in the terminal where it runs.',
+  },
+  resend: 'Send another',
+  resent: 'Another code has been made',
+  usePasskey: 'Use a passkey',
+  signedIn: 'Signed in',
+  bring: {
+    title: 'Bring this diary along?',
+    message:
+      'This device has a diary for {{names}}. It can move into {{email}}, with its photos, and sync from now on. If you leave it, you will find it again when you sign out.',
+    earlier:
+      'This device has a diary for {{names}} from an earlier account of {{email}}, which the server no longer has.',
+    yes: 'Bring it along',
+    no: 'Leave it',
+    erase: 'Erase it from this device',
+  },
+  section: 'Account',
+  notSignedIn: 'Not signed in',
+  onlyHere: 'The diary lives only on this device.',
+  needsSignIn: 'Signed out. The diary works offline, but is not syncing.',
+  addPasskey: 'Add a passkey',
+  passkeyAdded: 'Passkey added',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    synced: 'The diary is saved in your account, and comes back when you sign in.',
+    expired: 'The diary stays hidden on this device until you sign in to this account again.',
+    unsynced_one:
+      '{{count}} change has not synced, and exists only on this device. It stays hidden here until you sign in to this account again.',
+    unsynced_other:
+      '{{count}} changes have not synced, and exist only on this device. They stay hidden here until you sign in to this account again.',
+    erase: 'Erase from this device and sign out',
+    done: 'Signed out',
+  },
+  remove: {
+    action: 'Delete account',
+    title: 'Delete this account?',
+    message:
+      'Every profile, entry, card, report and photo of {{email}} is erased from the server and from this device. This cannot be undone. To keep a copy, use Export first.',
+    confirm: 'Delete everything',
+    done: 'Account deleted',
+  },
+  failed: {
+    unreachable: 'The server could not be reached. Check the connection, then try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    server: 'The server could not do that just now. Try again in a moment.',
+    device: 'This device could not store that, and the diary is as it was. Check its free space, then try again.',
+    deviceFull:
+      'This device already holds the diaries of {{limit}} other accounts. Sign in to one of them, let it sync, and sign out again to make room.',
+    tooOften_one: 'That was tried too many times. Try again in a minute.',
+    tooOften_other: 'That was tried too many times. Try again in {{count}} minutes.',
+    wrongCode: 'That code is wrong or has expired. Check it, or send another.',
+    mailFailed: 'The server could not send the e-mail. Try again in a moment.',
+    addressRefused: 'E-mail cannot be delivered to that address. Check its spelling.',
+    noPasskey: 'No passkey was used. If you have none yet, sign in by e-mail and then add one.',
+    noNewPasskey: 'No passkey was added. This device may already have one for the account.',
+    passkeyUnknown: 'That passkey belongs to no account here. Sign in by e-mail instead.',
+    passkeyRefused: 'The passkey could not be checked. Try again.',
+    tooManyPasskeys: 'This account cannot hold any more passkeys.',
+    signedOut: 'You have been signed out. Sign in, then try again.',
+  },
+} as const;

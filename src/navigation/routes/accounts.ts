@@ -1,3 +1,8 @@
+import SignInScreen from '../../screens/welcome/SignInScreen';
+import WelcomeScreen from '../../screens/welcome/WelcomeScreen';
 import type { Routes } from './types';
 
-export default {} satisfies Routes;
+export default {
+  Welcome: { path: 'welcome', component: WelcomeScreen },
+  SignIn: { path: 'sign-in', component: SignInScreen },
+} satisfies Routes;

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+
+import { errorBodySchema } from '../../../domain/api/errors';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -43,11 +45,9 @@ export interface Api {
   bytes(path: string): Promise<Uint8Array>;
 }
 
-const errorBody = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
-
 async function refusalOf(response: Response): Promise<ApiError> {
   // A proxy's error page is not JSON.
-  const error = errorBody.safeParse(await response.json().catch(() => null)).data?.error;
+  const error = errorBodySchema.safeParse(await response.json().catch(() => null)).data?.error;
   const retryAfterMs = Number(response.headers.get('Retry-After')) * 1000 || undefined;
   return new ApiError(response.status, error?.code ?? `http${response.status}`, error?.message, retryAfterMs);
 }

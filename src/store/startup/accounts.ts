@@ -1,6 +1,8 @@
-import { OFFLINE_DIARY, switchDiary } from '../../services/currentDiary';
+import { startCrashReports } from '../../services/crashes/reportError';
+import { resumeAccount } from '../account';
 
 /** Runs before the first screen. */
 export async function openFirstDiary(): Promise<void> {
-  await switchDiary(OFFLINE_DIARY);
+  startCrashReports();
+  await resumeAccount();
 }
