@@ -26,22 +26,26 @@ interface UnitRules {
   suffix: RegExp;
   toMetric: (value: number) => number;
   /** What a number out of range was probably meant as, in metric: grams for kilograms, say. */
-  slips: ((value: number) => number)[];
+  slip?: (value: number) => number | undefined;
 }
 
 const same = (value: number) => value;
 
 const UNITS: Record<Unit, UnitRules> = {
-  ml: { suffix: /(ml|cc)$/i, toMetric: same, slips: [] },
-  floz: { suffix: /(fl\.? ?)?oz$/i, toMetric: mlFromFluidOunces, slips: [] },
-  kg: { suffix: /kg$/i, toMetric: (kg) => roundTo(kg, 1000), slips: [(grams) => Math.round(grams) / 1000] },
-  lb: { suffix: /lbs?$/i, toMetric: kgFromPounds, slips: [] },
+  ml: { suffix: /(ml|cc)$/i, toMetric: same },
+  floz: { suffix: /(fl\.? ?)?oz$/i, toMetric: mlFromFluidOunces },
+  kg: {
+    suffix: /kg$/i,
+    toMetric: (kg) => roundTo(kg, 1000),
+    slip: (grams) => (grams >= 1000 ? Math.round(grams) / 1000 : undefined),
+  },
+  lb: { suffix: /lbs?$/i, toMetric: kgFromPounds },
   cm: {
     suffix: /cm$/i,
     toMetric: (cm) => roundTo(cm, 100),
-    slips: [(metres) => roundTo(metres * 100, 100), (mm) => roundTo(mm / 10, 100)],
+    slip: (metres) => roundTo(metres * 100, 100),
   },
-  in: { suffix: /(in|["”])$/i, toMetric: cmFromInches, slips: [] },
+  in: { suffix: /(in|["”])$/i, toMetric: cmFromInches },
 };
 
 /** A stored value as a form shows it in `unit`. */
@@ -75,7 +79,8 @@ export function readAmount(measure: Measure, { unit, text, ounces = '' }: TypedA
   const inRange = (metric: number) => metric >= min && metric <= max;
   const metric = UNITS[unit].toMetric(value + extraOunces / OUNCES_PER_POUND);
   if (inRange(metric)) return { ok: true, metric };
-  return { ok: false, code: 'outOfRange', meant: UNITS[unit].slips.map((slip) => slip(value)).find(inRange) };
+  const meant = UNITS[unit].slip?.(value);
+  return { ok: false, code: 'outOfRange', meant: meant !== undefined && inRange(meant) ? meant : undefined };
 }
 
 export const VOLUME_STEPS: Record<VolumeUnit, number> = { ml: 10, floz: 0.5 };

@@ -1,0 +1,70 @@
+import type { Child } from '../records/child';
+import type { DiaryEvent, EventOf, EventType } from '../records/event';
+import type { Measure } from '../records/fields';
+import { minuteOf } from '../time/picking';
+import type { TypedAmount } from '../units/amounts';
+
+type Common = Pick<DiaryEvent, 'childId' | 'startAt' | 'timeZone' | 'note' | 'photoIds'>;
+
+/** An event as far as it has been filled in. */
+export type EntryFields<Type extends EventType = EventType> = Common & { type: Type } & Partial<
+    Omit<EventOf<Type>, 'type'>
+  >;
+
+/** What an entry form holds, and so what its draft holds. */
+export interface EntryValues<Type extends EventType = EventType> {
+  fields: EntryFields<Type>;
+  /** Amounts that were touched, as typed. The rest stay in `fields` and are never converted. */
+  typed: Partial<Record<Measure, TypedAmount>>;
+  /** A food that was typed and is not yet a chip. It is saved with the rest. */
+  typedFood?: string;
+}
+
+export const isoOf = (ms: number): string => new Date(ms).toISOString();
+
+export const valuesOf = (event: DiaryEvent): EntryValues => ({ fields: event, typed: {} });
+
+/** What a bottle has in common with the next one. */
+export const sameBottle = ({ productId, productName, volumeMl, isFormula }: EventOf<'bottle'>) => ({
+  productId,
+  productName,
+  volumeMl,
+  isFormula,
+});
+
+export interface NewEntry {
+  type: EventType;
+  child: Child;
+  now: number;
+  zone: string;
+  lastBottle?: EventOf<'bottle'>;
+}
+
+/** A new form's values. Only a bottle starts from the last one: an observation is never filled in for the user. */
+export function newValues({ type, child, now, zone, lastBottle }: NewEntry): EntryValues {
+  const bottle = lastBottle
+    ? sameBottle(lastBottle)
+    : { productId: child.formulaProductId, productName: child.formulaName, isFormula: true };
+  const common = { type, childId: child.id, startAt: isoOf(minuteOf(now)), timeZone: zone, note: '', photoIds: [] };
+  return { fields: { ...common, ...(type === 'bottle' && bottle) }, typed: {} };
+}
+
+const isBlank = (value: unknown) => value === undefined || value === '' || (Array.isArray(value) && value.length === 0);
+
+/** The fields of `after` that differ from `before`. One that was taken away is there as undefined. */
+export function changesBetween<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
+  const names = Object.keys({ ...before, ...after }) as (keyof Fields)[];
+  const changed = names.filter(
+    (name) =>
+      !(isBlank(before[name]) && isBlank(after[name])) && JSON.stringify(before[name]) !== JSON.stringify(after[name]),
+  );
+  return Object.fromEntries(changed.map((name) => [name, after[name]])) as Partial<Fields>;
+}
+
+/** Whether closing the form would lose anything. */
+export function isEdited(initial: EntryValues, { fields, typed, typedFood }: EntryValues): boolean {
+  const amountTouched = Object.entries(typed).some(
+    ([measure, { text, ounces }]) => text || ounces || measure in initial.fields,
+  );
+  return amountTouched || Boolean(typedFood) || Object.keys(changesBetween(initial.fields, fields)).length > 0;
+}

@@ -1,0 +1,53 @@
+import { useEffect, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { rememberFocus } from '../../services/device/focus';
+import { removeEntrySheet, useEntrySheet } from '../../store/entrySheet';
+import { motionMs } from '../../theme/tokens';
+import EntryEditor from './EntryEditor';
+import { hiddenWhen } from './sheet/hiddenWhen';
+import TypeChooser from './TypeChooser';
+
+/** The app's one entry sheet, over the screens that it is given. `openEntry` opens it. */
+export default function EntrySheet({ children }: PropsWithChildren) {
+  const { content, phase } = useEntrySheet();
+  const open = phase === 'open';
+  const restoreFocus = useRef<() => void>(undefined);
+
+  useLayoutEffect(() => {
+    if (!open) return;
+    restoreFocus.current = rememberFocus();
+  }, [open]);
+
+  useEffect(() => {
+    if (open) return;
+    Keyboard.dismiss();
+    if (phase === 'aside') return;
+    restoreFocus.current?.();
+    // Until then the sheet catches the rest of a burst of taps on Save, which would land on the tab bar.
+    const timer = setTimeout(removeEntrySheet, motionMs.usual);
+    return () => clearTimeout(timer);
+  }, [open, phase]);
+
+  return (
+    <>
+      <View collapsable={false} className="flex-1" {...hiddenWhen(open)}>
+        {children}
+      </View>
+      {content && (
+        <View
+          key={content.opening}
+          pointerEvents={phase === 'aside' ? 'none' : 'auto'}
+          className="absolute inset-0"
+          style={{ opacity: phase === 'aside' ? 0 : 1 }}
+        >
+          {content.form ? (
+            <EntryEditor start={content.form} open={open} />
+          ) : (
+            <TypeChooser child={content.child} open={open} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Child } from '../../../domain/records/child';
+import type { EventType } from '../../../domain/records/event';
+import { useNow } from '../../hooks/useNow';
+import { useOneTap } from '../../hooks/useOneTap';
+import { agoText } from '../../i18n/dates';
+import { volumeText } from '../../i18n/measures';
+import { toastSaved } from '../../services/toast';
+import { logWetDiaper, repeatBottle, useQuickLogEntries } from '../../store/entries';
+import { useSettings } from '../../store/store';
+import Shortcut from './parts/Shortcut';
+import RunningSleep from './RunningSleep';
+import TypeTiles from './TypeTiles';
+
+interface QuickLogProps {
+  child: Child;
+}
+
+/** Today's ways to log: running sleeps, the seven tiles, and the entries that one tap saves. */
+export default function QuickLog({ child }: QuickLogProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { volumeUnit } = useSettings();
+  const entries = useQuickLogEntries(child.id).currentData;
+  const bottle = entries?.latest.bottle;
+  const amount = bottle ? volumeText(bottle.volumeMl, volumeUnit) : '';
+  const { name } = child;
+
+  const onRepeatBottle = useOneTap(async () => {
+    if (bottle) toastSaved(t('forms:saved.repeatedBottle', { amount, name }), (await repeatBottle(child, bottle)).undo);
+  });
+  const onWetDiaper = useOneTap(async () =>
+    toastSaved(t('forms:saved.wetDiaper', { name }), (await logWetDiaper(child)).undo),
+  );
+
+  function sinceLast(type: EventType): string {
+    // A space holds the line's height while the diary is read.
+    if (!entries) return '\u00a0';
+    const last = entries.latest[type];
+    if (!last) return t('forms:quick.never');
+    if (type === 'sleep' && !last.endAt) return t('forms:quick.asleep');
+    return agoText(Date.parse(last.endAt ?? last.startAt), now);
+  }
+
+  return (
+    <View className="gap-2">
+      {entries?.running.map((sleep) => (
+        <RunningSleep key={sleep.id} sleep={sleep} childName={name} now={now} />
+      ))}
+      <TypeTiles childId={child.id} detailOf={sinceLast} />
+      {/* The diaper comes first, so that it stays in place when a first bottle brings its button. */}
+      <View className="flex-row flex-wrap gap-2">
+        <Shortcut icon="plus" tone="diaper" label={t('forms:quick.wetDiaper')} onPress={onWetDiaper} />
+        {bottle && (
+          <Shortcut
+            icon="repeat"
+            tone="bottle"
+            label={t('forms:quick.repeatBottle')}
+            detail={[amount, bottle.productName].filter(Boolean).join(' · ')}
+            onPress={onRepeatBottle}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

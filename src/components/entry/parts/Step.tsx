@@ -1,0 +1,36 @@
+import { useDetail } from '../../../hooks/useDetail';
+import { palette, wash, type Tone } from '../../../theme/tokens';
+import Tap, { type TapProps } from '../../ui/Tap';
+import Txt from '../../ui/Txt';
+
+interface StepProps extends Omit<TapProps, 'children' | 'style'> {
+  text: string;
+  caption?: string;
+  /** A name of its own, which the caption then describes. Otherwise text and caption are the name. */
+  name?: string;
+  tone: Tone;
+}
+
+/** A step of a Strip. */
+export default function Step({ text, caption, name, tone, chosen, className = '', ...rest }: StepProps) {
+  const { id, described } = useDetail(name && caption);
+  return (
+    <Tap
+      aria-label={name ?? [text, caption].filter(Boolean).join(' ')}
+      chosen={chosen}
+      className={`min-h-13 min-w-12 grow items-center justify-center rounded-entry border px-0.5 py-1.5 ${className}`}
+      style={{ backgroundColor: chosen ? wash(tone) : undefined, borderColor: chosen ? palette[tone] : 'transparent' }}
+      {...described}
+      {...rest}
+    >
+      <Txt variant="strong" tone={chosen ? tone : 'ink'} figures>
+        {text}
+      </Txt>
+      {caption ? (
+        <Txt id={id} variant="caption" tone={chosen ? tone : 'muted'}>
+          {caption}
+        </Txt>
+      ) : null}
+    </Tap>
+  );
+}

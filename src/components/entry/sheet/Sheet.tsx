@@ -1,0 +1,92 @@
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDismissKey } from '../../../hooks/useDismissKey';
+import { motionMs, widths } from '../../../theme/tokens';
+import { hiddenWhen } from './hiddenWhen';
+
+const SLIDE = { duration: motionMs.quick, easing: Easing.out(Easing.cubic) };
+
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} pointerEvents="none" className="rounded-t-sheet border-t border-line bg-sheet" />;
+}
+
+function Handle() {
+  return (
+    <View className="items-center pb-1 pt-3">
+      <View className="h-1 w-8 rounded-full bg-edge" />
+    </View>
+  );
+}
+
+interface SheetProps {
+  label: string;
+  /** False slides it away. It goes on catching taps until it is unmounted. */
+  open: boolean;
+  /** Its height where the window has room, at the usual text size. */
+  height: number;
+  /** Asked for by Escape, Back, a tap outside or a drag down. Gives false to stay open. */
+  onDismiss: () => Promise<boolean>;
+  children: ReactNode;
+}
+
+export default function Sheet({ label, open, height, onDismiss, children }: SheetProps) {
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const dismiss = () => void (open && onDismiss());
+  useDismissKey(open, dismiss);
+
+  useEffect(() => {
+    if (open) sheet.current?.snapToIndex(0);
+    else sheet.current?.close();
+  }, [open]);
+
+  async function draggedAway() {
+    if (open && !(await onDismiss())) sheet.current?.snapToIndex(0);
+  }
+
+  const side = Math.max(insets.left, insets.right, (width - widths.form) / 2);
+  return (
+    // The sheet's whole container gives way to the keyboard, so any text input works in it and Save stays in sight.
+    <KeyboardAvoidingView behavior="padding" className="absolute inset-0">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={dismiss}
+        className={`absolute inset-0 ${open ? 'bg-deep/80' : 'bg-transparent'}`}
+      />
+      <View pointerEvents="box-none" className="flex-1" style={{ marginHorizontal: side, marginTop: insets.top + 12 }}>
+        <BottomSheet
+          ref={sheet}
+          snapPoints={[height * Math.max(1, fontScale) + insets.bottom]}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          animationConfigs={SLIDE}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onClose={draggedAway}
+        >
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            {...hiddenWhen(!open)}
+            onAccessibilityEscape={dismiss}
+            className="flex-1"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            {children}
+          </View>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { EventType } from '../../../../domain/records/event';
+import { moveFocusTo } from '../../../services/device/focus';
+import { EVENT_ICONS } from '../../../theme/eventLooks';
+import IconButton from '../../ui/IconButton';
+import IconDisc from '../../ui/IconDisc';
+import Txt from '../../ui/Txt';
+
+interface SheetHeaderProps {
+  title: string;
+  childName: string;
+  type?: EventType;
+  /** The title takes the focus whenever this turns true. No field does, so no keyboard opens unasked. */
+  open: boolean;
+  onClose: () => void;
+}
+
+export default function SheetHeader({ title, childName, type, open, onClose }: SheetHeaderProps) {
+  const { t } = useTranslation();
+  const heading = useRef<View>(null);
+  useEffect(() => {
+    if (open && heading.current) moveFocusTo(heading.current);
+  }, [open]);
+
+  return (
+    <View className="flex-row items-center gap-3 pb-2 pl-5 pr-3">
+      {type && <IconDisc icon={EVENT_ICONS[type]} tone={type} />}
+      <View ref={heading} accessible role="heading" aria-level={1} tabIndex={-1} className="flex-1 web:outline-none">
+        <Txt variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Txt>
+        <Txt tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {t('forms:forChild', { name: childName })}
+        </Txt>
+      </View>
+      <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { EVENT_LIMITS, EVENT_TYPES, type EventOf, type EventType } from '../../domain/records/event';
+import { HOUR } from '../../domain/time/calendar';
+import type { Reader } from './connection';
+import { latestEvents } from './events';
+import { selectRecords } from './records';
+
+export interface ChildAt {
+  childId: string;
+  atMs: number;
+}
+
+export type LatestEntries = { [Type in EventType]?: EventOf<Type> };
+export type Feed = EventOf<'meal' | 'bottle'>;
+
+const LATEST_OF_EACH_TYPE = EVENT_TYPES.map(
+  (type) =>
+    `(SELECT rowid FROM events WHERE deleted = 0 AND child_id = (SELECT id FROM child) AND type = '${type}'
+      ORDER BY start_ms DESC, rowid DESC LIMIT 1)`,
+);
+
+/** A child's latest entry of each type, and the sleeps that have no end yet, oldest first. */
+export async function quickLogEntries(sql: Reader, childId: string) {
+  const events = await selectRecords(
+    sql,
+    'events',
+    `AND rowid IN (
+       WITH child (id) AS (VALUES (?))
+       SELECT rowid FROM events INDEXED BY events_running
+       WHERE deleted = 0 AND type = 'sleep' AND end_ms IS NULL AND child_id = (SELECT id FROM child)
+       UNION ALL VALUES ${LATEST_OF_EACH_TYPE.map((latest) => `(${latest})`).join()})
+     ORDER BY start_ms, rowid`,
+    [childId],
+  );
+  return {
+    latest: Object.fromEntries(events.map((event) => [event.type, event])) as LatestEntries,
+    running: events.filter((event): event is EventOf<'sleep'> => event.type === 'sleep' && !event.endAt),
+  };
+}
+
+/** What a child ate and drank up to a moment: the last meal, the last bottle, and all of the 24 hours before. */
+export async function feedsBefore(sql: Reader, { childId, atMs }: ChildAt) {
+  const [[meal], [bottle], within] = await Promise.all([
+    latestEvents(sql, { childId, type: 'meal', untilMs: atMs }),
+    latestEvents(sql, { childId, type: 'bottle', untilMs: atMs }),
+    selectRecords(
+      sql,
+      'events',
+      `AND child_id = ? AND type IN ('meal', 'bottle') AND start_ms BETWEEN ? AND ? ORDER BY start_ms DESC, rowid DESC`,
+      [childId, atMs - 24 * HOUR, atMs],
+    ),
+  ]);
+  return { meal, bottle, within: within as Feed[] };
+}
+
+/** The sleeps that could share time with one that starts at this moment. */
+export const sleepsAround = (sql: Reader, { childId, atMs }: ChildAt) =>
+  selectRecords(sql, 'events', `AND child_id = ? AND type = 'sleep' AND start_ms BETWEEN ? AND ? ORDER BY start_ms`, [
+    childId,
+    atMs - EVENT_LIMITS.sleepMs,
+    atMs + EVENT_LIMITS.sleepMs,
+  ]);
+
+const GROWTH_MEASURES = ['weightKg', 'heightCm', 'headCm'] as const;
+
+/** For each growth measure, the latest entry before a moment that has it, leaving out the entry being edited. */
+export async function previousGrowth(sql: Reader, { childId, atMs, exceptId }: ChildAt & { exceptId: string }) {
+  const found = GROWTH_MEASURES.map(async (measure) => {
+    const [event] = await selectRecords(
+      sql,
+      'events',
+      `AND child_id = ? AND type = 'growth' AND start_ms <= ? AND id != ? AND data ->> '${measure}' IS NOT NULL
+       ORDER BY start_ms DESC, rowid DESC LIMIT 1`,
+      [childId, atMs, exceptId],
+    );
+    return [measure, event];
+  });
+  return Object.fromEntries(await Promise.all(found)) as Partial<Record<GrowthMeasure, EventOf<'growth'>>>;
+}
+
+export type GrowthMeasure = (typeof GROWTH_MEASURES)[number];

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+
+import { checkEntry, type EntryProblem } from '../../domain/entries/check';
+import { isEdited, type EntryFields, type EntryValues } from '../../domain/entries/values';
+import type { EventType } from '../../domain/records/event';
+import type { Measure } from '../../domain/records/fields';
+import type { TypedAmount } from '../../domain/units/amounts';
+import { entryProblemText, savedText } from '../i18n/entryText';
+import { toastSaved } from '../services/toast';
+import { saveEdit } from '../store/entries';
+import { moveEntrySheet, type EntryStart } from '../store/entrySheet';
+import { saveRecord } from '../store/records';
+import { useAction } from './useAction';
+import { useEntryDraft } from './useEntryDraft';
+import { confirmDiscard } from './useLeaveGuard';
+import { useNow } from './useNow';
+
+/** What a form's body is given. */
+export interface EntryForm<Type extends EventType = EventType> extends EntryValues<Type> {
+  start: EntryStart;
+  now: number;
+  set(fields: Partial<EntryFields<Type>>): void;
+  typeAmount(measure: Measure, amount: TypedAmount): void;
+  typeFood(text: string): void;
+  problem(path: string): EntryProblem | undefined;
+  error(path: string): string | undefined;
+}
+
+const isAboutTime = ({ path }: EntryProblem) => path === 'startAt' || path === 'endAt';
+
+export function useEntryForm(start: EntryStart) {
+  const { id, child, initial, original } = start;
+  const [values, setValues] = useState(initial);
+  const [refusal, setRefusal] = useState<{ path: string; at: number }>();
+  const [changedAt, setChangedAt] = useState(0);
+  // The clock ticks once a minute, and a timer can be late.
+  const now = Math.max(useNow(), changedAt, refusal?.at ?? 0);
+  const edited = isEdited(initial, values);
+  const draft = useEntryDraft(start, values, edited);
+
+  // A wrong time is told at once; the rest waits for Save, so that no field is refused before it was reached.
+  const problems = checkEntry(values, { id, now, original }).problems.filter((one) => refusal || isAboutTime(one));
+  const problem = (path: string) => problems.find((one) => one.path === path);
+
+  function change(update: (current: EntryValues) => Partial<EntryValues>) {
+    setChangedAt(Date.now());
+    setValues((current) => ({ ...current, ...update(current) }));
+  }
+
+  const form: EntryForm = {
+    ...values,
+    start,
+    now,
+    set: (fields) => change((current) => ({ fields: { ...current.fields, ...fields } })),
+    typeAmount: (measure, amount) => change(({ typed }) => ({ typed: { ...typed, [measure]: amount } })),
+    typeFood: (typedFood) => change(() => ({ typedFood })),
+    problem,
+    error(path) {
+      const found = problem(path);
+      return found && entryProblemText(found);
+    },
+  };
+
+  function finish() {
+    draft.release();
+    moveEntrySheet('closing');
+  }
+
+  const save = useAction(async () => {
+    if (draft.isReleased()) return;
+    const at = Date.now();
+    const checked = checkEntry(values, { id, now: at, original });
+    if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
+    if (original && !edited) return finish();
+    const { record, undo } = await (original
+      ? saveEdit(original, checked.event, draft.keyToDrop)
+      : saveRecord('events', checked.event, draft.keyToDrop));
+    finish();
+    toastSaved(savedText(record, child.name, original !== undefined, at), undo);
+  });
+
+  /** Gives whether the form was closed. */
+  async function close(): Promise<boolean> {
+    if (save.busy || (edited && !(await confirmDiscard()))) return false;
+    finish();
+    return true;
+  }
+
+  async function resume() {
+    if (edited && !(await confirmDiscard())) return;
+    change(() => ({ typedFood: undefined, ...draft.offered }));
+    draft.taken();
+  }
+
+  return { form, refusal, save, close, draft, resume };
+}

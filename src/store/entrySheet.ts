@@ -1,0 +1,103 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { newValues, valuesOf, type EntryValues } from '../../domain/entries/values';
+import type { Child } from '../../domain/records/child';
+import type { DiaryEvent, EventType } from '../../domain/records/event';
+import type { Reader } from '../db/connection';
+import { findDraft, type DraftKey } from '../db/drafts';
+import { latestEvents } from '../db/events';
+import { findRecord } from '../db/records';
+import { t } from '../i18n/i18n';
+import { currentRegion } from '../i18n/region';
+import { onDiarySwitch } from '../services/currentDiary';
+import { hideToast, toast } from '../services/toast';
+import { readDiary } from './diaryApi';
+import { newId } from './records';
+import { addSlice, store } from './store';
+
+const RECENT_MEALS = 60;
+
+/** All that a form starts from. It is read before the sheet opens, so nothing arrives late and moves under a thumb. */
+export interface EntryStart {
+  /** The id that the event has, or will have. */
+  id: string;
+  child: Child;
+  initial: EntryValues;
+  /** The event being edited. */
+  original?: DiaryEvent;
+  draftKey: DraftKey;
+  draft?: EntryValues;
+  /** The foods of each recent meal, newest first. */
+  recentMeals: string[][];
+}
+
+interface SheetContent {
+  /** Tells one opening from the next. */
+  opening: string;
+  child: Child;
+  /** Missing while the type is being chosen. */
+  form?: EntryStart;
+}
+
+interface SheetState {
+  content: SheetContent | null;
+  /** `aside` keeps the form as it is, out of sight, while another screen is looked at. */
+  phase: 'open' | 'aside' | 'closing';
+}
+
+const slice = createSlice({
+  name: 'entrySheet',
+  initialState: { content: null, phase: 'closing' } as SheetState,
+  reducers: {
+    shown: (_, { payload }: PayloadAction<SheetContent>): SheetState => ({ content: payload, phase: 'open' }),
+    moved: (state, { payload }: PayloadAction<SheetState['phase']>) => ({ ...state, phase: payload }),
+    gone: (): SheetState => ({ content: null, phase: 'closing' }),
+  },
+});
+
+export const useEntrySheet = addSlice(slice).useValue;
+export const moveEntrySheet = (phase: SheetState['phase']) => void store.dispatch(slice.actions.moved(phase));
+export const removeEntrySheet = () => void store.dispatch(slice.actions.gone());
+
+onDiarySwitch(removeEntrySheet);
+
+async function readStart(sql: Reader, child: Child, type: EventType, now: number, original?: DiaryEvent) {
+  const childId = child.id;
+  const draftKey = { childId, slot: original?.id ?? type };
+  const [draft, [lastBottle], meals] = await Promise.all([
+    findDraft<EntryValues>(sql, draftKey),
+    type === 'bottle' ? latestEvents(sql, { childId, type }) : [],
+    type === 'meal' ? latestEvents(sql, { childId, type, count: RECENT_MEALS }) : [],
+  ]);
+  // Resuming changes to an older version of the event would quietly undo the newer one.
+  const outdated = original && draft?.values.fields.updatedAt !== original.updatedAt;
+  return {
+    id: original?.id ?? newId(),
+    child,
+    initial: original ? valuesOf(original) : newValues({ type, child, now, zone: currentRegion().zone, lastBottle }),
+    original,
+    draftKey,
+    draft: outdated ? undefined : draft?.values,
+    recentMeals: meals.map((meal) => meal.foods),
+  } satisfies EntryStart;
+}
+
+export interface EntryRequest {
+  childId: string;
+  /** With neither a type nor an event, the sheet offers the seven types. */
+  type?: EventType;
+  /** The event to edit. */
+  event?: DiaryEvent;
+}
+
+export function openEntry({ childId, event, type = event?.type }: EntryRequest): void {
+  const now = Date.now();
+  hideToast();
+  readDiary(async (sql) => {
+    const child = await findRecord(sql, 'children', childId);
+    return child && { opening: newId(), child, form: type && (await readStart(sql, child, type, now, event)) };
+  }).then(
+    (content) => content && store.dispatch(slice.actions.shown(content)),
+    () => toast(t('common:loadFailed'), { failed: true }),
+  );
+}
