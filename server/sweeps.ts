@@ -1,9 +1,10 @@
 import { HOUR } from '../domain/time/calendar';
+import { sweepAuth } from './auth/sweep';
 import { sweepRateLimits } from './rateLimit';
 import type { Services } from './services';
 
 /** Each removes what has expired, and is safe to run on several servers at once. */
-const SWEEPS: ((services: Services) => Promise<unknown>)[] = [sweepRateLimits];
+const SWEEPS: ((services: Services) => Promise<unknown>)[] = [sweepRateLimits, sweepAuth];
 
 export async function sweep(services: Services): Promise<void> {
   for (const each of SWEEPS) await each(services).catch((err: unknown) => services.log.error({ err }, 'sweep failed'));

@@ -52,4 +52,4 @@ export async function signIn(grant: Grant): Promise<void> {
   for (const diary of erase) await eraseDiary(diary);
 }
 
-export const hasChildren = async () => (await childrenIn(currentDiary().name)).length > 0;
+export const findsChildren = async () => (await childrenIn(currentDiary().name)).length > 0;

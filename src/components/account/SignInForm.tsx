@@ -97,7 +97,9 @@ export default function SignInForm() {
       ) : (
         <Button label={t('account:sendCode')} kind="main" {...press('send')} />
       )}
-      {passkeysWork() && <Button label={t('account:usePasskey')} icon="key-outline" kind="quiet" {...press('passkey')} />}
+      {passkeysWork() && (
+        <Button label={t('account:usePasskey')} icon="key-outline" kind="quiet" {...press('passkey')} />
+      )}
       <ErrorText message={errorOf('passkey')} />
     </View>
   );
