@@ -34,7 +34,14 @@ const OWNER_FIELDS = { children: 'childId', events: 'eventId', cards: 'cardId' }
 const owner = recordId.optional();
 const photoSchema = z.object({ id: recordId, eventId: owner, childId: owner, cardId: owner });
 const list = z.array(z.unknown()).nullish();
-const envelope = z.object({ format: z.int().min(1), children: list, events: list, cards: list, reports: list, photos: list });
+const envelope = z.object({
+  format: z.int().min(1),
+  children: list,
+  events: list,
+  cards: list,
+  reports: list,
+  photos: list,
+});
 
 /** Other programs write null for a field that has no value. */
 const withoutNulls = (value: unknown) =>

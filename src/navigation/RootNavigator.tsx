@@ -2,8 +2,9 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import ExpiryWatcher from '../components/account/ExpiryWatcher';
+import EntrySheet from '../components/entry/EntrySheet';
 import { useSettings } from '../store/store';
 import { palette } from '../theme/tokens';
 import { linking } from './linking';
@@ -18,11 +19,10 @@ export default function RootNavigator() {
   const { t } = useTranslation();
   const { welcomed } = useSettings();
   return (
-    // Titles can hold a child's name, which has no place in a browser's history.
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common:appName') }}>
-      <View className="flex-1">
+      <EntrySheet>
         <Stack.Navigator
-          initialRouteName={welcomed || !stackRoutes.Welcome ? 'Tabs' : 'Welcome'}
+          initialRouteName={welcomed ? 'Tabs' : 'Welcome'}
           screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
           screenOptions={{ headerShown: false }}
         >
@@ -31,7 +31,8 @@ export default function RootNavigator() {
             <Stack.Screen key={name} name={name} component={component as ComponentType} />
           ))}
         </Stack.Navigator>
-      </View>
+      </EntrySheet>
+      <ExpiryWatcher />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 
+import { useSelectedChild } from '../store/children';
+import { openEntry } from '../store/entrySheet';
 import { widths } from '../theme/tokens';
 import { tabRoutes } from './routes/all';
 import ScreenFrame from './ScreenFrame';
@@ -12,7 +14,8 @@ const Tabs = createBottomTabNavigator();
 export default function TabNavigator() {
   const rail = useWindowDimensions().width >= widths.railFrom;
   const navigation = useNavigation();
-  const add = () => navigation.navigate('ChildEditor');
+  const child = useSelectedChild();
+  const add = () => (child ? openEntry({ childId: child.id }) : navigation.navigate('ChildEditor'));
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} rail={rail} onAdd={add} />}

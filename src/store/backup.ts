@@ -40,7 +40,10 @@ export async function restoreDiary(): Promise<string | null> {
   const restored = await (await transfer()).restore(diary, new Uint8Array(await file.arrayBuffer()), offerDeleted);
   if (!restored) return null;
   const { missingPhotos, ...counts } = restored;
-  return sentences(t('settings:restored', counts), missingPhotos > 0 && t('settings:photosMissing', { count: missingPhotos }));
+  return sentences(
+    t('settings:restored', counts),
+    missingPhotos > 0 && t('settings:photosMissing', { count: missingPhotos }),
+  );
 }
 
 function causeOf(error: unknown): string {
@@ -55,7 +58,11 @@ function causeOf(error: unknown): string {
       return t('settings:refused.unknownChild', refusal);
     case 'badRecord': {
       const { list, position, problem } = refusal;
-      const place = t(problem.path ? 'settings:refused.badField' : 'settings:refused.badRecord', { list, position, field: problem.path });
+      const place = t(problem.path ? 'settings:refused.badField' : 'settings:refused.badRecord', {
+        list,
+        position,
+        field: problem.path,
+      });
       return `${place} ${problemText(problem)}`;
     }
     default:

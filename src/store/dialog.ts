@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 export interface Question<Value> {
   title: string;
   message?: string;
-  choices: { label: string; value: Value; kind?: 'main' | 'plain' | 'danger' }[];
+  choices: { label: string; value: Value; kind?: 'main' | 'plain' | 'quiet' | 'danger' }[];
   /** The words on the way out, if not "Cancel". */
   cancel?: string;
 }

@@ -5,24 +5,28 @@ export default {
   imperial: 'Imperial',
   unitsExample: 'Shown as {{weight}}, {{length}} and {{volume}}. Changing units never changes what is stored.',
   backup: 'Backup',
-  backupHint: 'Export makes one zip with every record and photo, and a spreadsheet of the entries. Restore adds such a file to this diary, and deletes nothing.',
+  backupHint:
+    'Export makes one zip with every record and photo, and a spreadsheet of the entries. Restore adds such a file to this diary, and deletes nothing.',
   export: 'Export',
   restore: 'Restore',
   exported: 'Exported as {{name}}.',
   exportFailed: 'The diary could not be exported. Check that the device has free space, then try again.',
   photosLeftOut_one: '{{count}} photo is not in it: it has not arrived on this device, or the zip reached 500 MB.',
-  photosLeftOut_other: '{{count}} photos are not in it: they have not arrived on this device, or the zip reached 500 MB.',
+  photosLeftOut_other:
+    '{{count}} photos are not in it: they have not arrived on this device, or the zip reached 500 MB.',
   deletedSince_one: 'Bring back {{count, number}} deleted record?',
   deletedSince_other: 'Bring back {{count, number}} deleted records?',
   deletedSinceHint: 'The file holds profiles, entries, cards or reports that have since been deleted from this diary.',
   bringBack: 'Bring back',
   leaveDeleted: 'Leave deleted',
-  restored: 'Restored: {{added, number}} added, {{updated, number}} updated, {{kept, number}} kept, {{skipped, number}} skipped.',
+  restored:
+    'Restored: {{added, number}} added, {{updated, number}} updated, {{kept, number}} kept, {{skipped, number}} skipped.',
   photosMissing_one: '{{count}} photo was not in the file.',
   photosMissing_other: '{{count}} photos were not in the file.',
   unchanged: 'Nothing was changed.',
   refused: {
-    notJson: 'This file is not a diary: it is neither a zip nor whole JSON text in UTF-8. Choose the zip that Export made, or its diary.json.',
+    notJson:
+      'This file is not a diary: it is neither a zip nor whole JSON text in UTF-8. Choose the zip that Export made, or its diary.json.',
     notADiary: 'This file is not a diary: it lacks a “format” number with lists of children and events.',
     newer: 'This file was made by a newer release. Update the app to restore it.',
     damaged: 'This zip is damaged, cut short or locked with a password.',

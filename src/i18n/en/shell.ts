@@ -14,7 +14,7 @@ export default {
     Products: { title: 'Products', detail: 'Formulas and their nutrition' },
     Pharmacies: { title: 'Pharmacy finder', detail: 'The nearest that stock them' },
     Coverage: { title: 'Coverage help', detail: 'Insurance and reimbursement' },
-    Settings: { title: 'Settings', detail: 'Units, account and backup' },
+    Settings: { title: 'Settings', detail: 'Units, account and backup', value: '{{units}} units, account and backup' },
   },
   trouble: {
     otherTab: {

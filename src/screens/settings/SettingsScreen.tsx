@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AccountSection from '../../components/account/AccountSection';
 import BackupSection from '../../components/settings/BackupSection';
 import Panel from '../../components/ui/Panel';
 import Screen from '../../components/ui/Screen';
@@ -32,6 +33,7 @@ export default function SettingsScreen() {
           </Txt>
         </Panel>
       </Section>
+      <AccountSection />
       <BackupSection />
       <Txt variant="caption" tone="faint" className="px-1">
         {t('settings:noAdvice')}

@@ -1,18 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import ChildSwitcher from '../../components/children/ChildSwitcher';
 import NoChildren from '../../components/children/NoChildren';
+import QuickLog from '../../components/entry/QuickLog';
+import DayEntries from '../../components/events/DayEntries';
+import Button from '../../components/ui/Button';
+import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import { useToday } from '../../hooks/useNow';
 import { dayText } from '../../i18n/dates';
-import { useSelectedChild } from '../../store/children';
+import { useChildren, useSelectedChild } from '../../store/children';
 
 export default function TodayScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const children = useChildren();
   const child = useSelectedChild();
   const today = useToday();
+
+  if (!child) {
+    return (
+      <Screen eyebrow={dayText(today, 'long')} title={t('common:today')}>
+        <Loaded query={children}>{() => <NoChildren />}</Loaded>
+      </Screen>
+    );
+  }
   return (
-    <Screen eyebrow={dayText(today, 'long')} title={child?.name ?? t('common:today')}>
-      {child === null && <NoChildren />}
+    <Screen
+      eyebrow={dayText(today, 'long')}
+      title={child.name}
+      heading={<ChildSwitcher child={child} />}
+      actions={
+        <Button
+          icon="card-account-details-outline"
+          label={t('today:card')}
+          aria-label={t('today:cards')}
+          onPress={() => navigation.navigate('ShowCard', { childId: child.id })}
+        />
+      }
+    >
+      <QuickLog child={child} />
+      <DayEntries child={child} day={today} />
     </Screen>
   );
 }

@@ -1,6 +1,14 @@
 import JSZip from 'jszip';
 
-import { BACKUP_LIMITS, BackupRefused, checkSize, photoPath, readDiaryFile, writeDiaryFile, type DiaryRecords } from '../../../domain/backup/diaryFile';
+import {
+  BACKUP_LIMITS,
+  BackupRefused,
+  checkSize,
+  photoPath,
+  readDiaryFile,
+  writeDiaryFile,
+  type DiaryRecords,
+} from '../../../domain/backup/diaryFile';
 import { eventsCsv } from '../../../domain/backup/eventsCsv';
 import { photoIdsOf } from '../../../domain/records/kinds';
 
@@ -16,7 +24,10 @@ const ENTRY_BYTES = 200;
 export async function packBackup({ records, readPhoto }: Backup): Promise<{ bytes: Uint8Array; leftOut: number }> {
   const zip = new JSZip();
   let room = BACKUP_LIMITS.archiveBytes;
-  for (const [name, text] of [['diary.json', writeDiaryFile(records)], ['events.csv', eventsCsv(records)]] as const) {
+  for (const [name, text] of [
+    ['diary.json', writeDiaryFile(records)],
+    ['events.csv', eventsCsv(records)],
+  ] as const) {
     const bytes = new TextEncoder().encode(text);
     zip.file(name, bytes, { compression: 'DEFLATE', compressionOptions: { level: 1 } });
     room -= bytes.length + ENTRY_BYTES;
@@ -34,7 +45,8 @@ export async function packBackup({ records, readPhoto }: Backup): Promise<{ byte
 const startsWith = (bytes: Uint8Array, ...start: number[]) => start.every((byte, index) => bytes[index] === byte);
 
 /** JSZip has no public field for the size that an entry says it unpacks to. */
-const unpackedSize = (entry: object) => (entry as { _data?: { uncompressedSize?: number } })._data?.uncompressedSize ?? 0;
+const unpackedSize = (entry: object) =>
+  (entry as { _data?: { uncompressedSize?: number } })._data?.uncompressedSize ?? 0;
 
 const openZip = (bytes: Uint8Array, checkCRC32: boolean) =>
   JSZip.loadAsync(bytes, { checkCRC32 }).catch(() => Promise.reject(new BackupRefused({ reason: 'damaged' })));
@@ -48,7 +60,10 @@ export async function unpackBackup(bytes: Uint8Array): Promise<Backup> {
   const [diary] = listing.file(/(^|\/)diary\.json$/);
   if (!diary) throw new BackupRefused({ reason: 'noDiaryInside' });
   checkSize(unpackedSize(diary), BACKUP_LIMITS.diaryBytes);
-  checkSize(Object.values(listing.files).reduce((sum, entry) => sum + unpackedSize(entry), 0), BACKUP_LIMITS.archiveBytes);
+  checkSize(
+    Object.values(listing.files).reduce((sum, entry) => sum + unpackedSize(entry), 0),
+    BACKUP_LIMITS.archiveBytes,
+  );
 
   const zip = await openZip(bytes, true);
   const folder = diary.name.slice(0, -'diary.json'.length);
@@ -56,7 +71,8 @@ export async function unpackBackup(bytes: Uint8Array): Promise<Backup> {
     records: readDiaryFile(await diary.async('uint8array')),
     async readPhoto(id) {
       const photo = await zip.file(folder + photoPath(id))?.async('uint8array');
-      if (photo && !startsWith(photo, 0xff, 0xd8, 0xff)) throw new BackupRefused({ reason: 'notAPhoto', file: photoPath(id) });
+      if (photo && !startsWith(photo, 0xff, 0xd8, 0xff))
+        throw new BackupRefused({ reason: 'notAPhoto', file: photoPath(id) });
       return photo ?? null;
     },
   };
