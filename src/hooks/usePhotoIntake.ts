@@ -7,11 +7,15 @@ import { addPhoto, forgetInterruptedPhotos, interruptedPhotos } from '../store/n
 export type PhotoProblem = ImportProblem | 'noCamera' | 'tooMany';
 export type PhotoAccess = 'camera' | 'library';
 
-interface PhotoIntakeOptions {
+export interface PhotoIntakeOptions {
   ids: string[];
   onChange: (ids: string[]) => void;
+  /** With 1, a new photo replaces the old. */
   max: number;
+  /** Awaited before the camera or the library opens: keep the form's draft here. */
   beforeLeave?: () => unknown;
+  /** True from when photos are chosen until `onChange` has had them, so that the form can hold Save. */
+  onAdding?: (adding: boolean) => void;
 }
 
 interface Outcome {
@@ -19,7 +23,7 @@ interface Outcome {
   denied?: PhotoAccess;
 }
 
-/** The ways in which photos reach a form. Where it holds one photo, a new one replaces it. */
+/** The ways in which photos reach a form. */
 export function usePhotoIntake(options: PhotoIntakeOptions) {
   // Adding takes a while, and the form goes on changing meanwhile.
   const latest = useRef(options);
@@ -39,8 +43,13 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
   const kept = () => (latest.current.max === 1 ? [] : latest.current.ids);
   const room = () => latest.current.max - kept().length;
 
+  function tellAdding(now: boolean) {
+    setAdding(now);
+    latest.current.onAdding?.(now);
+  }
+
   async function add(sources: PhotoSource[]): Promise<Outcome> {
-    setAdding(sources.length > 0);
+    tellAdding(sources.length > 0);
     const added: string[] = [];
     let problem: PhotoProblem | undefined;
     for (const source of sources) {
@@ -57,7 +66,7 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
     running.current = true;
     setOutcome({});
     setOutcome(await work().catch(failure));
-    setAdding(false);
+    tellAdding(false);
     running.current = false;
   }
 

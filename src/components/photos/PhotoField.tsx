@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PHOTO_RULES } from '../../../domain/photoSize';
-import { usePhotoIntake } from '../../hooks/usePhotoIntake';
+import { usePhotoIntake, type PhotoIntakeOptions } from '../../hooks/usePhotoIntake';
 import { openSystemSettings } from '../../services/device/systemSettings';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
@@ -13,19 +13,14 @@ import PhotoGallery from './PhotoGallery';
 
 const CameraCapture = lazy(() => import('./CameraCapture'));
 
-interface PhotoFieldProps {
+interface PhotoFieldProps extends PhotoIntakeOptions {
   label: string;
-  ids: string[];
-  onChange: (ids: string[]) => void;
-  /** With 1, a new photo replaces the old. */
-  max: number;
-  /** Awaited before the camera or the library opens: keep the form's draft here. */
-  beforeLeave?: () => unknown;
 }
 
-export default function PhotoField({ label, ids, onChange, max, beforeLeave }: PhotoFieldProps) {
+export default function PhotoField({ label, ...options }: PhotoFieldProps) {
+  const { ids, onChange, max } = options;
   const { t } = useTranslation();
-  const intake = usePhotoIntake({ ids, onChange, max, beforeLeave });
+  const intake = usePhotoIntake(options);
   const limits = { max, megabytes: PHOTO_RULES.sourceMegabytes, megapixels: PHOTO_RULES.sourceMegapixels };
   const howToAllow = t(openSystemSettings ? 'photos:allowInSettings' : 'photos:allowInBrowser');
   const count = max > 1 && ids.length > 0 ? t('photos:held', { held: ids.length, max }) : '';
