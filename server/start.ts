@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from './app';
 import type { Config } from './config';
+import { loadSamples } from './content/samples';
 import { openDatabase } from './db/open';
 import { createLog } from './log';
 import { createServices } from './services';
@@ -17,6 +18,7 @@ export async function startServer(config: Config): Promise<() => Promise<void>> 
   const log = createLog(config);
   const db = await openDatabase(config, log);
   const services = createServices(config, db, log);
+  if (config.sampleContent) await loadSamples(services);
   const server = createServer(getRequestListener(createApp(services).fetch));
   await once(server.listen(config.port, config.host), 'listening');
   const stopSweeps = startSweeps(services);

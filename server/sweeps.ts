@@ -1,10 +1,17 @@
 import { HOUR } from '../domain/time/calendar';
+import { sweepEditorSessions } from './admin/sessions';
 import { sweepAuth } from './auth/sweep';
+import { mailWaitingRequests } from './content/coverageRequests';
 import { sweepRateLimits } from './rateLimit';
 import type { Services } from './services';
 
-/** Each removes what has expired, and is safe to run on several servers at once. */
-const SWEEPS: ((services: Services) => Promise<unknown>)[] = [sweepRateLimits, sweepAuth];
+/** Each removes what has expired or retries what has failed, and is safe to run on several servers at once. */
+const SWEEPS: ((services: Services) => Promise<unknown>)[] = [
+  sweepRateLimits,
+  sweepAuth,
+  sweepEditorSessions,
+  mailWaitingRequests,
+];
 
 export async function sweep(services: Services): Promise<void> {
   for (const each of SWEEPS) await each(services).catch((err: unknown) => services.log.error({ err }, 'sweep failed'));

@@ -1,0 +1,17 @@
+import { expect } from '@playwright/test';
+
+import { button, field } from './app';
+import { codeFrom } from './signIn';
+
+export const EDITOR = 'editor@example.com';
+
+export const link = (page, name) => page.getByRole('link', { name, exact: true });
+
+/** `inbox` is as for `signIn`. */
+export async function signInAsEditor(page, inbox) {
+  await page.goto('/admin');
+  await field(page, 'E-mail').fill(EDITOR);
+  await field(page, 'Code').fill(await codeFrom(inbox, EDITOR, () => button(page, 'Send code').click()));
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+}

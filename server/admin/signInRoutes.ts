@@ -1,0 +1,73 @@
+import { Hono, type Context } from 'hono';
+import { html } from 'hono/html';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+
+import { emailAddress, signInCode } from '../../domain/api/auth';
+import { HOUR } from '../../domain/time/calendar';
+import { redeemCode, sendCode } from '../auth/codes';
+import { problemText } from '../content/problemText';
+import { Refusal } from '../errors';
+import { APP_NAME, page, type Html } from '../pages/page';
+import { clientAddress, spend } from '../rateLimit';
+import { fieldView, input } from './fields';
+import { typedIn, type AdminEnv } from './layout';
+import { SIGN_IN_PATH, startEditorSession } from './sessions';
+
+const ATTEMPTS = { name: 'adminSignIn', max: 60, windowMs: HOUR };
+
+function signInPage(c: Context, content: Html, status?: ContentfulStatusCode) {
+  const body = html`<main class="narrow">
+    <p class="muted">${APP_NAME}</p>
+    <h1>Editor sign-in</h1>
+    <form class="card" method="post" action="${SIGN_IN_PATH}" novalidate>${content}</form>
+  </main>`;
+  return page(c, 'Editor sign-in', body, status);
+}
+
+const emailForm = (typed?: string, error?: string) =>
+  html`${fieldView('email', { label: 'E-mail', control: input(html`type="email" autocomplete="email"`) }, typed, error)}
+    <p><button class="main">Send code</button></p>`;
+
+function codeForm(c: Context<AdminEnv>, email: string, error?: string) {
+  const where = c.var.config.smtpUrl
+    ? 'is on its way there'
+    : 'is in the server’s terminal, since it has no mail service';
+  const control = input(html`type="text" inputmode="numeric" autocomplete="one-time-code" autofocus`);
+  return html`<p>If ${email} is an editor’s address, a code ${where}.</p>
+    <input type="hidden" name="email" value="${email}" />
+    ${fieldView('code', { label: 'Code', control }, '', error)}
+    <p class="row"><button class="main">Sign in</button> <a class="button" href="${SIGN_IN_PATH}">Start again</a></p>`;
+}
+
+async function signIn(c: Context<AdminEnv>, email: string, typedCode: string | undefined) {
+  await spend(c.var, ATTEMPTS, clientAddress(c));
+  const isEditor = c.var.config.editorEmails.includes(email);
+  if (typedCode === undefined) {
+    if (isEditor) await sendCode(c.var, 'admin', email);
+    return signInPage(c, codeForm(c, email));
+  }
+  const { data: code } = signInCode.safeParse(typedCode);
+  if (!isEditor || !code || !(await redeemCode(c.var, 'admin', email, code))) {
+    return signInPage(c, codeForm(c, email, 'That code is wrong or has expired. Check it, or start again.'), 400);
+  }
+  await startEditorSession(c, email);
+  return c.redirect('/admin', 303);
+}
+
+export const signInRoutes = new Hono<AdminEnv>()
+  .use(async (c, next) => {
+    if (c.var.config.editorEmails.length > 0) return next();
+    return signInPage(c, html`<p>This server has no editors. Its owner names them in EDITOR_EMAILS.</p>`, 403);
+  })
+  .get('/', (c) => signInPage(c, emailForm()))
+  .post('/', async (c) => {
+    const typed = await typedIn(c);
+    const { data: email } = emailAddress.safeParse(typed.email);
+    if (!email) return signInPage(c, emailForm(typed.email, problemText({ path: 'email', code: 'notAnEmail' })), 400);
+    try {
+      return await signIn(c, email, typed.code);
+    } catch (error) {
+      if (error instanceof Refusal) return signInPage(c, emailForm(email, error.message), error.status);
+      throw error;
+    }
+  });

@@ -1,0 +1,37 @@
+export const EDITOR = 'editor@example.com';
+
+/** A browser on the admin screens of a stand-in server. It keeps its cookie and follows no redirect. */
+export function adminBrowser(server) {
+  let cookie = '';
+  async function send(path, init = {}, headers = {}) {
+    const response = await server.request(`/admin${path}`, {
+      redirect: 'manual',
+      headers: { Cookie: cookie, Origin: server.services.config.publicUrl, ...headers },
+      ...init,
+    });
+    cookie = response.headers.get('Set-Cookie')?.split(';')[0] ?? cookie;
+    return { status: response.status, headers: response.headers, text: await response.text() };
+  }
+  return {
+    cookie: () => cookie,
+    get: (path) => send(path),
+    /** `fields` is an object, or pairs where a name comes twice. */
+    post: (path, fields = {}, headers) => send(path, { method: 'POST', body: new URLSearchParams(fields) }, headers),
+    upload(name, text, fields = {}) {
+      const body = new FormData();
+      for (const [key, value] of Object.entries({ [name]: new Blob([text]), ...fields })) body.append(key, value);
+      return send(`/imports/${name}`, { method: 'POST', body });
+    },
+  };
+}
+
+/** Signs in with the code that a server with no mail service prints. */
+export async function signInEditor(server) {
+  const browser = adminBrowser(server);
+  const printed = jest.spyOn(console, 'log').mockImplementation(() => undefined);
+  await browser.post('/sign-in', { email: EDITOR });
+  const [code] = /\d{6}$/.exec(printed.mock.lastCall[0]);
+  printed.mockRestore();
+  const { headers } = await browser.post('/sign-in', { email: EDITOR, code });
+  return { ...browser, setCookie: headers.get('Set-Cookie') };
+}
