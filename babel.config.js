@@ -1,7 +1,10 @@
+// Jest loads modules with `require` alone. React Native's own sources are left to its preset, which they depend on.
+const requireInTests = {
+  exclude: /node_modules/,
+  plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'],
+};
+
 module.exports = (api) => ({
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-  // Jest loads modules with `require` alone.
-  plugins: api.env('test')
-    ? ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']
-    : [],
+  overrides: api.env('test') ? [requireInTests] : [],
 });

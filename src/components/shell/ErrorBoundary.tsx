@@ -9,7 +9,7 @@ export default class ErrorBoundary extends Component<PropsWithChildren, { failed
 
   static getDerivedStateFromError = () => ({ failed: true });
 
-  override componentDidCatch = (error: Error) => reportError(error);
+  override componentDidCatch = (error: Error) => reportError(error, 'render');
 
   override render() {
     return this.state.failed ? <Trouble reason="crash" onRetry={reloadAppAsync} /> : this.props.children;
