@@ -42,6 +42,6 @@ export const isOverdue = ({ start, end }: Span, now: number): boolean =>
 
 /** Whether two sleeps share any time. One that is still running lasts until now, unless it is overdue. */
 export function sleepsOverlap(one: Span, other: Span, now: number): boolean {
-  const endOf = (span: Span) => span.end ?? (isOverdue(span, now) ? span.start : Math.max(now, span.start + 1));
+  const endOf = (span: Span) => span.end ?? (isOverdue(span, now) ? span.start : Math.max(now, span.start) + 1);
   return one.start < endOf(other) && other.start < endOf(one);
 }
