@@ -66,7 +66,7 @@ export function fullest() {
       contacts: Array.from({ length: 5 }, (_, index) => ({
         name: textOf(60, `Name${index}n`),
         relationship: textOf(40, `kin${index}n`),
-        phone: `+44 (0) 20 - 7946 - 095${index} extension 123456`,
+        phone: `+44 (0) 20 - 7946 - 095${index} extension 12345`,
       })),
       formulaName: textOf(120, 'formula'),
     },

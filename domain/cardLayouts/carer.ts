@@ -13,23 +13,25 @@ interface Scale {
 
 /** From this width a heading stands beside its text. */
 const WIDE = 440;
-const HEADING_COLUMN = 104;
+/** In body types. */
+const HEADING_COLUMN = 7.5;
+const ALLERGEN_BORDER = 3;
 const LIST_MARKER = /^(\s*)(\d{1,2}[.)]|[-–*•])\s+(\S.*)$/;
 
 /** Typed text, line by line. A step keeps its own number or dash, and hangs from it. */
-function typedLines(text: string, size: number, bold = false): (Shape | Prose)[] {
+function typedLines(text: string, size: number): (Shape | Prose)[] {
   return text.split(/\r\n?|[\n\u2028\u2029]/).flatMap((line, index, lines): (Shape | Prose)[] => {
     if (!line.trim()) return lines[index - 1]?.trim() ? [stack({ minHeight: size * 0.3 })] : [];
     const [, indent, marker, step] = LIST_MARKER.exec(line) ?? [];
-    if (!marker || !step) return [{ kind: 'prose', text: line, draw: (part) => words(part, size, { bold }) }];
+    if (!marker || !step) return [{ kind: 'prose', text: line, draw: (part) => words(part, size) }];
     const draw = (part: string, runsOn: boolean) =>
       row(
         { paddingLeft: indent ? size * 1.5 : 0 },
         stack(
-          { width: size * (0.5 + marker.length * 0.5) },
+          { width: size * (marker.length > 2 ? 2 : 1.5) },
           !runsOn && words(marker, size, { bold: true, color: INKS.red }),
         ),
-        fill(words(part, size, { bold })),
+        fill(words(part, size)),
       );
     return [{ kind: 'prose', text: step, draw }];
   });
@@ -41,40 +43,53 @@ function header({ card, child, photoUri, wording: { say, day, weight } }: CardSu
     child.birthDate && say('born', { date: day(child.birthDate) }),
     card.weightKg && say(weighed ? 'weighed' : 'weight', { weight: weight(card.weightKg), ...weighed }),
   ].filter(Boolean);
+  const risks = [card.hadAnaphylaxis && say('anaphylaxis'), card.hasAsthma && say('asthma')].filter(Boolean);
   const side = size * 7.5;
   const isShort = naturalWidth(words(child.name, size * 2.6, { bold: true })) < width - (photoUri ? side + size : 0);
   return row(
-    { gap: size, alignItems: 'center' },
+    { gap: size, alignItems: 'flex-start' },
     stack(
       { flex: 1, gap: size * 0.3 },
       alertHeading(say('heading'), size * 1.1),
       words(child.name, size * (isShort ? 2.6 : 1.7), { bold: true }),
       card.title && words(card.title, size, { bold: true, color: INKS.grey }),
       facts.length > 0 && words(facts.join(width < WIDE ? '\n' : '  •  '), size * 0.9, { color: INKS.grey }),
+      risks.length > 0 && words(risks.join('  •  '), size, { bold: true, color: INKS.red }),
     ),
     photoUri && { kind: 'picture', uri: photoUri, side, radius: size },
   );
 }
 
-/** The allergens as large as a third of the page allows; a very long list gets a line each. */
+/** Sizes for the allergens, largest first, each with the most height that they may take. Both are in body types. */
+const TAG_SIZES = [
+  { type: 2.6, height: 4.5 },
+  { type: 2.1, height: 8 },
+  { type: 1.7, height: 11 },
+  { type: 1.4, height: 14 },
+  { type: 1.15, height: 24 },
+];
+
+/** The allergens as large as is sensible, then their notes. A very long list gets a line for each. */
 function allergenRows({ card }: CardSubject, { width, size }: Scale): Shape[] {
-  const inner = width - size * 2.6;
-  const keepsWordsWhole = (type: number) =>
-    card.allergens
-      .flatMap((allergen) => allergen.split(' '))
-      .every((word) => naturalWidth(allergenTags([word], type)) <= inner);
-  const tags = [2.6, 2.1, 1.7, 1.4, 1.2]
-    .filter((ratio, index, all) => index === all.length - 1 || keepsWordsWhole(size * ratio))
-    .map((ratio) => ({ ratio, shape: allergenTags(card.allergens, size * ratio) }))
-    .find(({ ratio, shape }) => heightOf(shape, inner) <= size * (ratio > 2.1 ? 4.5 : 25 - ratio * 8))?.shape;
-  return card.allergens.reduce<Shape[]>(
-    (rows, allergen) => {
-      const note = noteOn(card, allergen);
-      if (tags) return note ? [...rows, words(note, size, { lead: `${allergen}:` })] : rows;
-      const entry = fill(words(allergen, size * 1.15, { bold: true }), note && words(note, size));
-      return [...rows, row({ gap: size * 0.5 }, words('•', size * 1.15, { color: INKS.red }), entry)];
-    },
-    tags ? [tags] : [],
+  const inner = width - 2 * (size + ALLERGEN_BORDER);
+  const tagsOf = (names: string[], type: number) => allergenTags(names, size * type, INKS.white);
+  const fitting = TAG_SIZES.find(
+    ({ type, height }) =>
+      card.allergens.every((allergen) => naturalWidth(tagsOf([allergen], type)) <= inner) &&
+      fitsIn(tagsOf(card.allergens, type), { width: inner, height: size * height }),
+  );
+  const entries = card.allergens.map((allergen) => ({ allergen, note: noteOn(card, allergen) }));
+  if (fitting) {
+    const notes = entries.flatMap(({ allergen, note }) => (note ? [words(note, size, { lead: `${allergen}:` })] : []));
+    return [tagsOf(card.allergens, fitting.type), ...notes];
+  }
+  const type = size * (entries.length > 6 ? 1.15 : 1.5);
+  return entries.map(({ allergen, note }) =>
+    row(
+      { gap: size * 0.5 },
+      words('•', type, { color: INKS.red }),
+      fill(words(allergen, type, { bold: true }), note && words(note, size)),
+    ),
   );
 }
 
@@ -84,17 +99,18 @@ function sectionsOf(subject: CardSubject, scale: Scale): Section[] {
   const title = (phrase: CardPhrase, continued: boolean) =>
     continued ? wording.say('continued', { heading: wording.say(phrase) }) : wording.say(phrase);
 
-  const risks = [card.hadAnaphylaxis && wording.say('anaphylaxis'), card.hasAsthma && wording.say('asthma')].filter(
-    Boolean,
-  );
   const allergens: Section = {
-    rows: [
-      ...allergenRows(subject, scale),
-      ...(risks.length > 0 ? [words(risks.join('  •  '), size * 1.1, { bold: true, color: INKS.red })] : []),
-    ],
+    rows: allergenRows(subject, scale),
     frame: (rows, continued) =>
       stack(
-        { ...padding(size * 0.9, size), gap: size * 0.55, borderWidth: 3, borderRadius: size, borderColor: INKS.red },
+        {
+          ...padding(size * 0.9, size),
+          gap: size * 0.55,
+          borderWidth: ALLERGEN_BORDER,
+          borderRadius: size,
+          borderColor: INKS.red,
+          backgroundColor: INKS.tint,
+        },
         label(title('allergicTo', continued), size * 1.1, INKS.red),
         ...rows,
       ),
@@ -107,10 +123,14 @@ function sectionsOf(subject: CardSubject, scale: Scale): Section[] {
       const body = (style = {}) => stack({ gap: size * 0.3, ...style }, ...placed);
       return width < WIDE
         ? stack({ gap: size * 0.35 }, heading, body())
-        : row({ gap: size }, stack({ width: HEADING_COLUMN, paddingTop: size * 0.12 }, heading), body({ flex: 1 }));
+        : row(
+            { gap: size },
+            stack({ width: size * HEADING_COLUMN, paddingTop: size * 0.12 }, heading),
+            body({ flex: 1 }),
+          );
     },
   });
-  const textWidth = width < WIDE ? width : width - HEADING_COLUMN - size;
+  const textWidth = width < WIDE ? width : width - size * (HEADING_COLUMN + 1);
   const details = [
     section('reactions', typedLines(card.reactions, size)),
     section('plan', typedLines(card.actionPlan, size)),
@@ -176,7 +196,7 @@ function image(subject: CardSubject): Drawing {
 /** One page in the largest type that allows it, else as many as it takes. */
 function pages(subject: CardSubject, paper: Paper): Shape[] {
   const room = withSpare(printableArea(paper));
-  const single = [16, 14, 13, 12, 11, 10]
+  const single = [18, 16, 14, 13, 12, 11, 10]
     .map((size) => onOnePage(subject, { width: room.width, size }))
     .find((page) => fitsIn(page, room));
   const scale = { width: room.width, size: 11 };

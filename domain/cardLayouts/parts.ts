@@ -1,7 +1,7 @@
 // What the three layouts have in common.
 import { INKS } from '../paper';
 import type { CardContact } from '../records/card';
-import { fitsIn, heightOf, naturalWidth } from './measure';
+import { fitsIn, naturalWidth } from './measure';
 import { fill, padding, row, stack, words, type Box, type BoxStyle, type Drawing, type Shape } from './shapes';
 
 const POINTS_PER_MM = 72 / 25.4;
@@ -20,7 +20,7 @@ const alertMark = (side: number) =>
     {
       width: side,
       minHeight: side,
-      borderWidth: side / 11,
+      borderWidth: side / 9,
       borderRadius: side / 2,
       borderColor: INKS.red,
       alignItems: 'center',
@@ -36,7 +36,7 @@ export const alertHeading = (text: string, size: number) =>
     fill(label(text, size, INKS.red)),
   );
 
-export const allergenTags = (allergens: string[], size: number) =>
+export const allergenTags = (allergens: string[], size: number, ground: string = INKS.tint) =>
   row(
     { flexWrap: 'wrap', gap: size * 0.28 },
     ...allergens.map((allergen) =>
@@ -44,10 +44,10 @@ export const allergenTags = (allergens: string[], size: number) =>
         {
           ...padding(size * 0.16, size * 0.42),
           maxWidth: '100%',
-          borderWidth: Math.max(1.25, size / 12),
+          borderWidth: size < 14 ? 1 : 1.5,
           borderRadius: size * 0.36,
           borderColor: INKS.red,
-          backgroundColor: INKS.tint,
+          backgroundColor: ground,
         },
         words(allergen, size, { bold: true }),
       ),
@@ -72,20 +72,20 @@ export const ruled = (style: BoxStyle, ...children: Parameters<typeof fill>) =>
 
 const IMAGE_MARGIN = 6;
 
+const cardHeightAt = (width: number) => (width * CARD.height) / CARD.width;
+
 /** A card's outline on a white ground, at least a credit card's shape. */
 function cardImage(face: Shape, width: number): Drawing {
   const outline = stack({ flexGrow: 1, borderWidth: 2.5, borderRadius: 12, borderColor: INKS.red }, face);
-  const ground = { ...padding(IMAGE_MARGIN), minHeight: (width * CARD.height) / CARD.width };
+  const ground = { ...padding(IMAGE_MARGIN), minHeight: cardHeightAt(width) };
   return { width, shape: stack(ground, outline) };
 }
 
-/** The narrowest drawing, and so the largest type, that keeps a credit card's shape. Past the widest, it grows down. */
-export function cardShaped(faces: Shape[], widths: [number, ...number[]]): Drawing {
-  const drawings = widths.flatMap((width) => faces.map((face) => cardImage(face, width)));
-  const keepsShape = ({ shape, width }: Drawing) =>
-    fitsIn(shape, { width, height: (width * CARD.height) / CARD.width });
-  const stretch = ({ shape, width }: Drawing) => heightOf(shape, width) / width;
-  return drawings.find(keepsShape) ?? drawings.reduce((best, next) => (stretch(next) < stretch(best) ? next : best));
+/** The narrowest drawing, and so the largest type, that keeps a credit card's shape. At the widest it grows down. */
+export function cardShaped(face: Shape, width: number, widest: number): Drawing {
+  const drawing = cardImage(face, width);
+  const keepsShape = fitsIn(drawing.shape, { width, height: cardHeightAt(width) });
+  return keepsShape || width >= widest ? drawing : cardShaped(face, width + 10, widest);
 }
 
 /** The inside of a card, with its foot held to the bottom edge. */

@@ -52,17 +52,17 @@ function allergenBlock({ allergens }: Order, size: number): Shape[] {
     return remark ? [words(remark, 9, { lead: `${name}:` })] : [];
   });
   const names = allergens.map(({ name }) => name);
-  return [stack({ gap: 2 }, allergenTags(names, size), ...remarks)];
+  return [allergenTags(names, size), ...(remarks.length > 0 ? [stack({ gap: 1 }, ...remarks)] : [])];
 }
 
 const opening = (order: Order): Shape[] => [
-  line(order, (language) => alertHeading(SENTENCES[language].heading, 12)),
+  line(order, (language) => alertHeading(SENTENCES[language].heading, 11)),
   line(order, (language) => words(SENTENCES[language].lead, 9.5, { bold: true })),
 ];
 
 const request = (order: Order): Shape =>
-  stack(
-    { gap: 2, paddingTop: 2 },
+  ruled(
+    { gap: 2, paddingTop: 4 },
     ...(['ingredients', 'utensils', 'unsure'] as const).map((part) =>
       line(order, (language) => words(SENTENCES[language][part], 9)),
     ),
@@ -78,15 +78,18 @@ function faceOf(order: Order, size: number, inset: number): Shape {
 
 /** A list that is longer than a page runs on, and each page repeats the request. */
 function longList(order: Order, paper: Paper): Shape[] {
-  const section = { rows: allergenLines(order, 11), frame: (rows: Shape[]) => stack({ gap: 5 }, ...rows) };
+  const section = { rows: allergenLines(order, 9.5), frame: (rows: Shape[]) => stack({ gap: 2 }, ...rows) };
   return paginate([section], withSpare(printableArea(paper)), (sections, page, pages) =>
     stack(
-      { ...padding(14), gap: 6, borderWidth: 2.5, borderRadius: 12, borderColor: INKS.red },
+      { ...padding(10, 14), gap: 4, borderWidth: 2.5, borderRadius: 12, borderColor: INKS.red },
       ...opening(order),
       ...sections,
-      ruled({}, request(order)),
+      pages > 1 &&
+        line(order, (language) =>
+          words(`${page} / ${pages}  ${SENTENCES[language].allPages}`, 11, { bold: true, color: INKS.red }),
+        ),
+      request(order),
       dateLine(order),
-      pages > 1 && words(`${page} / ${pages}`, 11, { bold: true }),
     ),
   );
 }
@@ -105,15 +108,14 @@ function orderOf({ card, language, updatedOn, wording }: CardSubject): Order {
 export function restaurantLayout(subject: CardSubject): CardLayout {
   const order = orderOf(subject);
   const isBilingual = order.languages.length > 1;
-  const sizes = order.allergens.length > 6 ? [12] : order.allergens.length > 2 ? [14] : [18, 15];
-  const faces = sizes.map((size) => faceOf(order, size, 13));
+  const size = order.allergens.length > 6 ? 12 : isBilingual ? 15 : 17;
 
   const pages = (paper: Paper) => {
-    const content = faceOf(order, order.allergens.length > 6 ? 11 : 13, INSET);
+    const content = faceOf(order, size - 2, INSET);
     const isNarrow = !isBilingual && printedHeight(content, CARD.width) <= TALLEST_NARROW_CARD;
     const hint = subject.wording.say(isBilingual ? 'cutAndFold' : 'cutOut');
     const sheet = sheetOfCopies(content, isNarrow ? 1 : 2, hint, paper);
     return sheet ? [sheet] : longList(order, paper);
   };
-  return { image: cardShaped(faces, isBilingual ? [400, 440, 480] : [300, 340, 380, 420]), pages };
+  return { image: cardShaped(faceOf(order, size, 14), isBilingual ? 450 : 300, 500), pages };
 }

@@ -5,7 +5,8 @@ import { FOOD_NAMES } from './foodNames';
 
 export type KitchenLanguage = CardLanguage | 'en';
 
-type Sentence = 'heading' | 'lead' | 'ingredients' | 'utensils' | 'unsure' | 'note' | 'asTyped' | 'updated';
+type Sentence =
+  'heading' | 'lead' | 'ingredients' | 'utensils' | 'unsure' | 'note' | 'asTyped' | 'allPages' | 'updated';
 
 /** "This person" suits a child, or an adult who carries their own card. */
 export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
@@ -17,6 +18,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'If you are not sure, please say so. Thank you.',
     note: 'Note:',
     asTyped: '',
+    allPages: 'Please read every page.',
     updated: 'Updated',
   },
   es: {
@@ -27,6 +29,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'Si tiene dudas, por favor, avise. Gracias.',
     note: 'Nota (sin traducir):',
     asTyped: '(sin traducir)',
+    allPages: 'Lea todas las páginas.',
     updated: 'Actualizada el',
   },
   fr: {
@@ -38,6 +41,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'En cas de doute, veuillez le signaler. Merci.',
     note: 'Note (non traduite)\u00a0:',
     asTyped: '(non traduit)',
+    allPages: 'Veuillez lire toutes les pages.',
     updated: 'Mise à jour le',
   },
   de: {
@@ -49,6 +53,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'Wenn Sie unsicher sind, sagen Sie es bitte. Danke.',
     note: 'Hinweis (nicht übersetzt):',
     asTyped: '(nicht übersetzt)',
+    allPages: 'Bitte alle Seiten lesen.',
     updated: 'Stand:',
   },
   it: {
@@ -59,6 +64,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'In caso di dubbio, per favore avvisate. Grazie.',
     note: 'Nota (non tradotta):',
     asTyped: '(non tradotto)',
+    allPages: 'Leggete tutte le pagine.',
     updated: 'Aggiornamento:',
   },
   pt: {
@@ -69,6 +75,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'Em caso de dúvida, por favor avise. Agradecemos.',
     note: 'Nota (sem tradução):',
     asTyped: '(sem tradução)',
+    allPages: 'Leia todas as páginas.',
     updated: 'Atualizado em',
   },
   nl: {
@@ -79,6 +86,7 @@ export const SENTENCES: Record<KitchenLanguage, Record<Sentence, string>> = {
     unsure: 'Twijfelt u? Zeg het dan alstublieft. Dank u wel.',
     note: 'Opmerking (niet vertaald):',
     asTyped: '(niet vertaald)',
+    allPages: 'Lees alle pagina’s.',
     updated: 'Bijgewerkt op',
   },
 };

@@ -42,7 +42,7 @@ function headline({ child, wording }: CardSubject, allergens: Shape): Shape {
 
 /** From the largest to the tightest. */
 const allergenChoices = ({ card }: CardSubject): Shape[] => [
-  ...[22, 18, 15, 12, 10].map((size) => allergenTags(card.allergens, size)),
+  ...[28, 22, 19, 16, 14, 12, 10].map((size) => allergenTags(card.allergens, size)),
   ...[10, 9].map((size) => allergenRun(card.allergens, size)),
 ];
 
@@ -75,10 +75,10 @@ function pointer({ card, wording }: CardSubject, { contacts }: Details): string 
 export function walletLayout(subject: CardSubject): CardLayout | null {
   const { card, updatedOn, wording } = subject;
   const date = smallPrint(wording.say('updated', { date: wording.day(updatedOn) }));
-  const front = allergenChoices(subject)
-    .map((allergens) => face(INSET, headline(subject, allergens), date))
-    .find(fitsCard);
-  if (!front) return null;
+  const frontOf = (allergens: Shape) => face(INSET, headline(subject, allergens), date);
+  const allergens = allergenChoices(subject).find((choice) => fitsCard(frontOf(choice)));
+  if (!allergens) return null;
+  const front = frontOf(allergens);
 
   const bare: Details = { medication: false, contacts: [] };
   const backOf = (details: Details, size: number) => {
@@ -93,16 +93,17 @@ export function walletLayout(subject: CardSubject): CardLayout | null {
   const rest = pointer(subject, details);
 
   const foot = row({ gap: 8 }, fill(rest && words(rest, 9, { bold: true })), date);
-  const faces = allergenChoices(subject).map((allergens) =>
-    face(13, stack({ gap: 7 }, headline(subject, allergens), hasDetails && detailLines(subject, details, 11)), foot),
-  );
+  // The image holds both sides and is wider, so a short list can be larger on it.
+  const large = allergenTags(card.allergens, 21);
+  const shown = hasDetails && naturalWidth(large) <= 2 * TEXT_WIDTH ? large : allergens;
+  const body = stack({ gap: 7 }, headline(subject, shown), hasDetails && detailLines(subject, details, 11));
 
   // With nothing for the back, both sides show the allergens.
   const back = hasDetails || rest ? side : front;
   const fold = { borderLeftWidth: 0.75, borderStyle: 'dotted', borderColor: INKS.rule } as const;
   const opened = row({ flexGrow: 1 }, fill(front), stack({ flex: 1, ...fold }, back));
   return {
-    image: cardShaped(faces, [280, 340, 400, 440, 480, 540]),
+    image: cardShaped(face(13, body, foot), 260, 560),
     pages: (paper) => [sheetOfCopies(opened, 2, wording.say('cutAndFold'), paper) ?? opened],
   };
 }
