@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Image, PixelRatio, Platform, StyleSheet, Text } from 'react-native';
+import { Image, PixelRatio, Platform, Text } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { Provider } from 'react-redux';
 
@@ -55,7 +55,7 @@ async function showPanel({ card, child } = usual(), beforeShare = async () => ca
 }
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const stage = () => screen.UNSAFE_getByProps({ collapsable: false });
+const stage = () => screen.getByTestId('card-stage', { includeHiddenElements: true });
 const someFrames = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 
 async function sharedFile() {
@@ -68,9 +68,8 @@ test('the image is captured once it is laid out and its photo has loaded, whatev
   usePhotoUri.mockReturnValue('file:///photo.jpg');
   const onShared = await showPanel(usual({ photoId: PHOTO_ID }));
   await press('Share image');
-  expect(StyleSheet.flatten(stage().props.style).backgroundColor).toBe('#ffffff');
-  const [widthHolder] = screen.UNSAFE_getAllByProps({ pointerEvents: 'none', 'aria-hidden': true }).slice(-1);
-  expect(StyleSheet.flatten(widthHolder.props.style).width * PixelRatio.get()).toBe(1440);
+  expect(stage()).toHaveProp('collapsable', false);
+  expect(stage()).toHaveStyle({ backgroundColor: '#ffffff', width: 1440 / PixelRatio.get() });
   const sized = stage()
     .findAllByType(Text)
     .filter(({ props }) => props.style.fontSize);

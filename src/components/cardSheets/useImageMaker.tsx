@@ -52,10 +52,15 @@ export function useImageMaker(): ImageMaker {
   }
 
   const stage = job && (
-    <View aria-hidden pointerEvents="none" style={{ position: 'absolute', top: 0, left: -10_000, width: job.width }}>
-      <View ref={view} collapsable={false} onLayout={job.onStep} style={{ backgroundColor: INKS.white }}>
-        <ShapeView shape={job.drawing.shape} scale={job.width / job.drawing.width} onPictureLoad={job.onStep} />
-      </View>
+    <View
+      ref={view}
+      testID="card-stage"
+      aria-hidden
+      collapsable={false}
+      onLayout={job.onStep}
+      style={{ position: 'absolute', top: 0, left: -10_000, width: job.width, backgroundColor: INKS.white }}
+    >
+      <ShapeView shape={job.drawing.shape} scale={job.width / job.drawing.width} onPictureLoad={job.onStep} />
     </View>
   );
   return { stage, makeImage };
