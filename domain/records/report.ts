@@ -5,7 +5,7 @@ import { EVENT_TYPES } from './event';
 import { calendarDate, instant, recordBase, recordId, text } from './fields';
 
 export const REPORT_STATUSES = ['draft', 'sending', 'sent', 'failed'] as const;
-export const MAIL_FAILURES = ['noMailService', 'mailUnreachable', 'mailRefused', 'interrupted'] as const;
+export const MAIL_FAILURES = ['mailNotSetUp', 'mailFailed', 'addressRefused', 'interrupted'] as const;
 export const REPORT_LIMITS = { days: 366, entries: 2500 } as const;
 
 /** Longer than any attempt to send. A report that has been `sending` for this long was interrupted. */
@@ -23,6 +23,8 @@ export const reportSchema = z
     status: z.enum(REPORT_STATUSES).default('draft'),
     /** Why `status` is `failed`. */
     failure: z.enum(MAIL_FAILURES).optional(),
+    /** When the latest attempt to e-mail it began. */
+    attemptAt: instant.optional(),
     createdAt: instant,
   })
   .superRefine(({ from, to }, context) => {
@@ -37,6 +39,6 @@ export type MailFailure = (typeof MAIL_FAILURES)[number];
 
 /** The report as it stands at `now`, whether or not its server lived to record how the sending ended. */
 export function reportAsOf(report: Report, now: number): Report {
-  const lapsed = report.status === 'sending' && Math.abs(now - Date.parse(report.updatedAt)) > SENDING_LIMIT_MS;
-  return lapsed ? { ...report, status: 'failed', failure: 'interrupted' } : report;
+  const recent = report.attemptAt && Math.abs(now - Date.parse(report.attemptAt)) <= SENDING_LIMIT_MS;
+  return report.status === 'sending' && !recent ? { ...report, status: 'failed', failure: 'interrupted' } : report;
 }

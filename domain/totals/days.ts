@@ -68,3 +68,8 @@ export function countSeverities(events: DiaryEvent[], from: Day, to: Day): { sev
     count: symptoms.filter((symptom) => symptom.severity === severity).length,
   }));
 }
+
+export const RANGE_CHOICES = [7, 14, 30] as const;
+
+/** `count` days that end with `today`. */
+export const lastDays = (count: number, today: Day) => ({ from: shiftDay(today, 1 - count), to: today });

@@ -48,10 +48,11 @@ export interface GrowthPoint {
   atVisit: boolean;
 }
 
+/** One measure's points, oldest first. */
 export const growthLine = (entries: EventOf<'growth'>[], measure: GrowthMeasure, axis: TimeAxis): GrowthPoint[] =>
-  entries
+  [...entries]
+    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))
     .flatMap((entry) => {
       const value = entry[measure];
       return value === undefined ? [] : [{ at: axis.at(startDayOf(entry)), value, atVisit: entry.atVisit }];
-    })
-    .sort((a, b) => a.at - b.at);
+    });

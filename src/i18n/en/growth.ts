@@ -1,1 +1,15 @@
-export default {} as const;
+export default {
+  title: 'Growth',
+  add: 'Add measurement',
+  empty: 'No measurements yet.',
+  emptyHint: 'Add a weight, height or head circumference, from home or from a medical visit.',
+  measure: { weightKg: 'Weight', heightCm: 'Height', headCm: 'Head circumference' },
+  column: { date: 'Date', weightKg: 'Weight', heightCm: 'Height', headCm: 'Head' },
+  chartTitle: '{{measure}}, {{unit}}',
+  chartLabel_one: '{{measure}} chart: one measurement, {{last}}',
+  chartLabel_other: '{{measure}} chart: {{count}} measurements, from {{first}} to {{last}}',
+  axis: { weeks: 'Age in weeks', months: 'Age in months', years: 'Age in years', date: 'Date' },
+  visit: 'Medical visit',
+  table: 'Measurements',
+  edit: 'Edit {{entry}}',
+} as const;

@@ -1,1 +1,16 @@
-export default {} as const;
+export default {
+  title: 'History',
+  child: 'Child',
+  search: 'Search',
+  searchHint: 'Notes, foods, symptoms',
+  filters: 'Filters',
+  filtersOn: 'Filters, {{count}} on',
+  types: 'Entry types',
+  from: 'From',
+  to: 'To',
+  clear: 'Clear filters',
+  empty: 'Nothing is logged yet.',
+  emptyHint: 'Entries appear here, newest first. Tap Add to log one.',
+  noMatch: 'No entries match.',
+  noMatchHint: 'Try other words, types or dates.',
+} as const;

@@ -1,5 +1,12 @@
+import { lazy } from 'react';
+
 import type { Routes, TabRoutes } from './types';
 
-export const insightTabs = {} satisfies TabRoutes;
+export const insightTabs = {
+  History: { path: 'history', component: lazy(() => import('../../screens/history/HistoryScreen')) },
+  Charts: { path: 'charts', component: lazy(() => import('../../screens/charts/ChartsScreen')) },
+} satisfies TabRoutes;
 
-export default {} satisfies Routes;
+export default {
+  Growth: { path: 'growth', component: lazy(() => import('../../screens/growth/GrowthScreen')) },
+} satisfies Routes;

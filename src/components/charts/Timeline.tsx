@@ -1,0 +1,54 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { DaySummary } from '../../../domain/totals/days';
+import { CLOCK_MINUTES } from '../../../domain/totals/sleep';
+import { currentRegion } from '../../i18n/region';
+import Panel from '../ui/Panel';
+import Txt from '../ui/Txt';
+import AxisLabels from './AxisLabels';
+import TimelineMark, { MARKED_TYPES } from './TimelineMark';
+import TimelineRow, { clockText } from './TimelineRow';
+
+interface TimelineProps {
+  days: DaySummary[];
+}
+
+/** The hours are labelled again after this many rows, so that they are always in sight. */
+const ROWS_PER_AXIS = 7;
+
+/** A row for each day, newest first, from midnight to midnight. */
+export default function Timeline({ days }: TimelineProps) {
+  const { t } = useTranslation();
+  const region = currentRegion();
+  const hours = [0.25, 0.5, 0.75].map((at) => ({ at, label: clockText(at * CLOCK_MINUTES, region) }));
+  return (
+    <Panel>
+      <Txt variant="title" heading={2}>
+        {t('charts:timeline')}
+      </Txt>
+      <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
+        {MARKED_TYPES.map((type) => (
+          <View key={type} className="flex-row items-center gap-1">
+            <Svg width={14} height={14} viewBox={`0 ${type === 'sleep' ? 16 : 2} 14 14`}>
+              <TimelineMark type={type} from={type === 'sleep' ? 0 : 0.5} to={1} />
+            </Svg>
+            <Txt variant="caption" tone="muted">
+              {t(`events:type.${type}`)}
+            </Txt>
+          </View>
+        ))}
+      </View>
+      <View className="gap-2.5">
+        {[...days].reverse().map((summary, index) => (
+          <Fragment key={summary.day}>
+            {index % ROWS_PER_AXIS === 0 && <AxisLabels ticks={hours} />}
+            <TimelineRow summary={summary} region={region} />
+          </Fragment>
+        ))}
+      </View>
+    </Panel>
+  );
+}
