@@ -23,13 +23,13 @@ export default function PhotoGallery({ ids, onRemove }: PhotoGalleryProps) {
       {ids.map((id, index) => {
         const place = { number: index + 1, total: ids.length };
         return (
-          <View key={id} className={onRemove ? 'w-28' : 'grow basis-2/5'}>
+          <View key={id} className={onRemove ? 'w-[104px]' : 'grow basis-2/5'}>
             <Tap aria-label={t('photos:view', place)} onPress={() => setViewed(index)} className="rounded-entry">
               <Photo
                 id={id}
                 label={t('photos:numbered', place)}
                 roomy
-                className={`w-full rounded-entry ${onRemove ? 'min-h-28' : 'aspect-[4/3]'}`}
+                className={`w-full rounded-entry ${onRemove ? 'min-h-[104px]' : 'aspect-[4/3]'}`}
               />
             </Tap>
             {onRemove ? (
