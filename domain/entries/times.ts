@@ -1,8 +1,11 @@
 import { EVENT_LIMITS } from '../records/event';
-import { dayOf, MINUTE, shiftDay } from '../time/calendar';
+import { dayOf, HOUR, MINUTE, shiftDay } from '../time/calendar';
 import { repick } from '../time/picking';
 
-export const MOST_AHEAD_MS = 15 * MINUTE;
+const MOST_AHEAD_MS = 15 * MINUTE;
+
+/** The latest start that counts as "the last one". It allows for another device's fast clock, and not for a wrong date. */
+export const lastUpTo = (now: number): number => now + HOUR;
 
 export interface Span {
   start: number;

@@ -15,21 +15,22 @@ export type Feed = EventOf<'meal' | 'bottle'>;
 const LATEST_OF_EACH_TYPE = EVENT_TYPES.map(
   (type) =>
     `(SELECT rowid FROM events WHERE deleted = 0 AND child_id = (SELECT id FROM child) AND type = '${type}'
-      ORDER BY start_ms DESC, rowid DESC LIMIT 1)`,
+      AND start_ms <= (SELECT until_ms FROM child) ORDER BY start_ms DESC, rowid DESC LIMIT 1)`,
 );
 
-/** A child's latest entry of each type, and the sleeps that have no end yet, oldest first. */
-export async function quickLogEntries(sql: Reader, childId: string) {
+/** A child's latest entry of each type up to a moment, and the sleeps that have no end yet, oldest first. */
+export async function quickLogEntries(sql: Reader, { childId, atMs }: ChildAt) {
   const events = await selectRecords(
     sql,
     'events',
     `AND rowid IN (
-       WITH child (id) AS (VALUES (?))
+       WITH child (id, until_ms) AS (VALUES (?, ?))
        SELECT rowid FROM events INDEXED BY events_running
        WHERE deleted = 0 AND type = 'sleep' AND end_ms IS NULL AND child_id = (SELECT id FROM child)
+         AND start_ms <= (SELECT until_ms FROM child)
        UNION ALL VALUES ${LATEST_OF_EACH_TYPE.map((latest) => `(${latest})`).join()})
      ORDER BY start_ms, rowid`,
-    [childId],
+    [childId, atMs],
   );
   return {
     latest: Object.fromEntries(events.map((event) => [event.type, event])) as LatestEntries,

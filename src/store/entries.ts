@@ -1,3 +1,4 @@
+import { lastUpTo } from '../../domain/entries/times';
 import { changesBetween, isoOf, newValues, sameBottle } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
 import type { DiaryEvent, EventOf } from '../../domain/records/event';
@@ -11,7 +12,9 @@ import { newId, saveRecord } from './records';
 
 export type { Feed, GrowthMeasure } from '../db/entries';
 
-export const useQuickLogEntries = liveQuery('quickLogEntries', ['events'], quickLogEntries);
+export const useQuickLogEntries = liveQuery('quickLogEntries', ['events'], (sql, childId: string) =>
+  quickLogEntries(sql, { childId, atMs: lastUpTo(Date.now()) }),
+);
 export const useFeedsBefore = liveQuery('feedsBefore', ['events'], feedsBefore);
 export const useSleepsAround = liveQuery('sleepsAround', ['events'], sleepsAround);
 export const usePreviousGrowth = liveQuery('previousGrowth', ['events'], previousGrowth);

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { lastUpTo } from '../../domain/entries/times';
 import { newValues, valuesOf, type EntryValues } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
 import type { DiaryEvent, EventType } from '../../domain/records/event';
@@ -64,10 +65,11 @@ onDiarySwitch(removeEntrySheet);
 async function readStart(sql: Reader, child: Child, type: EventType, now: number, original?: DiaryEvent) {
   const childId = child.id;
   const draftKey = { childId, slot: original?.id ?? type };
+  const untilMs = lastUpTo(now);
   const [draft, [lastBottle], meals] = await Promise.all([
     findDraft<EntryValues>(sql, draftKey),
-    type === 'bottle' ? latestEvents(sql, { childId, type }) : [],
-    type === 'meal' ? latestEvents(sql, { childId, type, count: RECENT_MEALS }) : [],
+    type === 'bottle' ? latestEvents(sql, { childId, type, untilMs }) : [],
+    type === 'meal' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_MEALS }) : [],
   ]);
   // Resuming changes to an older version of the event would quietly undo the newer one.
   const outdated = original && draft?.values.fields.updatedAt !== original.updatedAt;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -26,6 +27,7 @@ export default function EntryEditor({ start, open }: EntryEditorProps) {
   const { t } = useTranslation();
   const { form, refusal, save, close, draft, resume } = useEntryForm(start);
   const { scrollRef, contentRef, tracking, reveal } = useReveal();
+  const [addingPhoto, setAddingPhoto] = useState(false);
   const { type, note, photoIds } = form.fields;
   const { Body, height } = formOf(type);
   const title = start.original ? t('forms:editTitle', { type: t(`forms:noun.${type}`) }) : t(`events:type.${type}`);
@@ -56,6 +58,7 @@ export default function EntryEditor({ start, open }: EntryEditorProps) {
               ids={photoIds}
               max={EVENT_LIMITS.photos}
               onChange={(ids) => form.set({ photoIds: ids })}
+              onAdding={setAddingPhoto}
               beforeLeave={draft.keepNow}
             />
           </RevealerContext>
@@ -63,7 +66,7 @@ export default function EntryEditor({ start, open }: EntryEditorProps) {
       </ScrollView>
       <View className="gap-2 border-t border-hairline px-5 py-3">
         <ErrorText message={save.error} />
-        <Button kind="main" label={t('common:save')} busy={save.busy} onPress={save.run} />
+        <Button kind="main" label={t('common:save')} busy={save.busy || addingPhoto} onPress={save.run} />
       </View>
     </Sheet>
   );
