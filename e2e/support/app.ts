@@ -1,5 +1,7 @@
+import { writeFileSync } from 'node:fs';
+
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 export const field = (within, name) => within.getByLabel(name, { exact: true }).filter({ visible: true });
@@ -20,11 +22,12 @@ export async function chooseRestoreFile(page, file) {
   await (await chooser).setFiles(file);
 }
 
-export const diaryFile = (records) => ({
-  name: 'diary.json',
-  mimeType: 'application/json',
-  buffer: Buffer.from(JSON.stringify({ format: 1, ...records })),
-});
+/** A `diary.json` on disk, among this test's own output. */
+export function diaryFile(records) {
+  const path = test.info().outputPath('diary.json');
+  writeFileSync(path, JSON.stringify({ format: 1, ...records }));
+  return path;
+}
 
 /** Loads `{ children, events, cards }` (see test/records.ts) through Restore, and ends on Settings. */
 export async function restoreDiary(page, records) {
