@@ -1,0 +1,55 @@
+import { useState, type Ref } from 'react';
+import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { allergenRows, type CardForm } from '../../../domain/cards/form';
+import { CARD_LIMITS } from '../../../domain/records/card';
+import AllergenPicker, { type AllergenPickerHandle } from '../allergens/AllergenPicker';
+import Button from '../ui/Button';
+import Panel from '../ui/Panel';
+import CardTextField from './CardTextField';
+
+interface AllergenFieldsProps {
+  picker: Ref<AllergenPickerHandle>;
+}
+
+export default function AllergenFields({ picker }: AllergenFieldsProps) {
+  const { t } = useTranslation();
+  const { fields, replace } = useFieldArray<CardForm, 'allergens'>({ name: 'allergens' });
+  const rows = useWatch<CardForm, 'allergens'>({ name: 'allergens' });
+  const { field: typed } = useController<CardForm, 'typedAllergen'>({ name: 'typedAllergen' });
+  const error = useFormState<CardForm>().errors.allergens;
+  const [noting, setNoting] = useState(false);
+  if (!noting && rows.some((row) => row.note)) setNoting(true);
+
+  return (
+    <>
+      <Panel>
+        <AllergenPicker
+          ref={picker}
+          value={rows.map((row) => row.name)}
+          onChange={(names) => replace(allergenRows(names, rows))}
+          typed={typed.value}
+          onTyped={typed.onChange}
+          error={error?.message ?? error?.root?.message}
+        />
+      </Panel>
+      {fields.length > 0 && !noting && (
+        <Button icon="note-edit-outline" label={t('cards:editor.addNotes')} onPress={() => setNoting(true)} />
+      )}
+      {fields.length > 0 && noting && (
+        <Panel>
+          {fields.map(({ id, name }, index) => (
+            <CardTextField
+              key={id}
+              name={`allergens.${index}.note`}
+              label={t('cards:editor.noteOn', { allergen: name })}
+              placeholder={t('cards:editor.optional')}
+              limit={CARD_LIMITS.note}
+            />
+          ))}
+        </Panel>
+      )}
+    </>
+  );
+}

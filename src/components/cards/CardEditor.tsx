@@ -1,0 +1,89 @@
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { cardOf, sameContent } from '../../../domain/cards/form';
+import { CARD_LIMITS } from '../../../domain/records/card';
+import type { Child } from '../../../domain/records/child';
+import { useAction } from '../../hooks/useAction';
+import { useCardForm } from '../../hooks/useCardForm';
+import type { CardSitting } from '../../store/cards';
+import type { AllergenPickerHandle } from '../allergens/AllergenPicker';
+import CardPreview from '../cardSheets/CardPreview';
+import Button from '../ui/Button';
+import ErrorText from '../ui/ErrorText';
+import Notice from '../ui/Notice';
+import Screen from '../ui/Screen';
+import Section from '../ui/Section';
+import AllergenFields from './AllergenFields';
+import CardTextField from './CardTextField';
+import ContactFields from './ContactFields';
+import DetailFields from './DetailFields';
+import EmergencyFields from './EmergencyFields';
+
+interface CardEditorProps {
+  title: string;
+  child: Child;
+  sitting: CardSitting;
+  onSaved: () => void;
+}
+
+export default function CardEditor({ title, child, sitting, onSaved }: CardEditorProps) {
+  const { t } = useTranslation();
+  const { form, values, save, startOver } = useCardForm(sitting);
+  const picker = useRef<AllergenPickerHandle>(null);
+  const [resumed, setResumed] = useState(() => !sameContent(sitting.values, sitting.start));
+
+  // Typing comes first: the preview is drawn when there is time.
+  const previewed = useDeferredValue(values);
+  const preview = useMemo(
+    () => <CardPreview card={cardOf(previewed, sitting.identity)} child={child} />,
+    [previewed, sitting.identity, child],
+  );
+
+  const saving = useAction(async () => {
+    if (!(await picker.current?.commit())) return;
+    const wrong = await save();
+    if (!wrong) onSaved();
+    else if (wrong === 'allergens') picker.current?.focus();
+    else form.setFocus(wrong);
+  });
+
+  return (
+    <Screen
+      title={title}
+      eyebrow={child.name}
+      width="form"
+      footer={
+        <>
+          <ErrorText message={saving.error} />
+          <Button kind="main" label={t('common:save')} onPress={saving.run} />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        {resumed && (
+          <Notice icon="history" message={t('cards:editor.resumed')}>
+            <Button
+              label={t('cards:editor.startOver')}
+              onPress={async () => {
+                if (await startOver()) setResumed(false);
+              }}
+            />
+          </Notice>
+        )}
+        <CardTextField
+          name="title"
+          label={t('cards:editor.title')}
+          hint={t('cards:editor.titleHint')}
+          limit={CARD_LIMITS.title}
+        />
+        <AllergenFields picker={picker} />
+        <EmergencyFields />
+        <ContactFields />
+        <DetailFields child={child} />
+      </FormProvider>
+      <Section title={t('cards:editor.preview')}>{preview}</Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { contactsToOffer, withContact } from '../../../domain/cards/contacts';
+import { BLANK_CONTACT, isBlankContact, type CardForm } from '../../../domain/cards/form';
+import { CARD_LIMITS } from '../../../domain/records/card';
+import { useKnownContacts } from '../../store/cards';
+import { ask } from '../../store/dialog';
+import Button from '../ui/Button';
+import Chip from '../ui/Chip';
+import ChipGroup from '../ui/ChipGroup';
+import Section from '../ui/Section';
+import Txt from '../ui/Txt';
+import ContactPanel from './ContactPanel';
+
+export default function ContactFields() {
+  const { t } = useTranslation();
+  const { control, getValues } = useFormContext<CardForm>();
+  const { fields, append, move, remove, replace } = useFieldArray({ control, name: 'contacts' });
+  const rows = useWatch({ control, name: 'contacts' });
+  const offered = contactsToOffer(useKnownContacts().data ?? [], rows);
+
+  async function askToRemove(index: number) {
+    const row = getValues(`contacts.${index}`);
+    const sure =
+      isBlankContact(row) ||
+      (await ask({
+        title: t('cards:editor.removeContactTitle'),
+        message: Object.values(row).filter(Boolean).join(', '),
+        choices: [{ label: t('cards:editor.remove'), value: true, kind: 'danger' }],
+      }));
+    if (sure) remove(index);
+  }
+
+  return (
+    <Section title={t('cards:editor.contacts')}>
+      {fields.map(({ id }, index) => (
+        <ContactPanel
+          key={id}
+          index={index}
+          count={fields.length}
+          onMove={(to) => move(index, to)}
+          onRemove={() => askToRemove(index)}
+        />
+      ))}
+      {rows.every(isBlankContact) && (
+        <Txt variant="caption" tone="faint" className="px-1">
+          {t('cards:editor.noContact')}
+        </Txt>
+      )}
+      {offered.length > 0 && (
+        <ChipGroup label={t('cards:editor.knownContacts')}>
+          {offered.map((contact, index) => (
+            <Chip
+              key={index}
+              icon="plus"
+              label={`${contact.name}, ${contact.phone}`}
+              aria-label={t('cards:editor.addKnown', contact)}
+              onPress={() => replace(withContact(rows, contact))}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {fields.length < CARD_LIMITS.contacts ? (
+        <Button icon="plus" label={t('cards:editor.addContact')} onPress={() => append(BLANK_CONTACT)} />
+      ) : (
+        <Txt variant="caption" tone="faint" className="px-1">
+          {t('cards:editor.contactsFull', { limit: CARD_LIMITS.contacts })}
+        </Txt>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CardForm } from '../../../domain/cards/form';
+import type { Child } from '../../../domain/records/child';
+import { weighingText } from '../../i18n/cardText';
+import { useLatestWeight } from '../../store/cards';
+import { useSettings } from '../../store/store';
+import PhotoField from '../photos/PhotoField';
+import DateField from '../ui/DateField';
+import Panel from '../ui/Panel';
+import Section from '../ui/Section';
+import Txt from '../ui/Txt';
+import CopiedFact from './CopiedFact';
+
+interface DetailFieldsProps {
+  child: Child;
+}
+
+export default function DetailFields({ child }: DetailFieldsProps) {
+  const { t } = useTranslation();
+  const { units } = useSettings();
+  const { setValue, formState } = useFormContext<CardForm>();
+  const { photoId, weight, formulaName, reviewOn } = useWatch() as CardForm;
+  const latest = useLatestWeight(child.id).currentData ?? null;
+  return (
+    <Section title={t('cards:editor.details')}>
+      <Panel>
+        <PhotoField
+          label={t('cards:editor.photo')}
+          ids={photoId ? [photoId] : []}
+          onChange={(ids) => setValue('photoId', ids[0] ?? null)}
+          max={1}
+        />
+        <CopiedFact
+          label={t('cards:editor.weight')}
+          shown={weight ? weighingText(weight, units) : undefined}
+          latest={latest ? weighingText(latest, units) : undefined}
+          absent={t('cards:editor.noWeight')}
+          onCopy={() => setValue('weight', latest)}
+          onClear={() => setValue('weight', null)}
+        />
+        <CopiedFact
+          label={t('cards:editor.formula')}
+          shown={formulaName || undefined}
+          latest={child.formulaName}
+          absent={t('cards:editor.noFormula')}
+          onCopy={() => setValue('formulaName', child.formulaName ?? '')}
+          onClear={() => setValue('formulaName', '')}
+        />
+        <View className="gap-2">
+          <DateField
+            label={t('cards:editor.reviewOn')}
+            value={reviewOn ?? undefined}
+            onChange={(day) => setValue('reviewOn', day ?? null)}
+            error={formState.errors.reviewOn?.message}
+            clearable
+          />
+          <Txt variant="caption" tone="faint">
+            {t('cards:editor.reviewHint')}
+          </Txt>
+        </View>
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+import { set, useForm, useWatch, type FieldErrors, type Path } from 'react-hook-form';
+
+import { cardOf, formOf, formProblems, rebased, sameContent, type CardForm } from '../../domain/cards/form';
+import type { Problem } from '../../domain/records/problems';
+import { t } from '../i18n/i18n';
+import { problemText } from '../i18n/problemText';
+import { readCard, type CardDraft, type CardSitting } from '../store/cards';
+import { saveRecord } from '../store/records';
+import { useDraftKeeper } from './useDraftKeeper';
+import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
+
+function messageOf(problem: Problem): string {
+  if (problem.code !== 'required' || !problem.path.startsWith('contacts.')) return problemText(problem);
+  return t(problem.path.endsWith('.name') ? 'cards:editor.nameNeeded' : 'cards:editor.phoneNeeded');
+}
+
+function errorsOf(problems: Problem[]): FieldErrors<CardForm> {
+  const errors = {};
+  for (const problem of problems) set(errors, problem.path, { type: problem.code, message: messageOf(problem) });
+  return errors;
+}
+
+/** The card editor's state: its values and errors, its draft, the question on leaving, and saving. */
+export function useCardForm(sitting: CardSitting) {
+  const { identity, draftKey } = sitting;
+  const [start, setStart] = useState(sitting.start);
+  const form = useForm<CardForm>({
+    defaultValues: sitting.values,
+    shouldFocusError: false,
+    resolver(values) {
+      const problems = formProblems(values, identity);
+      return problems.length > 0 ? { values: {}, errors: errorsOf(problems) } : { values, errors: {} };
+    },
+  });
+  const values = useWatch({ control: form.control }) as CardForm;
+  const dirty = !sameContent(values, start);
+
+  // Once touched, the draft follows every change, also one that puts the form back as it was.
+  const [touched, setTouched] = useState(dirty);
+  if (dirty && !touched) setTouched(true);
+  const draft: CardDraft | null = touched ? { start, values } : null;
+  const dropDraft = useDraftKeeper(draftKey, draft, values.photoId ? [values.photoId] : []);
+  const release = useLeaveGuard(dirty, dropDraft);
+
+  // One field can clear another's error, as when a contact's row is emptied, so the whole form is checked again.
+  const { isSubmitted } = form.formState;
+  const { trigger } = form;
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [isSubmitted, trigger, values]);
+
+  /** Stores the card. Gives the first field in error instead, if there is one. */
+  async function save(): Promise<Path<CardForm> | undefined> {
+    const stored = await readCard(identity.id);
+    const current = stored && formOf(stored);
+    if (current && !sameContent(current, start)) {
+      form.reset(rebased(form.getValues(), start, current));
+      setStart(current);
+    }
+    await form.handleSubmit(async (checked) => {
+      const card = cardOf(checked, identity);
+      // Saving no change would move the card's date, and mark it as changed since it was shared.
+      if (!sameContent(formOf(card), current)) await saveRecord('cards', card, draftKey);
+      dropDraft();
+      release();
+    })();
+    return formProblems(form.getValues(), identity)[0]?.path as Path<CardForm> | undefined;
+  }
+
+  async function startOver(): Promise<boolean> {
+    const sure = await confirmDiscard();
+    if (sure) form.reset(start);
+    return sure;
+  }
+
+  return { form, values, save, startOver };
+}

@@ -1,0 +1,19 @@
+import { marksOf, type Mark } from '../../domain/cards/marks';
+import type { AllergyCard } from '../../domain/records/card';
+import type { Child } from '../../domain/records/child';
+import { useLatestWeight } from '../store/cards';
+import { useToday } from './useNow';
+
+export interface CardStanding {
+  /** The card to draw: the stored one, with the other copy's allergens while it is in conflict. */
+  shown: AllergyCard;
+  unsettled: boolean;
+  marks: Mark[];
+}
+
+export function useCardStanding(card: AllergyCard, child: Child): CardStanding {
+  const weight = useLatestWeight(child.id).currentData ?? null;
+  const today = useToday();
+  const shown = card;
+  return { shown, unsettled: false, marks: marksOf(shown, { child, weight, today }) };
+}

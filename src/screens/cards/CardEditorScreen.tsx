@@ -1,0 +1,32 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import CardAbsent from '../../components/cards/CardAbsent';
+import CardEditor from '../../components/cards/CardEditor';
+import type { ScreenProps } from '../../config/routes';
+import { useCardSitting } from '../../hooks/useCardSitting';
+import { toastSaved } from '../../services/toast';
+import { useChild } from '../../store/children';
+
+export default function CardEditorScreen({ route }: ScreenProps<'CardEditor'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { childId, cardId } = route.params;
+  const child = useChild(childId);
+  const opening = useCardSitting(childId, cardId);
+  const sitting = opening.currentData;
+  if (!child || !sitting) return <CardAbsent query={opening} waiting={child === undefined} />;
+
+  return (
+    <CardEditor
+      key={sitting.identity.id}
+      title={t(cardId ? 'cards:editCard' : 'cards:newCard')}
+      child={child}
+      sitting={sitting}
+      onSaved={() => {
+        toastSaved(t('cards:saved'));
+        navigation.dispatch(StackActions.popTo('Card', { cardId: sitting.identity.id }));
+      }}
+    />
+  );
+}

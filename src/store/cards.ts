@@ -1,0 +1,81 @@
+import { formOf, rebased, type CardForm, type CardIdentity } from '../../domain/cards/form';
+import { CARD_LIMITS, type AllergyCard } from '../../domain/records/card';
+import type { Child } from '../../domain/records/child';
+import { allCards, cardsOfChild, latestWeight, readCardUse, recordCardUse } from '../db/cards';
+import { findRecord } from '../db/records';
+import { cardTitle } from '../i18n/cardText';
+import { t } from '../i18n/i18n';
+import { currentDiary } from '../services/currentDiary';
+import { liveQuery, readDiary } from './diaryApi';
+import { loadDraft, type DraftKey } from './drafts';
+import { copyPhoto } from './photos';
+import { newId, saveRecord } from './records';
+
+export const useCard = liveQuery('card', ['cards'], (sql, id: string) => findRecord(sql, 'cards', id));
+
+export const useCardsOf = liveQuery('cardsOf', ['cards', 'facts'], async (sql, childId: string) => ({
+  cards: await cardsOfChild(sql, childId),
+  ...(await readCardUse(sql, childId)),
+}));
+
+/** The contacts on every card of the family. */
+export const useKnownContacts = liveQuery('knownContacts', ['cards'], async (sql) =>
+  (await allCards(sql)).flatMap((card) => card.contacts),
+);
+
+export const useLatestWeight = liveQuery('latestWeight', ['events'], latestWeight);
+
+export const readCard = (id: string) => readDiary((sql) => findRecord(sql, 'cards', id));
+
+/** Makes it the card that Today opens, and with `sharedAs` notes which version was shared. */
+export function noteCardUse(card: Pick<AllergyCard, 'id' | 'childId'>, sharedAs?: string): void {
+  // Showing and sharing a card must work even where nothing can be written.
+  currentDiary()
+    .write((sql) => recordCardUse(sql, card, sharedAs))
+    .catch(() => undefined);
+}
+
+const copyOfPhoto = async (id: string | undefined) => (id && (await copyPhoto(id))) || undefined;
+
+export async function duplicateCard(card: AllergyCard) {
+  const marked = t('cards:copyTitle', { title: cardTitle(card) });
+  const title = marked.length > CARD_LIMITS.title ? card.title : marked;
+  return saveRecord('cards', { ...card, id: newId(), title, photoId: await copyOfPhoto(card.photoId) });
+}
+
+async function newCardForm(child: Child): Promise<CardForm> {
+  const [last] = await readDiary((sql) => cardsOfChild(sql, child.id));
+  return formOf({
+    title: t('cards:newTitle', { name: child.name }),
+    allergens: child.allergens,
+    contacts: last?.contacts,
+    photoId: await copyOfPhoto(child.photoId),
+  });
+}
+
+/** What the user has typed, and the form that they started from. */
+export interface CardDraft {
+  start: CardForm;
+  values: CardForm;
+}
+
+export interface CardSitting extends CardDraft {
+  identity: CardIdentity;
+  draftKey: DraftKey;
+}
+
+/** What the editor opens on: the card or a new one, with any unsaved changes laid over it. Null if the card is gone. */
+export async function openCard(childId: string, cardId: string | undefined): Promise<CardSitting | null> {
+  const child = await readDiary((sql) => findRecord(sql, 'children', childId));
+  const card = cardId ? await readCard(cardId) : undefined;
+  if (!child || card === null || (card && card.childId !== child.id)) return null;
+  const start = card ? formOf(card) : await newCardForm(child);
+  const draftKey = { childId: child.id, slot: `card ${cardId ?? 'new'}` };
+  const draft = (await loadDraft<CardDraft>(draftKey))?.values;
+  return {
+    identity: { id: cardId ?? newId(), childId: child.id, updatedAt: new Date().toISOString() },
+    draftKey,
+    start,
+    values: draft ? rebased(draft.values, draft.start, start) : start,
+  };
+}
