@@ -8,7 +8,7 @@ import { SMTPServer } from 'smtp-server';
  * `recipients`. `switches`: `down` turns connections away, `refuse` answers 550 to every recipient, and `stall` takes
  * a message and never answers.
  */
-export async function startSmtp(options = {}) {
+export async function startSmtp(options = {}, port = 0) {
   const mails = [];
   const switches = { down: false, refuse: false, stall: false };
   const failure = (responseCode) => Object.assign(new Error('Set to fail'), { responseCode });
@@ -29,7 +29,7 @@ export async function startSmtp(options = {}) {
   });
   // A client that hangs up is not the sink's failure.
   server.on('error', () => undefined);
-  const listener = server.listen(0, '127.0.0.1');
+  const listener = server.listen(port, '127.0.0.1');
   await once(listener, 'listening');
   const mailsTo = (address) => mails.filter(({ recipients }) => recipients.includes(address));
   return {
