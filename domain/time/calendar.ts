@@ -17,10 +17,11 @@ const OFFSET_SPAN = 24 * HOUR;
 const MOST_KEPT_OFFSETS = 50_000;
 const offsets = new Map<string, number>();
 
+/** A synced entry can name a zone that an old phone has not heard of. It is then shown in UTC. */
 function offsetAtSpan(span: number, zone: string): number {
   const key = `${span} ${zone}`;
   if (offsets.size > MOST_KEPT_OFFSETS) offsets.clear();
-  const offset = offsets.get(key) ?? IANAZone.create(zone).offset(span * OFFSET_SPAN);
+  const offset = offsets.get(key) ?? (IANAZone.create(zone).offset(span * OFFSET_SPAN) || 0);
   offsets.set(key, offset);
   return offset;
 }

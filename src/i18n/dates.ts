@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, MINUTE, monthsBetween, wallClockOf, type Day } from '../../domain/time/calendar';
+import { dayOf, daysBetween, isZone, MINUTE, monthsBetween, wallClockOf, type Day } from '../../domain/time/calendar';
 import { t } from './i18n';
 import { currentRegion, type Region } from './region';
 
@@ -42,7 +42,8 @@ export function nearDayText(day: Day, today: Day, region = currentRegion()): str
 /** "New York time" where that zone's clock read differently from the phone's; else nothing. */
 export function zoneText(ms: number, zone: string, region: Region = currentRegion()): string | undefined {
   if (wallClockOf(ms, zone) === wallClockOf(ms, region.zone)) return undefined;
-  return t('common:zone', { place: zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
+  const place = isZone(zone) ? zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ') : 'UTC';
+  return t('common:zone', { place });
 }
 
 /** "1 h 30 min" */

@@ -6,7 +6,7 @@ const recordColumns = `
   deleted INTEGER NOT NULL,
   data TEXT,
   sync_state TEXT NOT NULL,
-  server_version INTEGER NOT NULL DEFAULT 0,
+  lineage TEXT NOT NULL DEFAULT '',
   rival TEXT,
   refusal TEXT`;
 
