@@ -10,7 +10,9 @@ import { securityHeaders } from './headers';
 import { apiRoutes } from './openapi';
 import { associationRoutes, authRoutes } from './routes/auth';
 import { contentRoutes, publicPages } from './routes/content';
+import { photoRoutes } from './routes/photos';
 import { reportRoutes } from './routes/reports';
+import { syncRoutes } from './routes/sync';
 import { webRoutes } from './routes/web';
 import type { AppEnv, Services } from './services';
 
@@ -24,7 +26,7 @@ const logRequest = createMiddleware<AppEnv>(async (c, next) => {
 
 function createApi() {
   const api = apiRoutes();
-  for (const routes of [authRoutes, contentRoutes, reportRoutes]) api.route('/', routes);
+  for (const routes of [authRoutes, syncRoutes, photoRoutes, contentRoutes, reportRoutes]) api.route('/', routes);
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
   api.doc31('/openapi.json', {
     openapi: '3.1.0',

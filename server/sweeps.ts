@@ -4,10 +4,12 @@ import { sweepAuth } from './auth/sweep';
 import { mailWaitingRequests } from './content/coverageRequests';
 import { sweepRateLimits } from './rateLimit';
 import type { Services } from './services';
+import { purge } from './sync/erase';
 
 /** Each removes what has expired or retries what has failed, and is safe to run on several servers at once. */
 const SWEEPS: ((services: Services) => Promise<unknown>)[] = [
   sweepRateLimits,
+  purge,
   sweepAuth,
   sweepEditorSessions,
   mailWaitingRequests,

@@ -6,10 +6,18 @@ import { createAuthTables } from './tables/auth';
 import { createContentTables } from './tables/content';
 import { createRateLimitTables } from './tables/rateLimits';
 import { createReportTables } from './tables/reports';
+import { createSyncTables } from './tables/sync';
 
 /** The steps of each format, in order. A released format never changes. */
 const FORMATS: Record<string, CreateTables[]> = {
-  '001': [createAccountTables, createRateLimitTables, createAuthTables, createContentTables, createReportTables],
+  '001': [
+    createAccountTables,
+    createRateLimitTables,
+    createAuthTables,
+    createSyncTables,
+    createContentTables,
+    createReportTables,
+  ],
 };
 
 /** Brings the database to the newest format. One with a format that is not known here is refused. */

@@ -1,4 +1,5 @@
 // The real routes on a loopback port and an in-memory database, or on PostgreSQL when TEST_DATABASE_URL is set.
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -6,6 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from '../../server/app';
+import { grantSession } from '../../server/auth/sessions';
 import { readConfig } from '../../server/config';
 import { openPostgres, openSqlite } from '../../server/db/open';
 import { createLog } from '../../server/log';
@@ -43,7 +45,7 @@ export async function startStandIn(env = {}) {
     if (loseAnswers) bindings.incoming.socket.destroy();
     return response;
   }
-  server.on('request', getRequestListener(answer, { overrideGlobalObjects: false }));
+  server.on('request', getRequestListener(answer));
 
   /** `path` starts at the site's root. `json` makes it a POST; the rest is as for `fetch`. */
   const request = (path, { token, json, headers, ...init } = {}) =>
@@ -57,6 +59,9 @@ export async function startStandIn(env = {}) {
       ...init,
     });
 
+  /** Gives `{ token, account }`. */
+  const signIn = (email = `${randomUUID()}@example.org`) => grantSession(services, email);
+
   async function close() {
     server.close();
     server.closeAllConnections();
@@ -64,5 +69,5 @@ export async function startStandIn(env = {}) {
     await ownDatabase?.drop();
   }
 
-  return { url, db, services, switches, logLines, request, close };
+  return { url, db, services, switches, logLines, request, signIn, close };
 }

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { recordId } from '../records/fields';
+import { RECORD_KINDS, type AnyRecord } from '../records/kinds';
+import { LINEAGE_LENGTH, REVISION_BYTES } from '../sync/copies';
+import { problemSchema } from './errors';
+
+/** A page ends at either limit. Its characters, at three bytes each, fit the body limit of a push. */
+export const PAGE_LIMITS = { pushed: 500, pulled: 2000, characters: 600_000 } as const;
+
+/** The start of `items` that fits a page, and never less than one. */
+export function firstPage<Item>(items: Item[], lengthOf: (item: Item) => number): Item[] {
+  let total = 0;
+  return items.filter((item, index) => (total += lengthOf(item)) <= PAGE_LIMITS.characters || index === 0);
+}
+
+/** The code of the 409 that says that the server's history is not the one that the cursor came from. */
+export const UNKNOWN_CURSOR = 'unknownCursor';
+
+const cursor = z.string().max(100).meta({ description: 'Opaque. The last one that this device was given.' });
+
+const REVISION = `[0-9a-f]{${2 * REVISION_BYTES}}`;
+
+const envelope = z.object({
+  kind: z.enum(RECORD_KINDS),
+  id: recordId,
+  childId: recordId,
+  lineage: z
+    .string()
+    .max(LINEAGE_LENGTH)
+    .regex(new RegExp(`^${REVISION}( ${REVISION})*$`)),
+  /** Checked apart from the rest, so that one bad record holds up no other. */
+  record: z.unknown().meta({ description: 'A child, event, card or report. Null once purged.' }),
+});
+
+/** The server checked the record when it was pushed. */
+const copy = envelope.extend({ record: z.custom<AnyRecord | null>().meta({ type: ['object', 'null'] }) });
+
+export const pushRequest = z.object({
+  since: cursor.optional(),
+  // Counted first, so that an overlong list is refused unread.
+  changes: z.preprocess(
+    (list) => (Array.isArray(list) ? list.slice(0, PAGE_LIMITS.pushed + 1) : list),
+    z.array(envelope).max(PAGE_LIMITS.pushed),
+  ),
+});
+
+export const pushAnswer = z.object({
+  cursor,
+  stored: z.array(recordId),
+  /** For each change that was neither stored nor refused: the server's copy, or that of its deleted child. */
+  copies: z.array(copy),
+  refused: z.array(z.object({ id: recordId, problem: problemSchema })),
+  /** Photos that the changes name and the server does not hold. */
+  missingPhotos: z.array(recordId),
+});
+
+export const pullQuery = z.object({ since: cursor.optional() });
+
+export const pullAnswer = z.object({ cursor, copies: z.array(copy), more: z.boolean() });
+
+export const photoAnswer = z.object({ remoteUrl: z.string() });
+
+export type PushRequest = z.infer<typeof pushRequest>;
+export type PushAnswer = z.infer<typeof pushAnswer>;
+export type PullAnswer = z.infer<typeof pullAnswer>;

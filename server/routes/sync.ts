@@ -1,0 +1,51 @@
+import { createRoute } from '@hono/zod-openapi';
+
+import { pullAnswer, pullQuery, pushAnswer, pushRequest } from '../../domain/api/sync';
+import { MINUTE } from '../../domain/time/calendar';
+import { requireAccount } from '../auth/requireAccount';
+import { apiRoutes, bearer, errorResponses, json, jsonBody } from '../openapi';
+import { spend, type RateLimit } from '../rateLimit';
+import { pull } from '../sync/pull';
+import { push } from '../sync/push';
+
+export const SYNC_RATE: RateLimit = { name: 'sync', max: 1200, windowMs: MINUTE };
+
+export const syncRoutes = apiRoutes();
+
+syncRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/sync/push',
+    summary: "Store a page of a device's changes",
+    security: bearer,
+    middleware: requireAccount,
+    request: { body: jsonBody(pushRequest) },
+    responses: { 200: json(pushAnswer, 'What became of each change'), ...errorResponses },
+  }),
+  async (c) => {
+    const { db, now, account } = c.var;
+    const answer = await db.transaction().execute(async (inside) => {
+      // Counted in the same transaction, so that a push waits for the disk once.
+      await spend({ db: inside, now }, SYNC_RATE, account.id);
+      return push(inside, account.id, c.req.valid('json'), now());
+    });
+    return c.json(answer, 200);
+  },
+);
+
+syncRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/sync/pull',
+    summary: 'Read a page of the changes since a cursor',
+    security: bearer,
+    middleware: requireAccount,
+    request: { query: pullQuery },
+    responses: { 200: json(pullAnswer, 'The records, as they now stand'), ...errorResponses },
+  }),
+  async (c) => {
+    const { db, account } = c.var;
+    await spend(c.var, SYNC_RATE, account.id);
+    return c.json(await pull(db, account.id, c.req.valid('query').since), 200);
+  },
+);

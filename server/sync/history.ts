@@ -1,0 +1,55 @@
+import { randomBytes } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { UNKNOWN_CURSOR } from '../../domain/api/sync';
+import type { Db } from '../db/schema';
+import { Refusal } from '../errors';
+
+// Each write to an account's records is a commit. It takes its versions from the account's own counter before it does
+// anything else, so versions become visible in order and a pull can never step over one.
+
+export interface Commit {
+  counter: number;
+  nonce: string;
+}
+
+const NO_COMMIT: Commit = { counter: 0, nonce: '' };
+
+/** A device has pulled up to `position`, and has heard nothing from later than the commit. */
+export const cursorOf = (position: number, { counter, nonce }: Commit) => `${position}.${counter}.${nonce}`;
+
+/** The cursor's position. A commit that is not known here was lost in a restore, and the device must start again. */
+export async function positionOf(db: Db, accountId: string, cursor: string | undefined): Promise<number> {
+  if (!cursor || cursor === cursorOf(0, NO_COMMIT)) return 0;
+  const [, position, counter, nonce] = /^(\d{1,15})\.(\d{1,15})\.(\w+)$/.exec(cursor) ?? [];
+  const known =
+    nonce &&
+    (await db
+      .selectFrom('sync_commits')
+      .select('counter')
+      .where((where) => where.and({ account_id: accountId, counter: Number(counter), nonce }))
+      .executeTakeFirst());
+  if (!known) throw new Refusal(409, UNKNOWN_CURSOR, 'The cursor is not known here. Push and pull everything again.');
+  return Number(position);
+}
+
+export async function latestCommit(db: Db, accountId: string): Promise<Commit> {
+  const head = db.selectFrom('sync_heads').select(['counter', 'nonce']).where('account_id', '=', accountId);
+  return (await head.executeTakeFirst()) ?? NO_COMMIT;
+}
+
+/** Locks the account until the transaction ends. The `count` versions up to the commit's counter are the caller's. */
+export async function openCommit(inside: Db, accountId: string, count: number): Promise<Commit> {
+  const nonce = randomBytes(8).toString('hex');
+  const { counter } = await inside
+    .insertInto('sync_heads')
+    .values({ account_id: accountId, counter: count, nonce })
+    .onConflict((clash) =>
+      clash.column('account_id').doUpdateSet({ counter: sql`sync_heads.counter + excluded.counter`, nonce }),
+    )
+    .returning('counter')
+    .executeTakeFirstOrThrow();
+  await inside.insertInto('sync_commits').values({ account_id: accountId, counter, nonce }).execute();
+  return { counter, nonce };
+}

@@ -1,0 +1,78 @@
+import { randomBytes } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { nextUpdatedAt, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { isDeleted, LINEAGE_LENGTH, REVISION_BYTES, type Copy } from '../../domain/sync/copies';
+import type { Db, Tables } from '../db/schema';
+import type { Services } from '../services';
+import { openCommit } from './history';
+
+export const recordsOf = (db: Db, accountId: string) =>
+  db.selectFrom('records').selectAll().where('account_id', '=', accountId);
+
+export const copyOf = ({ kind, id, child_id, lineage, data }: Tables['records']): Copy => ({
+  kind,
+  id,
+  childId: child_id,
+  lineage,
+  record: data ? (JSON.parse(data) as AnyRecord) : null,
+});
+
+/** Gives the copies the versions that end at `lastVersion`, which an open commit has set aside. */
+export async function storeCopies(inside: Db, accountId: string, copies: Copy[], lastVersion: number, now: number) {
+  if (copies.length === 0) return;
+  const rows = copies.map((copy, index) => ({
+    account_id: accountId,
+    id: copy.id,
+    kind: copy.kind,
+    child_id: copy.childId,
+    version: lastVersion - (copies.length - 1 - index),
+    lineage: copy.lineage,
+    data: copy.record && JSON.stringify(copy.record),
+    deleted_ms: isDeleted(copy) ? now : null,
+  }));
+  const replaced = ['child_id', 'version', 'lineage', 'data', 'deleted_ms'];
+  const updates = Object.fromEntries(replaced.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  await inside
+    .insertInto('records')
+    .values(rows)
+    .onConflict((clash) => clash.columns(['account_id', 'id']).doUpdateSet(updates))
+    .execute();
+}
+
+async function findLive(db: Db, accountId: string, kind: RecordKind, id: string): Promise<Copy | undefined> {
+  const row = await recordsOf(db, accountId)
+    .where((where) => where.and({ kind, id }))
+    .where('deleted_ms', 'is', null)
+    .executeTakeFirst();
+  return row && copyOf(row);
+}
+
+/** Null when the account has no such record, or it is deleted. */
+export async function findRecord<Kind extends RecordKind>(db: Db, accountId: string, kind: Kind, id: string) {
+  return ((await findLive(db, accountId, kind, id))?.record ?? null) as RecordOf[Kind] | null;
+}
+
+/**
+ * The server's own change to a record, which devices then pull. `change` runs with the account locked, may write
+ * through `inside`, and throws to change nothing. Gives the record as stored, or null as `findRecord` does.
+ */
+export function amendRecord<Kind extends RecordKind>(
+  { db, now }: Pick<Services, 'db' | 'now'>,
+  accountId: string,
+  kind: Kind,
+  id: string,
+  change: (record: RecordOf[Kind], inside: Db) => RecordOf[Kind] | Promise<RecordOf[Kind]>,
+): Promise<RecordOf[Kind] | null> {
+  return db.transaction().execute(async (inside) => {
+    const { counter } = await openCommit(inside, accountId, 1);
+    const copy = await findLive(inside, accountId, kind, id);
+    if (!copy?.record) return null;
+    const updatedAt = nextUpdatedAt(Date.parse(copy.record.updatedAt), now());
+    const record = { ...(await change(copy.record as RecordOf[Kind], inside)), updatedAt };
+    const lineage = `${randomBytes(REVISION_BYTES).toString('hex')} ${copy.lineage}`.slice(0, LINEAGE_LENGTH);
+    await storeCopies(inside, accountId, [{ ...copy, lineage, record }], counter, now());
+    return record;
+  });
+}
