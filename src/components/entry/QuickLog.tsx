@@ -52,7 +52,14 @@ export default function QuickLog({ child }: QuickLogProps) {
       <TypeTiles childId={child.id} detailOf={sinceLast} />
       {/* The diaper comes first, so that it stays in place when a first bottle brings its button. */}
       <View className="flex-row flex-wrap gap-2">
-        <Shortcut icon="plus" tone="diaper" label={t('forms:quick.wetDiaper')} onPress={onWetDiaper} />
+        <Shortcut
+          icon="plus"
+          tone="diaper"
+          label={t('forms:quick.wetDiaper')}
+          aria-label={t('forms:quick.addWetDiaper')}
+          className="basis-[8.25rem]"
+          onPress={onWetDiaper}
+        />
         {bottle && (
           <Shortcut
             icon="repeat"
@@ -60,6 +67,7 @@ export default function QuickLog({ child }: QuickLogProps) {
             label={t('forms:quick.repeatBottle')}
             detail={[amount, bottle.productName].filter(Boolean).join(' · ')}
             onPress={onRepeatBottle}
+            className="basis-[11rem]"
           />
         )}
       </View>

@@ -38,7 +38,7 @@ export default function RunningSleep({ sleep, childName, now }: RunningSleepProp
       className="flex-row flex-wrap items-center gap-3 rounded-entry py-3 pl-4 pr-3"
       style={{ backgroundColor: wash('sleep') }}
     >
-      <View className="grow basis-[8rem] gap-0.5">
+      <View className="grow basis-[9rem] gap-0.5">
         <Txt variant="title" tone="sleep" figures>
           {overdue ? t('forms:quick.overdue') : t('forms:quick.sleeping', { length: durationText(now - span.start) })}
         </Txt>

@@ -46,7 +46,7 @@ export default function DiaperBody({ form }: DiaperBodyProps) {
                 label={t(`events:stool.${option}`)}
                 chosen={option === stool}
                 onPress={() => form.set({ stool: option === stool ? undefined : option })}
-                className="grow"
+                className="grow !px-2"
               />
             ))}
           </ChipGroup>

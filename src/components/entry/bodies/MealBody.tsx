@@ -41,6 +41,7 @@ export default function MealBody({ form }: MealBodyProps) {
             <Shortcut
               key={meal.join()}
               icon="repeat"
+              className="basis-[9.5rem]"
               tone="meal"
               label={meal.join(', ')}
               aria-label={t('forms:meal.repeat', { foods: meal.join(', ') })}

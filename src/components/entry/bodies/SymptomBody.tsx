@@ -41,7 +41,7 @@ export default function SymptomBody({ form }: SymptomBodyProps) {
               label={t(`events:symptom.${symptom}`)}
               chosen={symptoms.includes(symptom)}
               onPress={() => toggle(symptom)}
-              className="grow !px-2.5"
+              className="grow basis-[4.75rem] !px-1"
             />
           ))}
         </ChipGroup>

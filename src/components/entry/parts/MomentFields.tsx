@@ -49,7 +49,7 @@ export default function MomentFields({ labels, value, from, context, invalid, on
     <>
       <View className="flex-row flex-wrap gap-2">
         {fields.map(({ mode, shown, text, onPick }) => (
-          <View key={mode} className={`max-w-full grow gap-2 ${mode === 'date' ? 'min-w-[9rem]' : 'min-w-[7.5rem]'}`}>
+          <View key={mode} className={`max-w-full grow gap-2 ${mode === 'date' ? 'basis-[9rem]' : 'basis-[7.5rem]'}`}>
             <Txt variant="label" tone="muted">
               {labels[mode]}
             </Txt>

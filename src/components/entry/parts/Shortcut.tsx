@@ -20,7 +20,7 @@ export default function Shortcut({
   icon,
   tone,
   chosen,
-  className = 'basis-[9.5rem]',
+  className = 'basis-full',
   ...rest
 }: ShortcutProps) {
   const { id, described } = useDetail(detail);
@@ -39,7 +39,7 @@ export default function Shortcut({
           {label}
         </Txt>
         {detail ? (
-          <Txt id={id} variant="caption" tone="muted" numberOfLines={2}>
+          <Txt id={id} variant="caption" tone="muted" numberOfLines={1}>
             {detail}
           </Txt>
         ) : null}

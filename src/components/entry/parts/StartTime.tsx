@@ -40,7 +40,7 @@ export default function StartTime({ form }: StartTimeProps) {
 
   return (
     <FormPart path="startAt" error={error} fix={fix}>
-      <Txt variant="headline" tone={error ? 'danger' : stale ? 'caution' : 'ink'} figures>
+      <Txt variant="headline" tone={error ? 'danger' : stale ? 'caution' : 'ink'}>
         {agoText(span.start, now)}
       </Txt>
       <MomentFields
@@ -57,8 +57,8 @@ export default function StartTime({ form }: StartTimeProps) {
           <Step
             key={minutes}
             tone={type}
-            text={minutes === 0 ? t('forms:time.now') : String(minutes)}
-            caption={minutes === 0 ? undefined : t('forms:time.minutesAgo')}
+            text={minutes === 0 ? t('forms:time.now') : `−${minutes}`}
+            {...(minutes > 0 && { caption: t('forms:time.minutes'), name: t('forms:time.minutesAgo', { minutes }) })}
             chosen={minuteOf(now) - span.start === minutes * MINUTE}
             onPress={() => setStart(minuteOf(Date.now()) - minutes * MINUTE)}
           />

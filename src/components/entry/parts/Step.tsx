@@ -6,24 +6,24 @@ import Txt from '../../ui/Txt';
 interface StepProps extends Omit<TapProps, 'children' | 'style'> {
   text: string;
   caption?: string;
-  /** A name of its own, which the caption then describes. Otherwise text and caption are the name. */
+  /** What a screen reader calls it, if not its text. The caption is then its description. */
   name?: string;
   tone: Tone;
 }
 
 /** A step of a Strip. */
 export default function Step({ text, caption, name, tone, chosen, className = '', ...rest }: StepProps) {
-  const { id, described } = useDetail(name && caption);
+  const { id, described } = useDetail(caption);
   return (
     <Tap
-      aria-label={name ?? [text, caption].filter(Boolean).join(' ')}
+      aria-label={name ?? text}
       chosen={chosen}
       className={`min-h-13 min-w-12 grow items-center justify-center rounded-entry border px-0.5 py-1.5 ${className}`}
       style={{ backgroundColor: chosen ? wash(tone) : undefined, borderColor: chosen ? palette[tone] : 'transparent' }}
       {...described}
       {...rest}
     >
-      <Txt variant="strong" tone={chosen ? tone : 'ink'} figures>
+      <Txt variant="strong" tone={chosen ? tone : 'ink'}>
         {text}
       </Txt>
       {caption ? (

@@ -65,6 +65,9 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
           snapPoints={[height * Math.max(1, fontScale) + insets.bottom]}
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
+          // Room for dragging past the top would be room that a browser scrolls into when it shows a focused field.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           animationConfigs={SLIDE}
           backgroundComponent={Ground}
