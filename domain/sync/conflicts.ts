@@ -1,3 +1,4 @@
+import { sameAllergen, uniqueAllergens } from '../allergens/catalogue';
 import type { AnyRecord } from '../records/kinds';
 import { isDeleted, revisionOf, verdict, type Copy } from './copies';
 
@@ -51,9 +52,21 @@ export function afterReceiving(held: Holding | undefined, theirs: Copy): Holding
   return { shown: shown!, rivals: { others, received }, synced: false };
 }
 
+const allergensOf = (record: AnyRecord) => ('allergens' in record ? record.allergens : []);
+
+const allAllergens = (records: AnyRecord[]) => uniqueAllergens(records.flatMap(allergensOf));
+
 /** The record with the allergens of all its sides, since leaving one out is the dangerous mistake. */
 export function withAllergensOf<Record extends AnyRecord>(record: Record, sides: Side[]): Record {
-  if (!('allergens' in record)) return record;
-  const more = sides.flatMap((side) => ('allergens' in side.record ? side.record.allergens : []));
-  return { ...record, allergens: [...new Set([...record.allergens, ...more])] };
+  if (!('allergens' in record) || sides.length === 0) return record;
+  return { ...record, allergens: allAllergens([record, ...sides.map((side) => side.record)]) };
+}
+
+/** The allergens that keeping `chosen` would lose. */
+export function allergensLeftOut(chosen: Side, sides: Side[]): string[] {
+  if (isDeleted(chosen)) return [];
+  const kept = allergensOf(chosen.record);
+  return allAllergens(sides.map((side) => side.record)).filter(
+    (name) => !kept.some((each) => sameAllergen(each, name)),
+  );
 }

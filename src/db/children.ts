@@ -1,8 +1,18 @@
+import type { Child } from '../../domain/records/child';
 import { RECORD_KINDS } from '../../domain/records/kinds';
+import { withAllergensOf, type Rivals } from '../../domain/sync/conflicts';
 import type { Reader, Writer } from './connection';
-import { findRecord, saveChange, selectRecords } from './records';
+import { findRecord, saveChange } from './records';
 
-export const listChildren = (sql: Reader) => selectRecords(sql, 'children', "ORDER BY data ->> 'createdAt', id");
+/** A child in conflict has the allergens of both copies. */
+export async function listChildren(sql: Reader): Promise<Child[]> {
+  const rows = await sql.all<{ data: string; rival: string | null }>(
+    "SELECT data, rival FROM children WHERE deleted = 0 ORDER BY data ->> 'createdAt', id",
+  );
+  return rows.map(({ data, rival }) =>
+    withAllergensOf(JSON.parse(data) as Child, rival ? (JSON.parse(rival) as Rivals).others : []),
+  );
+}
 
 /** Marks all that belongs to a deleted child as deleted. The child's own deletion is what syncs, so these need not. */
 export async function cascadeChildDeletion(sql: Writer, childId: string, now: number): Promise<void> {

@@ -1,13 +1,7 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 
-import {
-  childIdOf,
-  nextUpdatedAt,
-  type AnyRecord,
-  type RecordKind,
-  type RecordOf,
-  type SyncState,
-} from '../../domain/records/kinds';
+import { childIdOf, nextUpdatedAt, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { LINEAGE_LENGTH, REVISION_BYTES } from '../../domain/sync/copies';
 import type { Reader, Writer } from './connection';
 import { eventColumns } from './eventColumns';
 import { notePhotos } from './photos';
@@ -28,7 +22,7 @@ export async function findRecord<Kind extends RecordKind>(sql: Reader, kind: Kin
   return record ?? null;
 }
 
-function columnsOf(record: AnyRecord) {
+export function columnsOf(record: AnyRecord) {
   return {
     id: record.id,
     child_id: childIdOf(record),
@@ -39,25 +33,35 @@ function columnsOf(record: AnyRecord) {
   };
 }
 
-/** Stores checked records as they are, in one statement. A record in conflict stays so until it is settled. */
-export async function putRecords<Kind extends RecordKind>(
+/** Stores rows of the same columns in one statement. `fixed` gives more columns in SQL: for a new row, then an old. */
+export async function upsertRows(
   sql: Writer,
-  kind: Kind,
-  records: RecordOf[Kind][],
-  state: Exclude<SyncState, 'conflict'> = 'local',
+  kind: RecordKind,
+  rows: object[],
+  fixed: Record<string, [inserted: string, updated: string]> = {},
 ): Promise<void> {
-  const rows = records.map(columnsOf);
   if (!rows[0]) return;
-  const columns = Object.keys(rows[0]);
+  const given = Object.keys(rows[0]).map((name, index) => [name, [`value ->> ${index}`, `excluded.${name}`]] as const);
+  const columns = [...given, ...Object.entries(fixed)];
   await sql.change(
     kind,
-    `INSERT INTO ${kind} (sync_state, ${columns.join()})
-     SELECT ?, ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()},
-       refusal = NULL, sync_state = iif(rival IS NULL, excluded.sync_state, 'conflict')`,
-    [state, JSON.stringify(rows.map(Object.values))],
+    `INSERT INTO ${kind} (${columns.map(([name]) => name).join()})
+     SELECT ${columns.map(([, [inserted]]) => inserted).join()} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET refusal = NULL, ${columns.map(([name, [, updated]]) => `${name} = ${updated}`).join()}`,
+    [JSON.stringify(rows.map(Object.values))],
   );
-  await notePhotos(sql, kind, records, state === 'synced' ? 'uploaded' : 'pending');
+}
+
+/** Stores checked records as they are, each as a new revision. A record in conflict stays so until it is settled. */
+export async function putRecords<Kind extends RecordKind>(sql: Writer, kind: Kind, records: RecordOf[Kind][]) {
+  await upsertRows(sql, kind, records.map(columnsOf), {
+    sync_state: ["'local'", "iif(rival IS NULL, 'local', 'conflict')"],
+    lineage: [
+      `lower(hex(randomblob(${REVISION_BYTES})))`,
+      `substr(excluded.lineage || ' ' || lineage, 1, ${LINEAGE_LENGTH})`,
+    ],
+  });
+  await notePhotos(sql, kind, records, 'pending');
 }
 
 export class ChildGoneError extends Error {}

@@ -1,3 +1,7 @@
+import { lazy } from 'react';
+
 import type { Routes } from './types';
 
-export default {} satisfies Routes;
+export default {
+  Conflicts: { path: 'conflicts', component: lazy(() => import('../../screens/sync/ConflictsScreen')) },
+} satisfies Routes;

@@ -1,2 +1,33 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import type { Diary } from '../../db/connection';
+import { reportError } from '../../services/crashes/reportError';
+import { currentDiary, onDiarySwitch } from '../../services/currentDiary';
+import { currentSession, onSessionChange } from '../../services/currentSession';
+import { purgeDiary } from '../../services/sync/purge';
+import { syncSession, wakeSync } from '../sync';
+
+// A purge that was cut short by a change of account is simply done next time.
+const purge = (diary: Diary) =>
+  purgeDiary(diary, Date.now()).catch((error: unknown) => diary === currentDiary() && reportError(error, 'purge'));
+
 /** Runs once, after the diary has opened. */
-export function startSync(): void {}
+export function startSync(): void {
+  syncSession(currentSession());
+  onSessionChange(syncSession);
+  void purge(currentDiary());
+  onDiarySwitch(purge);
+
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    wakeSync();
+    void purge(currentDiary());
+  });
+
+  let wasOffline = false;
+  NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected && wasOffline) wakeSync();
+    wasOffline = isConnected === false;
+  });
+}

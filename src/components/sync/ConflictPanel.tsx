@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { photoIdsOf } from '../../../domain/records/kinds';
+import { allergensLeftOut, type Side } from '../../../domain/sync/conflicts';
+import { revisionOf } from '../../../domain/sync/copies';
+import { useAction } from '../../hooks/useAction';
+import { differences, recordTitle } from '../../i18n/describeCopy';
+import { toast, toastSaved } from '../../services/toast';
+import { useChild } from '../../store/children';
+import { ask } from '../../store/dialog';
+import { useSettings } from '../../store/store';
+import { keepCopy, type Conflict } from '../../store/sync';
+import ErrorText from '../ui/ErrorText';
+import Panel from '../ui/Panel';
+import Txt from '../ui/Txt';
+import ConflictSide from './ConflictSide';
+
+interface ConflictPanelProps {
+  conflict: Conflict;
+}
+
+/** One record's copies side by side, with only what differs between them. */
+export default function ConflictPanel({ conflict }: ConflictPanelProps) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const shown = conflict[0]!;
+  const child = useChild(shown.childId);
+  const title = recordTitle(shown.record, settings);
+  const sides = [...conflict].sort((a, b) => Number(b.fromHere) - Number(a.fromHere));
+  const rows = differences(
+    sides.map(({ record }) => record),
+    settings,
+  );
+  const photosDiffer = new Set(sides.map(({ record }) => photoIdsOf(record).join())).size > 1;
+
+  const mayLeaveOut = (names: string[]) =>
+    names.length === 0 ||
+    ask({
+      title: t('sync:screen.dropTitle', { names: names.join(', ') }),
+      message: t('sync:screen.dropMessage'),
+      choices: [{ label: t('sync:screen.dropConfirm'), value: true, kind: 'danger' }],
+    });
+
+  const keep = useAction(async (side: Side) => {
+    if (!(await mayLeaveOut(allergensLeftOut(side, conflict)))) return;
+    if (await keepCopy(conflict, side)) toastSaved(t('sync:screen.settled'));
+    else toast(t('sync:screen.overtaken'), { failed: true });
+  });
+
+  return (
+    <Panel flush className="gap-3 p-2">
+      <View className="px-3 pt-2">
+        <Txt tone="muted">{child?.name}</Txt>
+        <Txt variant="title" heading={2}>
+          {title}
+        </Txt>
+        <ErrorText message={keep.error} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {sides.map((side, index) => (
+          <ConflictSide
+            key={revisionOf(side)}
+            side={side}
+            what={title}
+            fields={rows.map(({ label, values }) => ({ label, value: values[index] }))}
+            photoIds={photosDiffer ? photoIdsOf(side.record) : []}
+            onKeep={() => keep.run(side)}
+          />
+        ))}
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { momentText } from '../../i18n/describeCopy';
+import type { Conflict } from '../../store/sync';
+import Photo from '../photos/Photo';
+import Button from '../ui/Button';
+import Txt from '../ui/Txt';
+
+interface ConflictSideProps {
+  side: Conflict[number];
+  /** Which record it is a copy of, for the button's name. */
+  what: string;
+  fields: { label: string; value?: string }[];
+  photoIds: string[];
+  onKeep: () => void;
+}
+
+export default function ConflictSide({ side, what, fields, photoIds, onKeep }: ConflictSideProps) {
+  const { t } = useTranslation();
+  const { deleted, updatedAt } = side.record;
+  const origin = t(side.fromHere ? 'sync:screen.here' : 'sync:screen.elsewhere');
+  const action = t(deleted ? 'sync:screen.keepDeleted' : 'sync:screen.keep');
+  return (
+    <View className="grow basis-32 gap-3 rounded-entry bg-sheet p-3">
+      <View>
+        <Txt variant="strong">{origin}</Txt>
+        {Date.parse(updatedAt) > 0 && (
+          <Txt variant="caption" tone="muted" figures>
+            {momentText(updatedAt)}
+          </Txt>
+        )}
+      </View>
+      <View className="grow gap-3">
+        {deleted ? (
+          <Txt tone="danger">{t('sync:screen.deleted')}</Txt>
+        ) : (
+          fields.map(({ label, value }) => (
+            <View key={label}>
+              <Txt variant="caption" tone="muted">
+                {label}
+              </Txt>
+              <Txt tone={value ? 'ink' : 'faint'}>{value || t('common:notSet')}</Txt>
+            </View>
+          ))
+        )}
+        {!deleted && photoIds.length > 0 && (
+          <View className="flex-row flex-wrap gap-2">
+            {photoIds.map((id) => (
+              <Photo key={id} id={id} label={t('children:photo')} className="h-12 w-12 rounded-field" />
+            ))}
+          </View>
+        )}
+      </View>
+      <Button
+        kind={deleted ? 'danger' : 'plain'}
+        label={action}
+        aria-label={t('sync:screen.choice', { action, what, origin })}
+        onPress={onKeep}
+      />
+    </View>
+  );
+}

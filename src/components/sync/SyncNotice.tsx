@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncTrouble } from '../../store/sync';
+import Button from '../ui/Button';
+import Notice from '../ui/Notice';
+import HeldChildNotice from './HeldChildNotice';
+
+/** Says what sync needs the user to decide. Draws nothing otherwise: being offline is no news. */
+export default function SyncNotice() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const trouble = useSyncTrouble();
+  if (!trouble) return null;
+
+  const { heldChildren, conflicts, allergenConflicts, refused } = trouble;
+  const message = [
+    conflicts > 0 && t('sync:conflicts', { count: conflicts }),
+    allergenConflicts > 0 && t('sync:bothAllergens'),
+    refused > 0 && t('sync:refused', { count: refused }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+  return (
+    <>
+      {heldChildren.map((held) => (
+        <HeldChildNotice key={held.child.id} held={held} />
+      ))}
+      {message ? (
+        <Notice tone="caution" icon="sync-alert" message={message}>
+          <Button label={t('sync:review')} onPress={() => navigate('Conflicts')} />
+        </Notice>
+      ) : null}
+    </>
+  );
+}

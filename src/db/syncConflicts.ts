@@ -1,0 +1,73 @@
+import type { Child } from '../../domain/records/child';
+import { nextUpdatedAt, RECORD_KINDS, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { sidesOf, withAllergensOf, type Side } from '../../domain/sync/conflicts';
+import { joinLineages, revisionOf, sayTheSame } from '../../domain/sync/copies';
+import { deleteChild } from './children';
+import type { Reader, Writer } from './connection';
+import { putRecords, selectRecords } from './records';
+import { countUnsyncedOfChild } from './syncInbox';
+import { countRows, HELD_CHILDREN, inState, ofEachKind, putHoldings, selectHoldings } from './syncRows';
+
+const TO_SETTLE = `${inState('conflict')} AND child_id NOT IN (${HELD_CHILDREN})`;
+
+/** The copies of one record, the one that is shown meanwhile first. */
+export type Conflict = (Side & { fromHere: boolean })[];
+
+async function selectConflicts(sql: Reader, kind: RecordKind, where: string, params?: string[]): Promise<Conflict[]> {
+  const holdings = await selectHoldings(sql, kind, where, params);
+  return holdings.map(({ shown, rivals }) =>
+    sidesOf([shown, ...(rivals?.others ?? [])]).map((side) => ({
+      ...side,
+      fromHere: !rivals?.received.includes(revisionOf(side)),
+    })),
+  );
+}
+
+export const listConflicts = (sql: Reader) => ofEachKind(RECORD_KINDS, (kind) => selectConflicts(sql, kind, TO_SETTLE));
+
+export const countConflicts = (sql: Reader, kinds: readonly RecordKind[] = RECORD_KINDS) =>
+  countRows(sql, kinds, TO_SETTLE);
+
+const findConflict = async (sql: Reader, kind: RecordKind, id: string) =>
+  (await selectConflicts(sql, kind, `id = ? AND ${TO_SETTLE}`, [id]))[0];
+
+/** The copy that is not shown. Where there are several, it has the allergens of them all. */
+export async function findRival<Kind extends RecordKind>(sql: Reader, kind: Kind, id: string) {
+  const [, rival, ...more] = (await findConflict(sql, kind, id)) ?? [];
+  return rival ? withAllergensOf(rival.record as RecordOf[Kind], more) : null;
+}
+
+/** Keeps `chosen`, as a change that is based on every side. Does nothing if the sides are no longer those shown. */
+export async function settle(sql: Writer, conflict: Conflict, chosen: Side, now: number): Promise<boolean> {
+  const current = await findConflict(sql, chosen.kind, chosen.id);
+  const lineage = joinLineages(conflict);
+  if (!current || joinLineages(current) !== lineage) return false;
+  const latest = Math.max(...conflict.map(({ record }) => Date.parse(record.updatedAt)));
+  await putHoldings(sql, chosen.kind, [{ shown: { ...chosen, lineage }, rivals: null, synced: false }]);
+  await putRecords(sql, chosen.kind, [{ ...chosen.record, updatedAt: nextUpdatedAt(latest, now) }]);
+  return true;
+}
+
+/** A child that was deleted elsewhere, and how many of its records exist only here. */
+export interface HeldChild {
+  child: Child;
+  unsynced: number;
+}
+
+export async function listHeldChildren(sql: Reader): Promise<HeldChild[]> {
+  const held: HeldChild[] = [];
+  for (const child of await selectRecords(sql, 'children', `AND id IN (${HELD_CHILDREN})`)) {
+    held.push({ child, unsynced: await countUnsyncedOfChild(sql, child.id) });
+  }
+  return held;
+}
+
+/** Settles what the user's later changes have left with nothing to choose between, or nothing to lose. */
+export async function settleTheAgreed(sql: Writer, now: number): Promise<void> {
+  for (const conflict of await listConflicts(sql)) {
+    const shown = conflict[0]!;
+    if (conflict.every((side) => sayTheSame(side, shown))) await settle(sql, conflict, shown, now);
+  }
+  for (const { child, unsynced } of await listHeldChildren(sql))
+    if (unsynced === 0) await deleteChild(sql, child.id, now);
+}

@@ -1,0 +1,34 @@
+import type { RecordKind } from '../../domain/records/kinds';
+import type { Reader, Writer } from './connection';
+import type { UploadState } from './photos';
+import { IN_LIST, ofEachKind } from './syncRows';
+
+export interface PhotoInUse {
+  id: string;
+  ownerId: string;
+  state: UploadState;
+  /** 1 when the server holds the owner, and so will take its photo. */
+  ownerSent: number;
+}
+
+/** The photos that a live record or its rival names: cards' first, then children's, then the latest entries'. */
+export const photosInUse = (sql: Reader): Promise<PhotoInUse[]> =>
+  ofEachKind(['cards', 'children', 'events'] satisfies RecordKind[], (kind) =>
+    sql.all<PhotoInUse>(
+      `SELECT photos.id, owner_id AS ownerId, upload_state AS state, sync_state = 'synced' AS ownerSent
+       FROM photos CROSS JOIN ${kind} AS owner ON owner.id = owner_id
+       WHERE owner_kind = '${kind}' AND (deleted = 0 AND instr(data, photos.id) OR instr(rival, photos.id))
+       ORDER BY updated_ms DESC`,
+    ),
+  );
+
+export const setUploadState = (sql: Writer, id: string, state: UploadState, remoteUrl: string | null = null) =>
+  sql.change('photos', 'UPDATE photos SET upload_state = ?, remote_url = ? WHERE id = ?', [state, remoteUrl, id]);
+
+/** For photos that the server turns out not to hold, as after a purge or a restore. */
+export const uploadAgain = (sql: Writer, ids: string[]) =>
+  sql.change(
+    'photos',
+    `UPDATE photos SET upload_state = 'pending', remote_url = NULL WHERE upload_state = 'uploaded' AND id ${IN_LIST}`,
+    [JSON.stringify(ids)],
+  );

@@ -1,0 +1,69 @@
+import type { AllergyCard } from '../../domain/records/card';
+import type { Child } from '../../domain/records/child';
+import type { AnyRecord } from '../../domain/records/kinds';
+import { dayOf } from '../../domain/time/calendar';
+import { cardTitle } from './cardText';
+import { dayText, timeText } from './dates';
+import { describeEvent, eventFields, type UnitChoice } from './describeEvent';
+import { t } from './i18n';
+import { weightText } from './measures';
+import { currentRegion } from './region';
+
+export const momentText = (instant: string, zone = currentRegion().zone) =>
+  t('sync:moment', { day: dayText(dayOf(Date.parse(instant), zone)), time: timeText(Date.parse(instant), zone) });
+
+/** Which record this is, in a few words. */
+export function recordTitle(record: AnyRecord, choice: UnitChoice): string {
+  if ('startAt' in record)
+    return `${describeEvent(record, choice).title} · ${momentText(record.startAt, record.timeZone)}`;
+  if ('contacts' in record) return cardTitle(record);
+  return t('name' in record ? 'sync:profile' : 'sync:report');
+}
+
+type Fields = Record<string, string | undefined>;
+
+const yesOrNo = (value: boolean) => t(value ? 'events:yes' : 'events:no');
+
+const childFields = (child: Child): Fields => ({
+  [t('children:name')]: child.name,
+  [t('sync:field.allergens')]: child.allergens.join(', '),
+  [t('children:birthDate')]: child.birthDate && dayText(child.birthDate),
+  [t('children:sex')]: t(`children:sexes.${child.sex}`),
+  [t('children:formula')]: child.formulaName,
+});
+
+const cardFields = (card: AllergyCard, { units }: UnitChoice): Fields => ({
+  [t('cards:editor.title')]: card.title,
+  [t('sync:field.allergens')]: card.allergens.join(', '),
+  [t('sync:field.allergenNotes')]: card.allergenNotes.map(({ allergen, note }) => `${allergen}: ${note}`).join('\n'),
+  [t('cards:editor.reactions')]: card.reactions,
+  [t('cards:editor.actionPlan')]: card.actionPlan,
+  [t('cards:editor.medication')]: card.medication,
+  [t('cards:editor.hadAnaphylaxis')]: yesOrNo(card.hadAnaphylaxis),
+  [t('cards:editor.hasAsthma')]: yesOrNo(card.hasAsthma),
+  [t('sync:field.contacts')]: card.contacts
+    .map(({ name, relationship, phone }) => [name, relationship, phone].filter(Boolean).join(', '))
+    .join('\n'),
+  [t('sync:field.weight')]:
+    card.weightKg && card.weighedOn
+      ? t('cards:weightOn', { weight: weightText(card.weightKg, units), date: dayText(card.weighedOn) })
+      : undefined,
+  [t('children:formula')]: card.formulaName,
+  [t('cards:editor.reviewOn')]: card.reviewOn && dayText(card.reviewOn),
+});
+
+function fieldsOf(record: AnyRecord, choice: UnitChoice): Fields {
+  if (record.deleted) return {};
+  if ('startAt' in record)
+    return Object.fromEntries(eventFields(record, choice).map(({ label, value }) => [label, value]));
+  if ('contacts' in record) return cardFields(record, choice);
+  return 'name' in record ? childFields(record) : {};
+}
+
+/** The fields in which copies of one record differ, each with its value in every copy. */
+export function differences(records: AnyRecord[], choice: UnitChoice): { label: string; values: string[] }[] {
+  const copies = records.map((record) => fieldsOf(record, choice));
+  return [...new Set(copies.flatMap(Object.keys))]
+    .map((label) => ({ label, values: copies.map((fields) => fields[label] ?? '') }))
+    .filter(({ values }) => new Set(values).size > 1);
+}
