@@ -9,6 +9,7 @@
 
 html {
   color-scheme: dark;
+  text-rendering: geometricPrecision;
   background: theme(colors.screen);
 }
 
