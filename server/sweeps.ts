@@ -3,6 +3,7 @@ import { sweepEditorSessions } from './admin/sessions';
 import { sweepAuth } from './auth/sweep';
 import { mailWaitingRequests } from './content/coverageRequests';
 import { sweepRateLimits } from './rateLimit';
+import { sweepReportMails } from './reports/keptMail';
 import type { Services } from './services';
 import { purge } from './sync/erase';
 
@@ -11,6 +12,7 @@ const SWEEPS: ((services: Services) => Promise<unknown>)[] = [
   sweepRateLimits,
   purge,
   sweepAuth,
+  sweepReportMails,
   sweepEditorSessions,
   mailWaitingRequests,
 ];

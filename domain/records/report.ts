@@ -38,7 +38,7 @@ export type ReportStatus = Report['status'];
 export type MailFailure = (typeof MAIL_FAILURES)[number];
 
 /** The report as it stands at `now`, whether or not its server lived to record how the sending ended. */
-export function reportAsOf(report: Report, now: number): Report {
+export function reportAsOf<Known extends Pick<Report, 'status' | 'attemptAt'>>(report: Known, now: number): Known {
   const recent = report.attemptAt && Math.abs(now - Date.parse(report.attemptAt)) <= SENDING_LIMIT_MS;
   return report.status === 'sending' && !recent ? { ...report, status: 'failed', failure: 'interrupted' } : report;
 }

@@ -47,7 +47,10 @@ function HistoryPage({ filter, mark, until, onOverflow, empty }: HistoryPageProp
   if (!page) return <View style={{ height: heights.get(mark) ?? PAGE_ROWS * USUAL_ROW_HEIGHT }} />;
   if (page.rows.length === 0) return empty;
   return (
-    <View onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && heights.set(mark, nativeEvent.layout.height)}>
+    <View
+      testID="history-page"
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && heights.set(mark, nativeEvent.layout.height)}
+    >
       {own.slice(0, PAGE_ROWS).map(({ day, event }, index) => (
         <Fragment key={`${day} ${event.id}`}>
           {(index === 0 ? page.opensDay : day !== own[index - 1]?.day) && (

@@ -13,6 +13,7 @@ export default {
   ready_one: 'PDF ready, with {{count}} entry from the diary as it is now.',
   ready_other: 'PDF ready, with {{count}} entries from the diary as it is now.',
   pdfFailed: 'The PDF could not be made. Try again, or choose fewer days.',
+  makeAgain: 'Make it again',
   save: 'Save to Files',
   share: 'Share',
   shareFailed: 'The PDF could not be handed over. Try again.',
@@ -49,7 +50,7 @@ export default {
     signedOut: 'Sign in again first.',
   },
   pdf: {
-    title: '{{name}} diary report',
+    title: 'Diary report for {{name}}',
     fileName: '{{name}} diary {{from}} to {{to}}',
     born: 'Born',
     bornOn: '{{day}} ({{age}} on {{end}})',

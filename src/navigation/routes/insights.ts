@@ -9,4 +9,6 @@ export const insightTabs = {
 
 export default {
   Growth: { path: 'growth', component: lazy(() => import('../../screens/growth/GrowthScreen')) },
+  Reports: { path: 'reports', component: lazy(() => import('../../screens/reports/ReportsScreen')) },
+  Report: { path: 'reports/:reportId', component: lazy(() => import('../../screens/reports/ReportScreen')) },
 } satisfies Routes;
