@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import AccountSection from '../../components/account/AccountSection';
 import BackupSection from '../../components/settings/BackupSection';
+import SyncSection from '../../components/sync/SyncSection';
 import Panel from '../../components/ui/Panel';
 import Screen from '../../components/ui/Screen';
 import Section from '../../components/ui/Section';
@@ -27,13 +28,14 @@ export default function SettingsScreen() {
           <Txt tone="muted">
             {t('settings:unitsExample', {
               weight: weightText(5.44, units),
-              length: lengthText(61, units),
+              length: lengthText(63.5, units),
               volume: volumeText(118, volumeUnit),
             })}
           </Txt>
         </Panel>
       </Section>
       <AccountSection />
+      <SyncSection />
       <BackupSection />
       <Txt variant="caption" tone="faint" className="px-1">
         {t('settings:noAdvice')}

@@ -5,6 +5,7 @@ import ChildSwitcher from '../../components/children/ChildSwitcher';
 import NoChildren from '../../components/children/NoChildren';
 import QuickLog from '../../components/entry/QuickLog';
 import DayEntries from '../../components/events/DayEntries';
+import SyncNotice from '../../components/sync/SyncNotice';
 import Button from '../../components/ui/Button';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
@@ -22,6 +23,7 @@ export default function TodayScreen() {
   if (!child) {
     return (
       <Screen eyebrow={dayText(today, 'long')} title={t('common:today')}>
+        <SyncNotice />
         <Loaded query={children}>{() => <NoChildren />}</Loaded>
       </Screen>
     );
@@ -40,6 +42,7 @@ export default function TodayScreen() {
         />
       }
     >
+      <SyncNotice />
       <QuickLog child={child} />
       <DayEntries child={child} day={today} />
     </Screen>
