@@ -22,6 +22,12 @@ test('an oversized body is refused with its limit', async () => {
   expect([response.status, (await response.json()).error.message]).toEqual([413, 'The body is larger than 64 KB.']);
 });
 
+test('so is one that does not give its length', async () => {
+  const body = new Blob(['x'.repeat(70_000)]).stream();
+  const headers = { Connection: 'close' };
+  expect((await server.request('/api/anything', { method: 'POST', body, duplex: 'half', headers })).status).toBe(413);
+});
+
 test('a logged error leaves out its message', () => {
   server.services.log.error({ err: new Error('Key (name)=(Ada)\n    at nursery') }, 'request failed');
   expect(server.logLines.at(-1)).toContain('app.test.ts');

@@ -18,5 +18,7 @@ export const limitBody = createMiddleware((c, next) => {
   const onError = () => {
     throw new Refusal(413, 'tooLarge', `The body is larger than ${maxSize / KB} KB.`);
   };
-  return bodyLimit({ maxSize, onError })(c, next);
+  if (c.req.header('Transfer-Encoding')) return bodyLimit({ maxSize, onError })(c, next);
+  // Hono's check opens the body even when its length is given, and an opened body left unread breaks the connection.
+  return Number(c.req.header('Content-Length')) > maxSize ? onError() : next();
 });

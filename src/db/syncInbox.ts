@@ -10,7 +10,7 @@ const KINDS_OF_A_CHILD = RECORD_KINDS.filter((kind) => kind !== 'children');
 
 /** The child's entries and cards that exist, as they are, on this device alone. */
 export const countUnsyncedOfChild = (sql: Reader, childId: string) =>
-  countRows(sql, ['events', 'cards'], "sync_state != 'synced' AND deleted = 0 AND +child_id = ?1", [childId]);
+  countRows(sql, ['events', 'cards'], "sync_state != 'synced' AND deleted = 0 AND +child_id = ?", [childId]);
 
 async function merge(sql: Writer, kind: RecordKind, copies: Copy[]): Promise<void> {
   if (copies.length === 0) return;

@@ -70,6 +70,9 @@ export async function countRows(
   params: SQLiteBindValue[] = [],
 ) {
   const counts = kinds.map((kind) => `(SELECT count(*) FROM ${kind} WHERE ${where})`);
-  const [row] = await sql.all<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`, params);
+  const [row] = await sql.all<{ total: number }>(
+    `SELECT ${counts.join(' + ')} AS total`,
+    kinds.flatMap(() => params),
+  );
   return row?.total ?? 0;
 }
