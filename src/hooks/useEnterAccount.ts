@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Grant } from '../../domain/api/auth';
 import { toast, type ToastExtras } from '../services/toast';
 import { sessionState } from '../store/session';
-import { findsChildren, signIn } from '../store/signIn';
+import { isNewDiary, signIn } from '../store/signIn';
 
 /** What follows a sign-in: the account's diary opens on the child list, or on Add child when it has none. */
 export function useEnterAccount() {
@@ -14,7 +14,7 @@ export function useEnterAccount() {
   return async (grant: Grant, offer?: ToastExtras['action']) => {
     const returning = sessionState().account?.id === grant.account.id;
     await signIn(grant);
-    const next = (await findsChildren()) ? 'Children' : 'ChildEditor';
+    const next = (await isNewDiary()) ? 'ChildEditor' : 'Children';
     toast(t('account:signedIn'), { action: offer });
     if (!navigation.isFocused()) return;
     // A form that the sign-in interrupted still holds what was typed.

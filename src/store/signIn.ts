@@ -1,4 +1,5 @@
 import type { Account, Grant } from '../../domain/api/auth';
+import { listChildren } from '../db/children';
 import { t } from '../i18n/i18n';
 import { childrenIn, diaryOf, eraseDiary } from '../services/account/diaries';
 import { loadAccounts } from '../services/account/remembered';
@@ -6,6 +7,7 @@ import { currentDiary, OFFLINE_DIARY } from '../services/currentDiary';
 import { enterAccount } from './account';
 import { ask } from './dialog';
 import { sessionState } from './session';
+import { syncNow } from './sync';
 
 const namesIn = async (diary: string) => (await childrenIn(diary)).map(({ name }) => name).join(', ');
 
@@ -52,4 +54,20 @@ export async function signIn(grant: Grant): Promise<void> {
   for (const diary of erase) await eraseDiary(diary);
 }
 
-export const findsChildren = async () => (await childrenIn(currentDiary().name)).length > 0;
+/** True once a first sync has answered and brought no child. A long one is not waited for after its first child. */
+export async function isNewDiary(): Promise<boolean> {
+  const diary = currentDiary();
+  const isEmpty = async () => (await diary.read(listChildren)).length === 0;
+  let stopWatching = () => {};
+  const childArrived = new Promise<false>((resolve) => {
+    stopWatching = diary.watch(async (tables) => {
+      if (tables.includes('children') && !(await isEmpty().catch(() => true))) resolve(false);
+    });
+  });
+  try {
+    if (!(await isEmpty())) return false;
+    return (await Promise.race([syncNow(), childArrived])) && (await isEmpty());
+  } finally {
+    stopWatching();
+  }
+}
