@@ -3,20 +3,15 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { RECORD_KINDS, childIdOf, type AnyRecord, type RecordKind } from '../../domain/records/kinds';
 import type { Reader, Writer } from './connection';
 import { putRecords } from './records';
+import { photosInUse } from './syncPhotos';
+import { countRows } from './syncRows';
 
 // Moving one diary's contents into another, and what would be lost with a diary.
 
 /** The changes and photos that have not reached the server. */
 export async function countUnsynced(sql: Reader): Promise<number> {
-  const counts = [
-    ...RECORD_KINDS.map((kind) => `(SELECT count(*) FROM ${kind} WHERE sync_state != 'synced')`),
-    ...RECORD_KINDS.map(
-      (kind) => `(SELECT count(*) FROM photos JOIN ${kind} AS owner ON owner.id = owner_id
-        WHERE upload_state != 'uploaded' AND owner.deleted = 0 AND instr(owner.data, photos.id))`,
-    ),
-  ];
-  const [row] = await sql.all<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`);
-  return row?.total ?? 0;
+  const photos = (await photosInUse(sql)).filter(({ state }) => state !== 'uploaded');
+  return (await countRows(sql, RECORD_KINDS, "sync_state != 'synced'")) + photos.length;
 }
 
 /** Stores, as waiting for sync, each record that is new here or later than the copy here. Safe to repeat. */
