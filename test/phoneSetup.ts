@@ -15,4 +15,4 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom
 // Hermes lacks these, so code that leans on them must fail here too.
 for (const name of ['ListFormat', 'RelativeTimeFormat', 'DisplayNames', 'Segmenter', 'PluralRules']) delete Intl[name];
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

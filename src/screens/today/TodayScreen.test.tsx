@@ -5,7 +5,7 @@ import { renderApp } from '../../../test/renderApp';
 import { listChildren } from '../../db/children';
 import { selectRecords } from '../../db/records';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 test('with no children, Today leads to Add child and then to the new diary', async () => {
   const diary = await renderApp('today');
