@@ -17,11 +17,11 @@ export default function EmptyState({ icon, title, message, children }: EmptyStat
   return (
     <View className="items-center gap-3 px-4 py-10">
       <IconDisc icon={icon} size={56} />
-      <Txt variant="title" className="max-w-full text-center">
+      <Txt variant="title" className="text-center">
         {title}
       </Txt>
       {message ? (
-        <Txt tone="muted" className="max-w-full text-center">
+        <Txt tone="muted" className="text-center">
           {message}
         </Txt>
       ) : null}

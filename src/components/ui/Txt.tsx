@@ -35,7 +35,7 @@ export default function Txt({
 }: TxtProps) {
   return (
     <Text
-      className={`${VARIANTS[variant]} ${className}`}
+      className={`min-w-0 max-w-full ${VARIANTS[variant]} ${className}`}
       style={[{ color: palette[tone] }, figures && { fontVariant: ['tabular-nums'] }, style]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
