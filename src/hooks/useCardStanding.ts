@@ -1,7 +1,8 @@
-import { marksOf, type Mark } from '../../domain/cards/marks';
+import { marksOf, withBothCopies, type Mark } from '../../domain/cards/marks';
 import type { AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
 import { useLatestWeight } from '../store/cards';
+import { useRival } from '../store/sync';
 import { useToday } from './useNow';
 
 export interface CardStanding {
@@ -12,8 +13,9 @@ export interface CardStanding {
 }
 
 export function useCardStanding(card: AllergyCard, child: Child): CardStanding {
+  const rival = useRival('cards', card.id);
   const weight = useLatestWeight(child.id).currentData ?? null;
   const today = useToday();
-  const shown = card;
-  return { shown, unsettled: false, marks: marksOf(shown, { child, weight, today }) };
+  const shown = rival ? withBothCopies(card, rival) : card;
+  return { shown, unsettled: Boolean(rival), marks: marksOf(shown, { child, weight, today }) };
 }

@@ -15,6 +15,9 @@ interface AllergenHeadlineProps {
 /** The largest type holds this many letters on a narrow phone, and this many lines above the fold. */
 const DISPLAY_HOLDS = { letters: 12, lines: 6 };
 
+/** With the system's text doubled, the largest type would break a word such as Peanut in two. */
+const DISPLAY_CAP = { maxFontSizeMultiplier: 1.35, className: 'web:text-[length:min(2.25rem,15vw)] web:leading-tight' };
+
 /** Who, and what they must avoid: the part of a card that is read from arm's length. */
 export default function AllergenHeadline({ card, name }: AllergenHeadlineProps) {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export default function AllergenHeadline({ card, name }: AllergenHeadlineProps) 
       <View role="list" aria-label={t('allergens:label')} className="gap-2">
         {card.allergens.map((allergen, index) => (
           <View key={index} role="listitem">
-            <Txt variant={isShort ? 'display' : 'headline'} tone="on-action">
+            <Txt variant={isShort ? 'display' : 'headline'} tone="on-action" {...(isShort && DISPLAY_CAP)}>
               {allergen}
             </Txt>
             {noteOn(card, allergen) ? (

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { cardOf, sameContent } from '../../../domain/cards/form';
 import { CARD_LIMITS } from '../../../domain/records/card';
@@ -12,6 +13,7 @@ import type { AllergenPickerHandle } from '../allergens/AllergenPicker';
 import CardPreview from '../cardSheets/CardPreview';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
+import IconButton from '../ui/IconButton';
 import Notice from '../ui/Notice';
 import Screen from '../ui/Screen';
 import Section from '../ui/Section';
@@ -32,6 +34,7 @@ export default function CardEditor({ title, child, sitting, onSaved }: CardEdito
   const { t } = useTranslation();
   const { form, values, save, startOver } = useCardForm(sitting);
   const picker = useRef<AllergenPickerHandle>(null);
+  const scroller = useRef<ScrollView>(null);
   const [resumed, setResumed] = useState(() => !sameContent(sitting.values, sitting.start));
 
   // Typing comes first: the preview is drawn when there is time.
@@ -54,6 +57,15 @@ export default function CardEditor({ title, child, sitting, onSaved }: CardEdito
       title={title}
       eyebrow={child.name}
       width="form"
+      scrollRef={scroller}
+      actions={
+        <IconButton
+          filled
+          icon="eye-outline"
+          label={t('cards:editor.toPreview')}
+          onPress={() => scroller.current?.scrollToEnd({ animated: false })}
+        />
+      }
       footer={
         <>
           <ErrorText message={saving.error} />

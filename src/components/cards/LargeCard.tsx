@@ -19,6 +19,7 @@ import Txt from '../ui/Txt';
 import AllergenHeadline from './AllergenHeadline';
 import CallRow from './CallRow';
 import CardNotices from './CardNotices';
+import Passage from './Passage';
 
 interface LargeCardProps {
   card: AllergyCard;
@@ -34,15 +35,6 @@ export default function LargeCard({ card, child }: LargeCardProps) {
   useLastUsedCard(card);
   const { weight } = formOf(card);
   const [first] = card.contacts;
-
-  const passage = (title: string, text: string | null | undefined) =>
-    text ? (
-      <Section title={title}>
-        <Txt variant="large" selectable className="px-1">
-          {text}
-        </Txt>
-      </Section>
-    ) : null;
 
   return (
     <Screen
@@ -61,7 +53,6 @@ export default function LargeCard({ card, child }: LargeCardProps) {
           />
           <Button
             kind="main"
-            icon="share-variant-outline"
             label={t('cards:share')}
             onPress={() => navigation.navigate('Card', { cardId: card.id }, { pop: true })}
             className="grow"
@@ -71,9 +62,9 @@ export default function LargeCard({ card, child }: LargeCardProps) {
     >
       <AllergenHeadline card={standing.shown} name={child.name} />
       <CardNotices card={card} standing={standing} />
-      {passage(t('cards:editor.reactions'), card.reactions)}
-      {passage(t('cards:editor.actionPlan'), card.actionPlan)}
-      {passage(t('cards:editor.medication'), card.medication)}
+      <Passage title={t('cards:editor.reactions')} text={card.reactions} />
+      <Passage title={t('cards:editor.actionPlan')} text={card.actionPlan} />
+      <Passage title={t('cards:editor.medication')} text={card.medication} />
       {first && (
         <Section title={t('cards:editor.contacts')}>
           {card.contacts.map((contact, index) => (
@@ -81,8 +72,8 @@ export default function LargeCard({ card, child }: LargeCardProps) {
           ))}
         </Section>
       )}
-      {passage(t('cards:show.weight'), weight && weighingText(weight, units))}
-      {passage(t('documents:card.formula'), card.formulaName)}
+      <Passage title={t('cards:show.weight')} text={weight && weighingText(weight, units)} />
+      <Passage title={t('documents:card.formula')} text={card.formulaName} />
       <View className="gap-1 px-1 pt-2">
         <Txt tone="muted">{updatedText(card)}</Txt>
         {card.reviewOn ? <Txt tone="muted">{t('documents:card.review', { date: dayText(card.reviewOn) })}</Txt> : null}

@@ -65,6 +65,7 @@ export default {
     reviewOn: 'Review date',
     reviewHint: 'After this date the card is marked as due for review.',
     preview: 'Preview',
+    toPreview: 'Go to the preview',
   },
   marks: {
     missing_one: 'Missing {{names}}, which the profile lists as an allergen.',
