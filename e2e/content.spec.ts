@@ -20,6 +20,8 @@ const withServer = (env) =>
 const test = withServer({ SAMPLE_CONTENT: '1' });
 const testFromEmpty = withServer({ EDITOR_EMAILS: EDITOR });
 
+const PICTURE = 'https://pictures.example.com/apple.png';
+
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const pharmacyRows = (page) => page.getByRole('listitem');
 const cutOff = (page) => page.route('**/api/**', (route) => route.abort());
@@ -35,7 +37,7 @@ test('Acceptance check 10: with location denied, results are sorted by distance 
   const towns = ['Cambridge', 'Somerville', 'Boston', 'Brookline', 'Newton', 'Quincy'];
   await expect(pharmacyRows(page)).toContainText(towns);
   await expect(pharmacyRows(page).first()).toContainText(/0\.5 km.*Stocks Sample formula A/);
-  await expect(field(page, 'Map of the nearest pharmacies').locator('.leaflet-marker-icon')).toHaveCount(6);
+  await expect(field(page, 'Map of the nearest pharmacies').getByText(/^\d$/)).toHaveCount(6);
   await expectAccessible(page);
 
   await search(page, '00000');
@@ -145,6 +147,7 @@ test('every screen is accessible, and fits a small phone at double text', async 
 });
 
 testFromEmpty('an editor publishes each kind of content, and a parent sees it', async ({ page, newPhone, server }) => {
+  testFromEmpty.slow();
   for (const path of ['resources', 'recipes', 'products', 'coverage']) {
     await page.goto(`/${path}`);
     await expect(shown(page, /^No .* yet/)).toBeVisible();
@@ -165,7 +168,12 @@ testFromEmpty('an editor publishes each kind of content, and a parent sees it', 
   await publish('Tips', 'tip', { Title: 'This week', ...tip });
   await publish('Tips', 'tip', { Title: 'Next century', ...tip, 'Publish at (UTC)': '2100-01-01T09:00' });
   await expectAccessible(admin);
-  await publish('Recipes', 'recipe', { Title: 'Apple purée', Ingredients: 'Apple', Steps: 'Stew' });
+  await publish('Recipes', 'recipe', {
+    Title: 'Apple purée',
+    Ingredients: 'Apple',
+    Steps: 'Stew',
+    'Picture link': PICTURE,
+  });
   await publish('Products', 'product', {
     Name: 'Test formula',
     'Age range': 'From birth',
@@ -195,7 +203,9 @@ testFromEmpty('an editor publishes each kind of content, and a parent sees it', 
   await button(page, 'This week').click();
   await expect(shown(page, 'Rest <img src=x onerror=alert(1)>').first()).toBeVisible();
   await page.goto('/recipes');
-  await expect(button(page, 'Apple purée')).toBeVisible();
+  await page.route(PICTURE, (route) => route.fulfill({ path: 'public/icon-192.png' }));
+  await button(page, 'Apple purée').click();
+  await expect(page.getByRole('img', { name: 'Apple purée' })).toHaveJSProperty('naturalWidth', 192);
   await page.goto('/products');
   await button(page, 'Test formula').click();
   await expect(page.getByRole('cell')).toHaveText(['Energy', '67 kcal']);
@@ -205,7 +215,7 @@ testFromEmpty('an editor publishes each kind of content, and a parent sees it', 
   await page.goto('/pharmacies');
   await search(page, '02139');
   await expect(pharmacyRows(page)).toContainText(['Imported shop', shop.Name]);
-  await page.locator('.leaflet-marker-icon').last().hover();
+  await page.locator('.leaflet-marker-icon', { hasText: '2' }).hover();
   await expect(page.getByRole('tooltip')).toHaveText(shop.Name);
 
   await signIn(page, server);

@@ -20,7 +20,7 @@ import {
 const PATH = sectionPath('requests');
 const STATUS_NAMES = { submitted: 'Submitted', contacted: 'Contacted', closed: 'Closed' };
 
-function requestView({ mailed, ...request }: CoverageRequest & { mailed: boolean }) {
+function requestView({ mailed, ...request }: CoverageRequest & { mailed: boolean }, hasMail: boolean) {
   const facts = [...requestFacts(request), ['Received', utcText(request.createdAt)]];
   const moves = REQUEST_STATUSES.filter((status) => status !== request.status);
   return html`<form class="card" method="post" action="${PATH}/${request.id}" aria-labelledby="name-${request.id}">
@@ -37,7 +37,7 @@ function requestView({ mailed, ...request }: CoverageRequest & { mailed: boolean
           </div>`,
       )}
     </dl>
-    ${!mailed && request.status === 'submitted' && html`<p class="error">Not mailed to the experts yet. The server tries again every hour.</p>`}
+    ${hasMail && !mailed && request.status === 'submitted' && html`<p class="error">Not mailed to the experts yet. The server tries again every hour.</p>`}
     <p class="row">
       ${moves.map((status) => html`<button name="status" value="${status}">Mark as ${status}</button>`)}
     </p>
@@ -47,9 +47,11 @@ function requestView({ mailed, ...request }: CoverageRequest & { mailed: boolean
 export const requestRoutes = new Hono<AdminEnv>()
   .get('/', async (c) => {
     const found = await requestsPage(c.var.db, pageAsked(c));
+    const hasMail = c.var.config.smtpUrl !== undefined;
     const content = html`<h1>Coverage requests</h1>
+      ${!hasMail && html`<p class="muted">This server has no mail service, so requests appear only here.</p>`}
       ${c.req.query('done') && successView('The status was changed. The sender sees it in the app.')}
-      ${found.total > 0 ? found.items.map(requestView) : html`<p class="card">No request has come in yet.</p>`}
+      ${found.total > 0 ? found.items.map((request) => requestView(request, hasMail)) : html`<p class="card">No request has come in yet.</p>`}
       ${pagerView(c, found)}`;
     return adminPage(c, SECTIONS.requests, content);
   })

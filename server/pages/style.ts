@@ -44,6 +44,6 @@ input, textarea, select { min-width: 0; min-height: 44px; padding: 8px 12px; bor
 textarea { resize: vertical; }
 [aria-invalid=true] { border: 2px solid var(--danger); }
 .choice { display: flex; align-items: center; gap: 10px; }
-.choice input { flex: none; width: 20px; }
+.choice input { flex: none; width: 20px; accent-color: var(--ink); }
 @media print { body { background: none; } .button { display: none; } }
 `;

@@ -59,7 +59,7 @@ export const createContentTables: CreateTables = async (db) => {
     .addColumn('y', 'double precision', notNull)
     .addColumn('z', 'double precision', notNull)
     .execute();
-  await sql`CREATE INDEX pharmacies_by_place ON pharmacies (lat, x, y, z, id) WHERE ${IS_STOCKED}`.execute(db);
+  await sql`CREATE INDEX pharmacies_by_place ON pharmacies (lat, x, y, z, id, stocks) WHERE ${IS_STOCKED}`.execute(db);
 
   await schema
     .createTable('postcodes')

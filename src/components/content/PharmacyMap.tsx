@@ -15,7 +15,7 @@ export default function PharmacyMap({ origin, pharmacies }: PharmacyMapProps) {
   // Google's map crashes an Android build that has no key.
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) return null;
   return (
-    <Panel flush className="h-[240px]">
+    <Panel flush className="h-[280px]">
       <MapView
         key={`${origin.lat} ${origin.lon}`}
         aria-label={t('content:pharmacies.map')}

@@ -1,6 +1,7 @@
 import 'leaflet/dist/leaflet.css';
+import './leafletControls.css';
 
-import { circleMarker, control, divIcon, map as createMap, marker } from 'leaflet';
+import { control, divIcon, map as createMap, marker } from 'leaflet';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,11 +10,12 @@ import { palette, typeface } from '../../theme/tokens';
 import Panel from '../ui/Panel';
 import { regionOf, type PharmacyMapProps } from './mapProps';
 
-const PIN = 'flex items-center justify-center rounded-full border-2 border-sheet bg-ink text-on-action';
+const PIN = 'rounded-full border-2 border-sheet bg-ink text-center leading-[24px] text-on-action';
+const ORIGIN = 'rounded-full border-2 border-sheet bg-bottle';
 const GRID_LINE = `${palette.hairline} 1px, transparent 1px`;
 
 const groundStyle = {
-  height: 240,
+  height: 280,
   fontFamily: typeface.semibold,
   background: `linear-gradient(${GRID_LINE}), linear-gradient(90deg, ${GRID_LINE}), ${palette.sheet}`,
   backgroundSize: '40px 40px',
@@ -44,13 +46,8 @@ export default function PharmacyMap({ origin, pharmacies }: PharmacyMapProps) {
     ];
     map.fitBounds([corner(-0.5), corner(0.5)]);
     control.scale({ metric: units === 'metric', imperial: units === 'imperial' }).addTo(map);
-    circleMarker([origin.lat, origin.lon], {
-      radius: 7,
-      weight: 16,
-      opacity: 0.25,
-      fillOpacity: 1,
-      color: palette.bottle,
-    })
+    const here = divIcon({ className: ORIGIN, iconSize: [14, 14] });
+    marker([origin.lat, origin.lon], { icon: here, keyboard: false, zIndexOffset: 1000 })
       .bindTooltip(asText(t('content:pharmacies.origin')))
       .addTo(map);
     pharmacies.forEach(({ lat, lon, name }, index) => {

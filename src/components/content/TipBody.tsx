@@ -23,6 +23,8 @@ const styles = {
   heading6: heading,
   strong: { fontFamily: typeface.bold, fontWeight: 'normal' },
   paragraph: { marginTop: 6, marginBottom: 6 },
+  ordered_list_icon: { marginLeft: 0, minWidth: 16 },
+  bullet_list_icon: { marginLeft: 0, minWidth: 16 },
   list_item: { marginVertical: 3 },
   blockquote: { backgroundColor: palette.card, borderColor: palette.line, marginLeft: 0, paddingHorizontal: 12 },
   code_inline: { ...code, padding: 0 },

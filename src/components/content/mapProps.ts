@@ -6,8 +6,8 @@ export interface PharmacyMapProps {
   pharmacies: Pharmacy[];
 }
 
-const FRAMED = 6;
-const MARGIN = 1.3;
+const FRAMED = 4;
+const MARGIN = 1.4;
 const LEAST_SPAN = 0.01;
 
 /** The part of the map that holds the origin and the nearest few pharmacies. */

@@ -13,13 +13,16 @@ export default function TipScreen({ route }: ScreenProps<'Tip'>) {
   const query = useTips();
   const tip = query.data?.tips.find(({ id }) => id === route.params.tipId);
   return (
-    <Screen title={t('content:tips.tip')} eyebrow={tip && localDayText(tip.publishedAt)} width="form">
+    <Screen title={t('content:tips.tip')} width="form">
       <CachedContent query={query}>
         {() =>
           tip && (
             <>
               <Txt variant="headline" heading={2}>
                 {tip.title}
+              </Txt>
+              <Txt tone="muted" className="-mt-2">
+                {localDayText(tip.publishedAt)}
               </Txt>
               <TipBody markdown={tip.bodyMarkdown} />
               <Txt variant="caption" tone="faint">
