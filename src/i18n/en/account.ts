@@ -1,7 +1,8 @@
 export default {
   welcome: {
-    headline: 'See the patterns. Share what matters.',
+    headline: 'See the patterns.\nShare what matters.',
     pitch: 'Log food, symptoms, sleep and growth, for a child or for yourself, and share allergy cards and reports.',
+    signInMeans: 'Sign in to sync between phones',
     offline: 'Continue offline',
     offlineMeans: 'With no account, the diary lives only on this device. You can sign in later.',
   },

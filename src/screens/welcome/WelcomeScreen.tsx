@@ -33,7 +33,7 @@ export default function WelcomeScreen() {
         </>
       }
     >
-      <View className="grow justify-center gap-4">
+      <View className="grow justify-center gap-3">
         <View className="flex-row gap-1">
           {EVENT_TYPES.map((type) => (
             <IconDisc key={type} icon={EVENT_ICONS[type]} tone={type} size={36} />
@@ -42,10 +42,11 @@ export default function WelcomeScreen() {
         <Txt variant="headline" heading={2}>
           {t('account:welcome.headline')}
         </Txt>
-        <Txt variant="reading" tone="muted">
-          {t('account:welcome.pitch')}
-        </Txt>
+        <Txt tone="muted">{t('account:welcome.pitch')}</Txt>
       </View>
+      <Txt variant="strong" heading={2} className="-mb-2">
+        {t('account:welcome.signInMeans')}
+      </Txt>
       <SignInForm />
     </Screen>
   );
