@@ -52,15 +52,19 @@ const slice = createSlice({
   reducers: {
     shown: (_, { payload }: PayloadAction<SheetContent>): SheetState => ({ content: payload, phase: 'open' }),
     moved: (state, { payload }: PayloadAction<SheetState['phase']>) => ({ ...state, phase: payload }),
-    gone: (): SheetState => ({ content: null, phase: 'closing' }),
+    gone: (state): SheetState => (state.phase === 'closing' ? { ...state, content: null } : state),
   },
 });
 
 export const useEntrySheet = addSlice(slice).useValue;
 export const moveEntrySheet = (phase: SheetState['phase']) => void store.dispatch(slice.actions.moved(phase));
+/** Ends a closing sheet. One that was opened again meanwhile stays. */
 export const removeEntrySheet = () => void store.dispatch(slice.actions.gone());
 
-onDiarySwitch(removeEntrySheet);
+onDiarySwitch(() => {
+  moveEntrySheet('closing');
+  removeEntrySheet();
+});
 
 async function readStart(sql: Reader, child: Child, type: EventType, now: number, original?: DiaryEvent) {
   const childId = child.id;
