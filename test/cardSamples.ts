@@ -15,7 +15,7 @@ export function textOf(length, tag) {
 }
 
 function sample(childFields, cardFields) {
-  const child = aChild(childFields);
+  const child = aChild({ formulaName: cardFields.formulaName, ...childFields });
   return { child, card: aCard(child, cardFields) };
 }
 

@@ -40,11 +40,18 @@ function headline({ child, wording }: CardSubject, allergens: Shape): Shape {
   );
 }
 
-/** From the largest to the tightest. */
-const allergenChoices = ({ card }: CardSubject): Shape[] => [
-  ...[28, 22, 19, 16, 14, 12, 10].map((size) => allergenTags(card.allergens, size)),
-  ...[10, 9].map((size) => allergenRun(card.allergens, size)),
-];
+/** From the largest to the tightest, which gives up the card's heading. */
+function headlineChoices(subject: CardSubject): Shape[] {
+  const { card, child, wording } = subject;
+  const tags = [28, 22, 19, 16, 14, 12, 10].map((size) => allergenTags(card.allergens, size));
+  const tightest = stack(
+    {},
+    words(child.name, 11, { bold: true }),
+    label(wording.say('allergicTo'), 9, INKS.red),
+    allergenRun(card.allergens, 9),
+  );
+  return [...[...tags, allergenRun(card.allergens, 10)].map((allergens) => headline(subject, allergens)), tightest];
+}
 
 /** The first contact comes before the medication, and the medication before further contacts. */
 function detailChoices({ card }: CardSubject): Details[] {
@@ -75,10 +82,9 @@ function pointer({ card, wording }: CardSubject, { contacts }: Details): string 
 export function walletLayout(subject: CardSubject): CardLayout | null {
   const { card, updatedOn, wording } = subject;
   const date = smallPrint(wording.say('updated', { date: wording.day(updatedOn) }));
-  const frontOf = (allergens: Shape) => face(INSET, headline(subject, allergens), date);
-  const allergens = allergenChoices(subject).find((choice) => fitsCard(frontOf(choice)));
-  if (!allergens) return null;
-  const front = frontOf(allergens);
+  const top = headlineChoices(subject).find((choice) => fitsCard(face(INSET, choice, date)));
+  if (!top) return null;
+  const front = face(INSET, top, date);
 
   const bare: Details = { medication: false, contacts: [] };
   const backOf = (details: Details, size: number) => {
@@ -95,8 +101,8 @@ export function walletLayout(subject: CardSubject): CardLayout | null {
   const foot = row({ gap: 8 }, fill(rest && words(rest, 9, { bold: true })), date);
   // The image holds both sides and is wider, so a short list can be larger on it.
   const large = allergenTags(card.allergens, 21);
-  const shown = hasDetails && naturalWidth(large) <= 2 * TEXT_WIDTH ? large : allergens;
-  const body = stack({ gap: 7 }, headline(subject, shown), hasDetails && detailLines(subject, details, 11));
+  const shown = hasDetails && naturalWidth(large) <= 2 * TEXT_WIDTH ? headline(subject, large) : top;
+  const body = stack({ gap: 7 }, shown, hasDetails && detailLines(subject, details, 11));
 
   // With nothing for the back, both sides show the allergens.
   const back = hasDetails || rest ? side : front;

@@ -41,6 +41,12 @@ describe('Carer', () => {
     ]);
   });
 
+  test('a new card’s own title is not repeated, on the card or in its name', () => {
+    const sheet = sheetOf(emptiest({ title: 'Ada’s allergy card' }), 'carer');
+    expect(sheet.title).toBe('Ada allergy card');
+    expect(imageText(sheet)).not.toContain('Ada’s');
+  });
+
   test('holds every optional field', () => {
     const text = imageText(sheetOf(usual(), 'carer'));
     for (const part of [
@@ -109,6 +115,8 @@ describe('Wallet', () => {
       }),
       { seed: 1, numRuns: 60 },
     );
+    const longest = [...ALLERGENS].sort((a, b) => b.length - a.length).slice(0, 14);
+    expect(sheetOf(usual({ allergens: longest, allergenNotes: [] }), 'wallet')).not.toBeNull();
     expect(sheetOf(fullest(), 'wallet')).toBeNull();
   });
 

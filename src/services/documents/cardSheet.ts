@@ -32,8 +32,13 @@ const LAYOUTS: Record<CardLayoutName, (subject: CardSubject) => CardLayout | nul
   restaurant: restaurantLayout,
 };
 
-function titleOf({ card, child, layout, language }: CardRequest): string {
-  const detail = layout === 'restaurant' ? language && t(`documents:languages.${language}`) : card.title;
+/** A new card's own title only repeats the name and the heading. */
+const chosenTitle = ({ card, child }: CardRequest) =>
+  card.title === t('cards:newTitle', { name: child.name }) ? '' : card.title;
+
+function titleOf(request: CardRequest): string {
+  const { child, layout, language } = request;
+  const detail = layout === 'restaurant' ? language && t(`documents:languages.${language}`) : chosenTitle(request);
   return [t(`documents:fileName.${layout}`, { name: child.name }), detail].filter(Boolean).join(' - ');
 }
 
@@ -42,6 +47,7 @@ export function cardSheet(request: CardRequest): CardSheet | null {
   const region = currentRegion();
   const layout = LAYOUTS[request.layout]({
     ...request,
+    card: { ...request.card, title: chosenTitle(request) },
     updatedOn: dayOf(Date.parse(request.card.updatedAt ?? '') || Date.now(), region.zone),
     wording: {
       say: (phrase, values) => t(`documents:card.${phrase}`, { defaultValue: phrase, replace: values }),

@@ -1,0 +1,182 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { zipSync } from 'fflate';
+
+import { emptiest, fullest, thirtyFoods, usual } from '../test/cardSamples';
+import { button, chooseRestoreFile, diaryFile, doubleTheText, expectAccessible } from './support/app';
+import {
+  chooseLayout,
+  download,
+  openCard,
+  pagePicture,
+  pagesOf,
+  pngSize,
+  printSource,
+  readPicture,
+} from './support/cardFiles';
+import { expect, test } from './support/fixtures';
+import { GPS_MARK, sidewaysPhoto } from './support/photo';
+
+const DISCLAIMER = /not a medical document and does not replace the doctor.s plan/;
+
+for (const [name, sample] of Object.entries({ emptiest, usual })) {
+  test(`the ${name} card gives a PNG and a one-page PDF in each layout, offline`, async ({ page, context }) => {
+    await openCard(page, sample());
+    await page.waitForLoadState('networkidle');
+    await context.setOffline(true);
+    for (const layout of ['Carer', 'Wallet', 'Restaurant']) {
+      await chooseLayout(page, layout);
+      const image = (await download(page, 'Share image')).bytes;
+      const { width, height } = pngSize(image);
+      expect(width).toBeGreaterThanOrEqual(1080);
+      if (layout !== 'Carer') expect(width / height).toBeCloseTo(85.6 / 54, 1);
+      expect(readPicture(image).at(-1)).toMatch(layout === 'Carer' ? DISCLAIMER : /Updated 1 Jan 2026/);
+
+      const pdf = (await download(page, 'Share PDF')).bytes;
+      expect(pagesOf(pdf)).toMatchObject([{ width: 595, height: 842 }]);
+      expect(readPicture(pagePicture(pdf, 1, 200)).join('\n')).toContain('Updated 1 Jan 2026');
+    }
+  });
+}
+
+test('the fullest card keeps its words to the last line, and each further page says whose it is', async ({ page }) => {
+  test.slow();
+  await openCard(page, fullest());
+  const lines = readPicture((await download(page, 'Share image')).bytes);
+  expect(lines.at(-1)).toMatch(DISCLAIMER);
+  for (const word of ['Food28n6', 'note29n12', 'sign330', 'step9n30', 'dose78', 'Name4n6', 'formula6']) {
+    expect(lines.join(' ')).toContain(word);
+  }
+
+  const pdf = (await download(page, 'Share PDF')).bytes;
+  const { length } = pagesOf(pdf);
+  const last = readPicture(pagePicture(pdf, length, 200));
+  expect(last.join(' ')).toMatch(new RegExp(`Child6.*Food28n6.*formula6.*Page ${length} of ${length}`));
+  expect(last.at(-1)).toMatch(DISCLAIMER);
+
+  await chooseLayout(page, 'Wallet');
+  await expect(page.getByText(/do not fit on a wallet card/)).toBeVisible();
+  await button(page, 'Use Carer instead').click();
+  await expect(button(page, 'Share image')).toBeVisible();
+});
+
+test('a Restaurant card in two languages grows, says what is not translated, and names no one', async ({ page }) => {
+  await openCard(page, thirtyFoods());
+  await chooseLayout(page, 'Restaurant', 'German');
+  await expect(page.getByText(/No native speaker has reviewed/)).toBeVisible();
+  await expect(page.getByText(/not translated: “baked egg is fine”/)).toBeVisible();
+  await expectAccessible(page);
+  const image = await download(page, 'Share image');
+  expect(image.name).toBe('Restaurant allergy card - German.png');
+  const lines = readPicture(image.bytes);
+  expect(lines.join('\n')).toMatch(/Milch.*Milk[^]*Lupinen.*Lupin/);
+  expect(lines.at(-1)).toMatch(/Januar 2026.*Updated 1 Jan 2026/);
+  expect((await download(page, 'Share PDF')).name).toBe('Restaurant allergy card - German.pdf');
+});
+
+test('names in any script, and a title with slashes and quotes, give a usable file name', async ({ page }) => {
+  await openCard(page, usual({ title: 'Nursery / Mon: "A"' }, { name: 'Zoë Łucja 美咲 ليلى 🎈' }));
+  expect((await download(page, 'Share PDF')).name).toBe('Zoë Łucja 美咲 ليلى 🎈 allergy card - Nursery Mon A.pdf');
+});
+
+test('markup in any field is drawn as text, and nothing is loaded', async ({ page, context }) => {
+  const tag = '<img src="/loaded">';
+  const requests = [];
+  context.on('request', (request) => requests.push(request.url()));
+  const fields = {
+    title: tag,
+    allergens: [tag],
+    allergenNotes: [{ allergen: tag, note: tag }],
+    reactions: '<b>5 < 6</b> & "x"',
+    actionPlan: tag,
+    medication: tag,
+    formulaName: tag,
+    contacts: [{ name: tag, relationship: tag, phone: '999' }],
+  };
+  await openCard(page, emptiest(fields, { name: tag }));
+  expect(readPicture((await download(page, 'Share image')).bytes)).toContain('<b>5 < 6</b> & "x"');
+  for (const layout of ['Carer', 'Wallet', 'Restaurant']) {
+    await chooseLayout(page, layout);
+    await printSource(page);
+    await expect(page.frameLocator('iframe').locator('.paper')).toContainText(tag);
+    await expect(page.frameLocator('iframe').locator('img')).toHaveCount(0);
+  }
+  expect(requests.filter((url) => url.includes('loaded'))).toEqual([]);
+});
+
+/** Where the test photo's blue and green halves, and the white disc between them, lie in a PNG. */
+const measurePhoto = (page, png) =>
+  page.evaluate(async (base64) => {
+    const picture = await createImageBitmap(new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]));
+    const pen = new OffscreenCanvas(picture.width, picture.height).getContext('2d');
+    pen.drawImage(picture, 0, 0);
+    const { data, width, height } = pen.getImageData(0, 0, picture.width, picture.height);
+    const extent = (matches, within = { left: 0, top: 0, right: width - 1, bottom: height - 1 }) => {
+      const box = { left: width, top: height, right: 0, bottom: 0 };
+      for (let y = within.top; y <= within.bottom; y++) {
+        for (let x = within.left; x <= within.right; x++) {
+          if (!matches(data.subarray((y * width + x) * 4, (y * width + x) * 4 + 3))) continue;
+          [box.left, box.right] = [Math.min(box.left, x), Math.max(box.right, x)];
+          [box.top, box.bottom] = [Math.min(box.top, y), y];
+        }
+      }
+      return box;
+    };
+    const near = (colour) => (pixel) => colour.every((value, index) => Math.abs(value - pixel[index]) < 12);
+    const [blue, green] = [extent(near([48, 112, 224])), extent(near([48, 160, 80]))];
+    const inside = { left: blue.left + 20, right: blue.right - 20, top: blue.top + 20, bottom: green.bottom - 20 };
+    return { blue, green, disc: extent(([red]) => red > 200, inside) };
+  }, png.toString('base64'));
+
+test('a sideways photo with a GPS tag comes out upright, undistorted and with no location', async ({ page }) => {
+  const photoId = randomUUID();
+  const { child, card } = usual({ photoId });
+  await page.goto('/settings');
+  const photo = (await sidewaysPhoto(page, { width: 1600, height: 1200 })).buffer;
+  const diary = readFileSync(diaryFile({ children: [child], cards: [card] }));
+  const buffer = Buffer.from(zipSync({ 'diary.json': diary, [`photos/${photoId}.jpg`]: photo }));
+  await chooseRestoreFile(page, { name: 'diary.zip', mimeType: 'application/zip', buffer });
+  await expect(page.getByText(/^Restored/)).toBeVisible();
+  await page.goto(`/cards/${card.id}`);
+
+  const image = (await download(page, 'Share image')).bytes;
+  const { blue, green, disc } = await measurePhoto(page, image);
+  expect(green.top - blue.top).toBeGreaterThan(100);
+  expect(Math.abs(green.left - blue.left)).toBeLessThan(5);
+  expect((disc.right - disc.left) / (disc.bottom - disc.top)).toBeCloseTo(1, 1);
+
+  const pdf = (await download(page, 'Share PDF')).bytes;
+  const printed = Buffer.from((await printSource(page)).match(/base64,([^"]+)/)[1], 'base64');
+  for (const file of [image, pdf, printed]) expect(file.includes(GPS_MARK) || file.includes('Exif')).toBe(false);
+});
+
+test('a photo that has not arrived is announced, and the card is shared without it', async ({ page }) => {
+  await openCard(page, usual({ photoId: randomUUID() }));
+  await expect(page.getByText(/will be shared without it/)).toBeVisible();
+  expect(readPicture((await download(page, 'Share image')).bytes).at(-1)).toMatch(DISCLAIMER);
+});
+
+test('text at 200% changes neither the image nor the PDF', async ({ page, context }) => {
+  await openCard(page, usual());
+  const files = async () => [(await download(page, 'Share image')).bytes, (await download(page, 'Share PDF')).bytes];
+  const before = await files();
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32, fixed: 26 } });
+  await doubleTheText(page);
+  expect((await files()).map((bytes, index) => bytes.equals(before[index]))).toEqual([true, true]);
+});
+
+test('a browser with a share sheet is given the file, and a cancelled sheet is no failure', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.canShare = () => true;
+    navigator.share = async ({ files: [file] }) => {
+      window.offered = `${file.name} ${file.type}`;
+      throw new DOMException('Cancelled', 'AbortError');
+    };
+  });
+  await openCard(page, usual());
+  await button(page, 'Share image').click();
+  await expect.poll(() => page.evaluate(() => window.offered)).toBe('Ada allergy card - Nursery.png image/png');
+  await expect(button(page, 'Share image')).not.toHaveAttribute('aria-busy', 'true');
+  await expect(button(page, 'Retry')).toHaveCount(0);
+});
