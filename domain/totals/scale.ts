@@ -7,7 +7,7 @@ export interface Scale {
 }
 
 const ROUND_STEPS = [1, 2, 5, 10];
-const MOST_SECTIONS = 4;
+const MOST_SECTIONS = 6;
 
 /** An axis that holds `low` to `high`, with steps no finer than `finest`. */
 export function roundScale(low: number, high: number, finest = 1): Scale {

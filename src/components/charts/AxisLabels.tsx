@@ -13,27 +13,21 @@ interface AxisLabelsProps {
 }
 
 const LABEL_WIDTH = 90;
+const CENTRED = {
+  position: 'absolute',
+  width: LABEL_WIDTH,
+  marginLeft: -LABEL_WIDTH / 2,
+  textAlign: 'center',
+} as const;
 
-/** Each label is centred on its tick, but for those at the very ends, which stay inside the axis. */
 export default function AxisLabels({ ticks }: AxisLabelsProps) {
   return (
     <View aria-hidden style={{ height: AXIS_TEXT.lineHeight }}>
-      {ticks.map(({ at, label }) => {
-        const textAlign = at === 0 ? 'left' : at === 1 ? 'right' : 'center';
-        const marginLeft = -LABEL_WIDTH * { left: 0, center: 0.5, right: 1 }[textAlign];
-        return (
-          <Text
-            key={at}
-            allowFontScaling={false}
-            style={[
-              AXIS_TEXT,
-              { position: 'absolute', left: `${at * 100}%`, width: LABEL_WIDTH, marginLeft, textAlign },
-            ]}
-          >
-            {label}
-          </Text>
-        );
-      })}
+      {ticks.map(({ at, label }) => (
+        <Text key={at} allowFontScaling={false} style={[AXIS_TEXT, CENTRED, { left: `${at * 100}%` }]}>
+          {label}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
 import type { DaySummary } from '../../../domain/totals/days';
 import { roundScale } from '../../../domain/totals/scale';
@@ -27,7 +27,9 @@ export default function DailyBars({ title, tone, days, amountOf }: DailyBarsProp
   const least = (scale.max * ZERO_HEIGHT) / PLOT_HEIGHT;
   const every = Math.ceil(days.length / 4);
   const ticks = days.flatMap(({ day }, index) =>
-    (days.length - 1 - index) % every === 0 ? [{ at: (index + 0.5) / days.length, label: dayText(day, 'short') }] : [],
+    (days.length - 1 - index) % every === 0
+      ? [{ at: (index + BAR_SHARE / 2) / days.length, label: dayText(day, 'short') }]
+      : [],
   );
   return (
     <View className="gap-1">
@@ -46,7 +48,7 @@ export default function DailyBars({ title, tone, days, amountOf }: DailyBarsProp
               frontColor={palette[tone]}
               barWidth={(width / days.length) * BAR_SHARE}
               spacing={gap}
-              initialSpacing={gap / 2}
+              initialSpacing={0}
               barBorderTopLeftRadius={3}
               barBorderTopRightRadius={3}
               disablePress

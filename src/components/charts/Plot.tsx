@@ -19,7 +19,7 @@ export default function Plot({ label, ticks, inset = 0, children }: PlotProps) {
   const [width, setWidth] = useState(0);
   return (
     <View role="img" aria-label={label} accessible onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View className="overflow-hidden" style={{ height: PLOT_HEIGHT + 22 }}>
+      <View className="overflow-hidden" style={{ height: PLOT_HEIGHT + 20 }}>
         {width > 0 && children(width - VALUE_AXIS_WIDTH)}
       </View>
       <View style={{ marginLeft: VALUE_AXIS_WIDTH + inset, marginRight: inset }}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
 import type { EventOf } from '../../../domain/records/event';
 import { growthLine, type GrowthMeasure, type TimeAxis } from '../../../domain/totals/growth';
@@ -21,7 +21,7 @@ interface GrowthChartProps {
   axis: TimeAxis;
 }
 
-const INSET = 8;
+const INSET = 20;
 const VISIT_POINT = {
   dataPointShape: 'rectangular',
   dataPointWidth: 9,
@@ -75,6 +75,7 @@ export default function GrowthChart({ entries, measure, axis }: GrowthChartProps
               {...chartLook(scale, width)}
               data={data}
               initialSpacing={INSET + first.at * span}
+              endSpacing={INSET}
               color={palette.growth}
               dataPointsColor={palette.growth}
               dataPointsRadius={3.5}

@@ -2,7 +2,7 @@ export default {
   title: 'History',
   child: 'Child',
   search: 'Search',
-  searchHint: 'Notes, foods, symptoms',
+  searchHint: 'Note, food, symptom',
   filters: 'Filters',
   filtersOn: 'Filters, {{count}} on',
   types: 'Entry types',

@@ -1,14 +1,18 @@
 import { lazy } from 'react';
 
+import HistoryScreen from '../../screens/history/HistoryScreen';
 import type { Routes, TabRoutes } from './types';
 
+const chartScreen = (name: 'ChartsScreen' | 'GrowthScreen') =>
+  lazy(async () => ({ default: (await import('../../screens/charts/chartScreens'))[name] }));
+
 export const insightTabs = {
-  History: { path: 'history', component: lazy(() => import('../../screens/history/HistoryScreen')) },
-  Charts: { path: 'charts', component: lazy(() => import('../../screens/charts/ChartsScreen')) },
+  History: { path: 'history', component: HistoryScreen },
+  Charts: { path: 'charts', component: chartScreen('ChartsScreen') },
 } satisfies TabRoutes;
 
 export default {
-  Growth: { path: 'growth', component: lazy(() => import('../../screens/growth/GrowthScreen')) },
+  Growth: { path: 'growth', component: chartScreen('GrowthScreen') },
   Reports: { path: 'reports', component: lazy(() => import('../../screens/reports/ReportsScreen')) },
   Report: { path: 'reports/:reportId', component: lazy(() => import('../../screens/reports/ReportScreen')) },
 } satisfies Routes;
