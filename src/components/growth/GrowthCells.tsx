@@ -7,14 +7,14 @@ interface GrowthCellsProps extends Pick<TxtProps, 'variant' | 'tone'> {
   measures: string[];
 }
 
-/** One line of the table of measurements. Large text moves the measures under the date. */
+/** One line of the table of measurements. A narrow screen or large text moves the measures under the date. */
 export default function GrowthCells({ date, measures, ...look }: GrowthCellsProps) {
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-1">
-      <Txt figures className="grow basis-[5.5rem]" {...look}>
+      <Txt figures className="grow basis-[6rem]" {...look}>
         {date}
       </Txt>
-      <View className="max-w-full grow-[3] basis-[11rem] flex-row gap-1">
+      <View className="max-w-full grow-[3] basis-[14rem] flex-row gap-1">
         {measures.map((text, column) => (
           <Txt key={column} figures className="flex-1 text-right" {...look}>
             {text}

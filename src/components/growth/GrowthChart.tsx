@@ -21,7 +21,9 @@ interface GrowthChartProps {
   axis: TimeAxis;
 }
 
-const INSET = 20;
+const INSET = 26;
+/** In the axis's unit: keeps every point off the chart's top and bottom edges. */
+const HEADROOM = 0.25;
 const VISIT_POINT = {
   dataPointShape: 'rectangular',
   dataPointWidth: 9,
@@ -37,7 +39,7 @@ export default function GrowthChart({ entries, measure, axis }: GrowthChartProps
   if (!first || !last) return null;
 
   const values = points.map(({ value }) => convert(value));
-  const scale = roundScale(Math.min(...values), Math.max(...values), 0.5);
+  const scale = roundScale(Math.min(...values) - HEADROOM, Math.max(...values) + HEADROOM, 0.5);
   const name = t(`growth:measure.${measure}`);
   const latest = amountText(last.value, unit);
   const label = t('growth:chartLabel', {
