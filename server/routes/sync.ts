@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
 
 import { pullAnswer, pullQuery, pushAnswer, pushRequest } from '../../domain/api/sync';
 import { MINUTE } from '../../domain/time/calendar';
@@ -9,6 +10,8 @@ import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 
 export const SYNC_RATE: RateLimit = { name: 'sync', max: 1200, windowMs: MINUTE };
+
+const COMPRESSED_FROM = 20;
 
 export const syncRoutes = apiRoutes();
 
@@ -39,13 +42,16 @@ syncRoutes.openapi(
     path: '/sync/pull',
     summary: 'Read a page of the changes since a cursor',
     security: bearer,
-    middleware: requireAccount,
+    middleware: [requireAccount, compress()] as const,
     request: { query: pullQuery },
     responses: { 200: json(pullAnswer, 'The records, as they now stand'), ...errorResponses },
   }),
   async (c) => {
     const { db, account } = c.var;
     await spend(c.var, SYNC_RATE, account.id);
-    return c.json(await pull(db, account.id, c.req.valid('query').since), 200);
+    const page = await pull(db, account.id, c.req.valid('query').since);
+    // A full page must fit the app's timeout on a slow link. A short one is not worth compressing.
+    if (page.copies.length < COMPRESSED_FROM) c.header('Cache-Control', 'no-store, no-transform');
+    return c.json(page, 200);
   },
 );

@@ -6,7 +6,7 @@ import { deleteChild } from './children';
 import type { Reader, Writer } from './connection';
 import { putRecords, selectRecords } from './records';
 import { countUnsyncedOfChild } from './syncInbox';
-import { countRows, HELD_CHILDREN, inState, ofEachKind, putHoldings, selectHoldings } from './syncRows';
+import { BY_URGENCY, countRows, HELD_CHILDREN, inState, ofEachKind, putHoldings, selectHoldings } from './syncRows';
 
 const TO_SETTLE = `${inState('conflict')} AND child_id NOT IN (${HELD_CHILDREN})`;
 
@@ -23,7 +23,7 @@ async function selectConflicts(sql: Reader, kind: RecordKind, where: string, par
   );
 }
 
-export const listConflicts = (sql: Reader) => ofEachKind(RECORD_KINDS, (kind) => selectConflicts(sql, kind, TO_SETTLE));
+export const listConflicts = (sql: Reader) => ofEachKind(BY_URGENCY, (kind) => selectConflicts(sql, kind, TO_SETTLE));
 
 export const countConflicts = (sql: Reader, kinds: readonly RecordKind[] = RECORD_KINDS) =>
   countRows(sql, kinds, TO_SETTLE);

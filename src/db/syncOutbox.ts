@@ -3,16 +3,13 @@ import { RECORD_KINDS, type AnyRecord, type RecordKind } from '../../domain/reco
 import type { Problem } from '../../domain/records/problems';
 import type { Copy } from '../../domain/sync/copies';
 import type { Reader, Writer } from './connection';
-import { HELD_CHILDREN, inState, ofEachKind, selectHoldings } from './syncRows';
+import { BY_URGENCY, HELD_CHILDREN, inState, ofEachKind, selectHoldings } from './syncRows';
 
 const TO_PUSH = `${inState('local')} AND refusal IS NULL AND child_id NOT IN (${HELD_CHILDREN})`;
 
-/** Children and cards go first, so that a long diary never holds up an allergy card. */
-const PUSH_ORDER: RecordKind[] = ['children', 'cards', 'reports', 'events'];
-
 /** The next page of changes. Every answer to a push takes its changes off this list. */
 export async function changesToPush(sql: Reader, most: number = PAGE_LIMITS.pushed): Promise<Copy[]> {
-  const holdings = await ofEachKind(PUSH_ORDER, (kind) => selectHoldings(sql, kind, `${TO_PUSH} LIMIT ${most}`));
+  const holdings = await ofEachKind(BY_URGENCY, (kind) => selectHoldings(sql, kind, `${TO_PUSH} LIMIT ${most}`));
   const copies = holdings.slice(0, most).map(({ shown }) => shown);
   return firstPage(copies, (copy) => JSON.stringify(copy).length);
 }

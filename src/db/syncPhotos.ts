@@ -1,7 +1,6 @@
-import type { RecordKind } from '../../domain/records/kinds';
 import type { Reader, Writer } from './connection';
 import type { UploadState } from './photos';
-import { IN_LIST, ofEachKind } from './syncRows';
+import { BY_URGENCY, IN_LIST, ofEachKind } from './syncRows';
 
 export interface PhotoInUse {
   id: string;
@@ -11,9 +10,9 @@ export interface PhotoInUse {
   ownerSent: number;
 }
 
-/** The photos that a live record or its rival names: cards' first, then children's, then the latest entries'. */
+/** The photos that a live record or its rival names: children's and cards' first, then the latest entries'. */
 export const photosInUse = (sql: Reader): Promise<PhotoInUse[]> =>
-  ofEachKind(['cards', 'children', 'events'] satisfies RecordKind[], (kind) =>
+  ofEachKind(BY_URGENCY, (kind) =>
     sql.all<PhotoInUse>(
       `SELECT photos.id, owner_id AS ownerId, upload_state AS state, sync_state = 'synced' AS ownerSent
        FROM photos CROSS JOIN ${kind} AS owner ON owner.id = owner_id

@@ -11,6 +11,9 @@ export const inState = (state: Exclude<SyncState, 'synced'>) => `sync_state != '
 /** The children that were deleted elsewhere, and are kept here until the user has seen what would go with them. */
 export const HELD_CHILDREN = "SELECT id FROM children WHERE rival ->> '$.others[0].record.deleted'";
 
+/** A long diary never stands in front of an allergy card. */
+export const BY_URGENCY: RecordKind[] = ['children', 'cards', 'reports', 'events'];
+
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 interface Row {

@@ -22,12 +22,12 @@ export default function ConflictSide({ side, what, fields, photoIds, onKeep }: C
   const origin = t(side.fromHere ? 'sync:screen.here' : 'sync:screen.elsewhere');
   const action = t(deleted ? 'sync:screen.keepDeleted' : 'sync:screen.keep');
   return (
-    <View className="grow basis-32 gap-3 rounded-entry bg-sheet p-3">
+    <View className="grow basis-28 gap-3 rounded-entry bg-sheet p-3">
       <View>
         <Txt variant="strong">{origin}</Txt>
         {Date.parse(updatedAt) > 0 && (
           <Txt variant="caption" tone="muted" figures>
-            {momentText(updatedAt)}
+            {t('sync:screen.changed', { moment: momentText(updatedAt) })}
           </Txt>
         )}
       </View>

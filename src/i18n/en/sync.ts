@@ -47,6 +47,7 @@ export default {
     more_other: '{{count}} more will appear as you settle these.',
     here: 'This device',
     elsewhere: 'Another device',
+    changed: 'Changed {{moment}}',
     deleted: 'Deleted',
     keep: 'Keep this',
     keepDeleted: 'Delete it',
