@@ -11,6 +11,7 @@ const ignore = () => undefined;
 export function useEntryDraft({ draftKey, draft, initial }: EntryStart, values: EntryValues, edited: boolean) {
   const [offered, setOffered] = useState(draft);
   const released = useRef(false);
+  const keptUntouched = useRef(false);
   const discard = useDraftKeeper(draftKey, edited ? values : null, values.fields.photoIds);
   const touched = values !== initial;
   const keep = (kept: EntryValues) => keepDraft(draftKey, kept, kept.fields.photoIds).catch(ignore);
@@ -25,10 +26,14 @@ export function useEntryDraft({ draftKey, draft, initial }: EntryStart, values: 
       if (!edited) discardDraft(draftKey).catch(ignore);
     },
     /** Stores the form even if it is untouched, for when the app is about to be left and may be killed. */
-    keepNow: async () => void (await keep(values)),
+    keepNow() {
+      keptUntouched.current = true;
+      return keep(values);
+    },
     /** Ends the form's own draft. An earlier one that was neither resumed nor deleted is put back. */
     release() {
       released.current = true;
+      if (!touched && !keptUntouched.current) return;
       discard();
       if (offered) void keep(offered);
     },

@@ -22,6 +22,8 @@ export interface EntryForm<Type extends EventType = EventType> extends EntryValu
   set(fields: Partial<EntryFields<Type>>): void;
   typeAmount(measure: Measure, amount: TypedAmount): void;
   typeFood(text: string): void;
+  /** A half-typed date or time was dropped. The next Save stops to say so. */
+  leftUnfinished(path: 'startAt' | 'endAt'): void;
   problem(path: string): EntryProblem | undefined;
   error(path: string): string | undefined;
 }
@@ -32,6 +34,7 @@ export function useEntryForm(start: EntryStart) {
   const { id, child, initial, original } = start;
   const [values, setValues] = useState(initial);
   const [refusal, setRefusal] = useState<{ path: string; at: number }>();
+  const [unfinished, setUnfinished] = useState<{ path: string; told: boolean }>();
   const [changedAt, setChangedAt] = useState(0);
   // The clock ticks once a minute, and a timer can be late.
   const now = Math.max(useNow(), changedAt, refusal?.at ?? 0);
@@ -40,6 +43,7 @@ export function useEntryForm(start: EntryStart) {
 
   // A wrong time is told at once; the rest waits for Save, so that no field is refused before it was reached.
   const problems = checkEntry(values, { id, now, original }).problems.filter((one) => refusal || isAboutTime(one));
+  if (unfinished) problems.push({ path: unfinished.path, code: 'unfinished' });
   const problem = (path: string) => problems.find((one) => one.path === path);
 
   function change(update: (current: EntryValues) => Partial<EntryValues>) {
@@ -51,7 +55,11 @@ export function useEntryForm(start: EntryStart) {
     ...values,
     start,
     now,
-    set: (fields) => change((current) => ({ fields: { ...current.fields, ...fields } })),
+    set(fields) {
+      setUnfinished((current) => (current && current.path in fields ? undefined : current));
+      change((current) => ({ fields: { ...current.fields, ...fields } }));
+    },
+    leftUnfinished: (path) => setUnfinished({ path, told: false }),
     typeAmount: (measure, amount) => change(({ typed }) => ({ typed: { ...typed, [measure]: amount } })),
     typeFood: (typedFood) => change(() => ({ typedFood })),
     problem,
@@ -69,6 +77,10 @@ export function useEntryForm(start: EntryStart) {
   const save = useAction(async () => {
     if (draft.isReleased()) return;
     const at = Date.now();
+    if (unfinished && !unfinished.told) {
+      setUnfinished({ ...unfinished, told: true });
+      return setRefusal({ path: unfinished.path, at });
+    }
     const checked = checkEntry(values, { id, now: at, original });
     if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
     if (original && !edited) return finish();

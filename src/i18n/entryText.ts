@@ -34,6 +34,7 @@ const CHOICES = ['kind', 'symptoms', 'severity', 'value'] as const;
 
 export function entryProblemText(problem: EntryProblem): string {
   if (problem.code === 'inFuture') return t(`forms:problem.${problem.path === 'endAt' ? 'endInFuture' : 'inFuture'}`);
+  if (problem.code === 'unfinished') return t('forms:problem.unfinished');
   const choice = CHOICES.find((path) => path === problem.path);
   return choice ? t(`forms:problem.${choice}`) : problemText(problem);
 }

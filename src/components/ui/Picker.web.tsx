@@ -9,7 +9,7 @@ import PickerFace, { type PickerProps } from './PickerFace';
  * once the keyboard is used on it.
  */
 export default function Picker(props: PickerProps) {
-  const { mode, label, value, invalid, onPick, onClear } = props;
+  const { mode, label, value, invalid, onPick, onClear, onUnfinished } = props;
   const [halfTyped, setHalfTyped] = useState<string>();
   const [clicked, setClicked] = useState(false);
 
@@ -34,7 +34,10 @@ export default function Picker(props: PickerProps) {
         onPointerDown={() => setClicked(true)}
         onClick={(event) => event.currentTarget.showPicker?.()}
         onKeyDown={() => setClicked(false)}
-        onBlur={() => {
+        onBlur={({ target }) => {
+          if (!target.validity.valid) onUnfinished?.();
+          // React would leave the digits in an input whose value was empty all along.
+          target.value = value ?? '';
           setHalfTyped(undefined);
           setClicked(false);
         }}

@@ -15,6 +15,8 @@ export interface PickerProps {
   onPick: (value: string) => void;
   /** A browser's input can be emptied. Without this, it goes back to the value. */
   onClear?: () => void;
+  /** A browser's input was left half typed, and has gone back to the value. */
+  onUnfinished?: () => void;
   invalid?: boolean;
 }
 

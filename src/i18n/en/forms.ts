@@ -57,6 +57,7 @@ export default {
   problem: {
     inFuture: 'This time is in the future. It can be up to 15 minutes ahead.',
     endInFuture: 'The end is in the future. Leave it empty if the sleep is still going.',
+    unfinished: 'That date or time was not complete, so it was not taken. Check it before you save.',
     outOfRange: '{{field}} must be a number from {{least}} to {{most}}.',
     outOfWholeRange: '{{field}} must be a whole number from {{least}} to {{most}}.',
     tooManyOunces: 'Ounces must be under 16 when there are pounds too.',

@@ -34,7 +34,10 @@ export default function SleepBody({ form }: SleepBodyProps) {
   const others = useSleepsAround({ childId, atMs: start }).data ?? [];
   const overlapped = others.find((other) => other.id !== form.start.id && sleepsOverlap(span, spanOf(other), now));
 
-  const likely = error && end !== undefined ? likelyEnd(start, end, zone, now) : undefined;
+  const likely =
+    error && form.problem('endAt')?.code !== 'unfinished' && end !== undefined
+      ? likelyEnd(start, end, zone, now)
+      : undefined;
   const nextDay = likely !== undefined && dayOf(likely, zone) !== dayOf(start, zone);
   const fix =
     likely === undefined
@@ -57,6 +60,7 @@ export default function SleepBody({ form }: SleepBodyProps) {
           context={{ zone, now, notBefore: start }}
           invalid={Boolean(error)}
           onChange={setEnd}
+          onUnfinished={() => form.leftUnfinished('endAt')}
           onClear={() => setEnd()}
         />
         <View className="flex-row flex-wrap gap-2">

@@ -17,10 +17,12 @@ interface MomentFieldsProps {
   invalid: boolean;
   onChange: (ms: number) => void;
   onClear?: () => void;
+  onUnfinished: () => void;
 }
 
 /** An instant as a date field and a time field, read in the entry's own zone. */
-export default function MomentFields({ labels, value, from, context, invalid, onChange, onClear }: MomentFieldsProps) {
+export default function MomentFields(props: MomentFieldsProps) {
+  const { labels, value, from, context, invalid, onChange, onClear, onUnfinished } = props;
   const { t } = useTranslation();
   const [skip, setSkip] = useState<{ clock: Clock; movedTo: number }>();
   const { zone, now } = context;
@@ -62,6 +64,7 @@ export default function MomentFields({ labels, value, from, context, invalid, on
               invalid={invalid}
               onPick={onPick}
               onClear={onClear}
+              onUnfinished={onUnfinished}
             />
           </View>
         ))}

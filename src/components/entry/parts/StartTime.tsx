@@ -50,6 +50,7 @@ export default function StartTime({ form }: StartTimeProps) {
         context={{ zone, now, notAfter: span.end }}
         invalid={Boolean(error)}
         onChange={setStart}
+        onUnfinished={() => form.leftUnfinished('startAt')}
       />
       {zoneText(span.start, zone) ? <Txt tone="caution">{zoneText(span.start, zone)}</Txt> : null}
       <Strip label={t('forms:time.shortcuts')}>
