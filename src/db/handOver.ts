@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { RECORD_KINDS, childIdOf, type AnyRecord, type RecordKind } from '../../domain/records/kinds';
-import type { Reader, Writer } from './connection';
-import { putRecords } from './records';
+import type { Diary, Reader, Writer } from './connection';
+import { putRecords, selectRecords } from './records';
 import { photosInUse } from './syncPhotos';
 import { countRows } from './syncRows';
 
@@ -12,6 +12,18 @@ import { countRows } from './syncRows';
 export async function countUnsynced(sql: Reader): Promise<number> {
   const photos = (await photosInUse(sql)).filter(({ state }) => state !== 'uploaded');
   return (await countRows(sql, RECORD_KINDS, "sync_state != 'synced'")) + photos.length;
+}
+
+const PAGE = 2000;
+
+/** The records that are not deleted, in the order that they lie in the file, which is the quickest to read. */
+export async function eachPage(diary: Diary, kind: RecordKind, take: (records: AnyRecord[]) => Promise<void>) {
+  const [end] = await diary.read((sql) => sql.all<{ last: number | null }>(`SELECT max(rowid) AS last FROM ${kind}`));
+  for (let after = 0; after < (end?.last ?? 0); after += PAGE) {
+    await take(
+      await diary.read((sql) => selectRecords(sql, kind, 'AND rowid > ? AND rowid <= ?', [after, after + PAGE])),
+    );
+  }
 }
 
 /** Stores, as waiting for sync, each record that is new here or later than the copy here. Safe to repeat. */

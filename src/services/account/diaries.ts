@@ -1,13 +1,10 @@
 import { RECORD_KINDS } from '../../../domain/records/kinds';
 import { listChildren } from '../../db/children';
 import { openDiary, type Diary } from '../../db/connection';
-import { adoptDrafts, adoptRecords, deleteDiaryFile, listDraftRows } from '../../db/handOver';
-import { selectRecords } from '../../db/records';
+import { adoptDrafts, adoptRecords, deleteDiaryFile, eachPage, listDraftRows } from '../../db/handOver';
 import { currentDiary } from '../currentDiary';
 import { photoFiles } from '../device/photoFiles';
 import { forgetHeld } from './remembered';
-
-const PAGE = 2000;
 
 export const diaryOf = (accountId: string) => `account-${accountId}`;
 
@@ -25,16 +22,11 @@ async function withDiary<Result>(name: string, work: (diary: Diary) => Promise<R
 export const childrenIn = (name: string) => withDiary(name, (diary) => diary.read(listChildren));
 
 async function copyContents(from: Diary, to: Diary): Promise<void> {
-  for (const kind of RECORD_KINDS) {
-    for (let after: string | undefined = ''; after !== undefined;) {
-      const params: (string | number)[] = [after, PAGE];
-      const page = await from.read((sql) => selectRecords(sql, kind, 'AND id > ? ORDER BY id LIMIT ?', params));
-      await to.write((sql) => adoptRecords(sql, kind, page));
-      after = page[PAGE - 1]?.id;
-    }
-  }
-  const drafts = await from.read(listDraftRows);
-  await to.write((sql) => adoptDrafts(sql, drafts));
+  // One transaction: a commit for each page would rewrite the indexes, and refresh the screens, each time.
+  await to.write(async (sql) => {
+    for (const kind of RECORD_KINDS) await eachPage(from, kind, (page) => adoptRecords(sql, kind, page));
+    await adoptDrafts(sql, await from.read(listDraftRows));
+  });
   for (const id of await photoFiles.list(from.name)) {
     const bytes = await photoFiles.read(from.name, id);
     if (bytes) await photoFiles.write(to.name, id, bytes);
