@@ -15,6 +15,8 @@ const COMPRESSED_FROM = 20;
 
 export const syncRoutes = apiRoutes();
 
+syncRoutes.use('/sync/pull', compress());
+
 syncRoutes.openapi(
   createRoute({
     method: 'post',
@@ -42,7 +44,7 @@ syncRoutes.openapi(
     path: '/sync/pull',
     summary: 'Read a page of the changes since a cursor',
     security: bearer,
-    middleware: [requireAccount, compress()] as const,
+    middleware: requireAccount,
     request: { query: pullQuery },
     responses: { 200: json(pullAnswer, 'The records, as they now stand'), ...errorResponses },
   }),
