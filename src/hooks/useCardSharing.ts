@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { cureFor } from '../../domain/cards/marks';
+import { cureFor, marksOf, type Mark } from '../../domain/cards/marks';
 import type { AllergyCard } from '../../domain/records/card';
+import type { Child } from '../../domain/records/child';
 import { markText } from '../i18n/cardText';
 import { t } from '../i18n/i18n';
-import { noteCardUse } from '../store/cards';
+import { noteCardUse, readForSharing } from '../store/cards';
 import { ask } from '../store/dialog';
 import { saveRecord } from '../store/records';
 import { useSettings } from '../store/store';
-import type { CardStanding } from './useCardStanding';
+import { useToday } from './useNow';
 
 /** The questions before a card leaves the app, and the note that it has. */
-export function useCardSharing(card: AllergyCard, { unsettled, marks }: CardStanding) {
+export function useCardSharing(shown: AllergyCard, child: Child) {
   const navigation = useNavigation();
   const { units } = useSettings();
+  const today = useToday();
   const leaving = useRef<AllergyCard>(null);
 
   async function askToSettle() {
@@ -27,7 +29,7 @@ export function useCardSharing(card: AllergyCard, { unsettled, marks }: CardStan
     return null;
   }
 
-  async function askAboutMarks(): Promise<AllergyCard | null> {
+  async function askAboutMarks(card: AllergyCard, marks: Mark[]): Promise<AllergyCard | null> {
     const cures = marks.map((mark) => cureFor(card, mark));
     const answer = await ask<'update' | 'edit' | 'share'>({
       title: t('cards:beforeShare.staleTitle'),
@@ -48,8 +50,11 @@ export function useCardSharing(card: AllergyCard, { unsettled, marks }: CardStan
   return {
     /** The card to share, or null for none. */
     async beforeShare(): Promise<AllergyCard | null> {
+      const { card, unsettled, weight } = await readForSharing(shown);
+      if (!card) return null;
       if (unsettled) return askToSettle();
-      leaving.current = marks.length > 0 ? await askAboutMarks() : card;
+      const marks = marksOf(card, { child, weight, today });
+      leaving.current = marks.length > 0 ? await askAboutMarks(card, marks) : card;
       return leaving.current;
     },
     onShared() {

@@ -3,6 +3,7 @@ import { CARD_LIMITS, type AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
 import { allCards, cardsOfChild, latestWeight, readCardUse, recordCardUse } from '../db/cards';
 import { findRecord } from '../db/records';
+import { findRival } from '../db/syncConflicts';
 import { cardTitle } from '../i18n/cardText';
 import { t } from '../i18n/i18n';
 import { currentDiary } from '../services/currentDiary';
@@ -26,6 +27,14 @@ export const useKnownContacts = liveQuery('knownContacts', ['cards'], async (sql
 export const useLatestWeight = liveQuery('latestWeight', ['events'], latestWeight);
 
 export const readCard = (id: string) => readDiary((sql) => findRecord(sql, 'cards', id));
+
+/** A card as it is at this moment, with what decides whether it may be shared. A screen's queries can be a step behind. */
+export const readForSharing = ({ id, childId }: AllergyCard) =>
+  readDiary(async (sql) => ({
+    card: await findRecord(sql, 'cards', id),
+    unsettled: (await findRival(sql, 'cards', id)) !== null,
+    weight: await latestWeight(sql, childId),
+  }));
 
 /** Makes it the card that Today opens, and with `sharedAs` notes which version was shared. */
 export function noteCardUse(card: Pick<AllergyCard, 'id' | 'childId'>, sharedAs?: string): void {

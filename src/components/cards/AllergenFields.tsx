@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { memo, useState, type Ref } from 'react';
 import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ interface AllergenFieldsProps {
   picker: Ref<AllergenPickerHandle>;
 }
 
-export default function AllergenFields({ picker }: AllergenFieldsProps) {
+function AllergenFields({ picker }: AllergenFieldsProps) {
   const { t } = useTranslation();
   const { fields, replace } = useFieldArray<CardForm, 'allergens'>({ name: 'allergens' });
   const rows = useWatch<CardForm, 'allergens'>({ name: 'allergens' });
@@ -53,3 +53,5 @@ export default function AllergenFields({ picker }: AllergenFieldsProps) {
     </>
   );
 }
+
+export default memo(AllergenFields);

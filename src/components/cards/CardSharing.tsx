@@ -29,7 +29,7 @@ export default function CardSharing({ card, child }: CardSharingProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const standing = useCardStanding(card, child);
-  const sharing = useCardSharing(card, standing);
+  const sharing = useCardSharing(card, child);
   const params = { childId: child.id, cardId: card.id };
   useLastUsedCard(card);
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ import Section from '../ui/Section';
 import Txt from '../ui/Txt';
 import ContactPanel from './ContactPanel';
 
-export default function ContactFields() {
+function ContactFields() {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<CardForm>();
   const { fields, append, move, remove, replace } = useFieldArray({ control, name: 'contacts' });
@@ -71,3 +72,5 @@ export default function ContactFields() {
     </Section>
   );
 }
+
+export default memo(ContactFields);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,11 +19,14 @@ interface DetailFieldsProps {
   child: Child;
 }
 
-export default function DetailFields({ child }: DetailFieldsProps) {
+function DetailFields({ child }: DetailFieldsProps) {
   const { t } = useTranslation();
   const { units } = useSettings();
-  const { setValue, formState } = useFormContext<CardForm>();
-  const { photoId, weight, formulaName, reviewOn } = useWatch() as CardForm;
+  const { control, setValue, formState } = useFormContext<CardForm>();
+  const [photoId, weight, formulaName, reviewOn] = useWatch({
+    control,
+    name: ['photoId', 'weight', 'formulaName', 'reviewOn'],
+  });
   const latest = useLatestWeight(child.id).currentData ?? null;
   return (
     <Section title={t('cards:editor.details')}>
@@ -65,3 +69,5 @@ export default function DetailFields({ child }: DetailFieldsProps) {
     </Section>
   );
 }
+
+export default memo(DetailFields);

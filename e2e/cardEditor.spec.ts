@@ -1,0 +1,228 @@
+import { readFileSync } from 'node:fs';
+
+import { ALLERGENS } from '../domain/allergens/catalogue';
+import { aCard, aChild } from '../test/records';
+import { addChild, button, doubleTheText, expectAccessible, field, restoreDiary } from './support/app';
+import { expect, test } from './support/fixtures';
+import { choosePhotos, sidewaysPhoto, storedPhotos } from './support/photo';
+import { signIn } from './support/signIn';
+
+const text = (page, words) => page.getByText(words).filter({ visible: true });
+
+async function openNewCard(page, allergens = []) {
+  await addChild(page, 'Ada', allergens);
+  await button(page, 'Allergy cards').click();
+  await button(page, 'New card').click();
+  await expect(field(page, 'Title')).toBeVisible();
+}
+
+async function expectImageFrom(page, control) {
+  const download = page.waitForEvent('download');
+  await control.click();
+  const png = readFileSync(await (await download).path());
+  expect(png.toString('latin1', 1, 4)).toBe('PNG');
+  expect(png.readUInt32BE(16)).toBeGreaterThanOrEqual(1080);
+}
+
+test('Acceptance check 8: a card needs an allergen, and with one it is shared as an image', async ({ page }) => {
+  await openNewCard(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Add at least one allergen.');
+  await expect(field(page, 'Other allergen')).toBeFocused();
+
+  await button(page, 'Peanut').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expectImageFrom(page, button(page, 'Share image'));
+});
+
+test('a child with allergens goes from Today to a shared card in four taps', async ({ page }) => {
+  await addChild(page, 'Ada', ['Milk', 'Egg']);
+  for (const tap of ['Allergy cards', 'New card', 'Save']) await button(page, tap).click();
+  await expectImageFrom(page, button(page, 'Share image'));
+});
+
+test('text over a limit is kept whole, and Save moves to each error in turn', async ({ page }) => {
+  await openNewCard(page, ['Egg']);
+  await field(page, 'Action plan').fill('x'.repeat(2001));
+  await field(page, 'Contact name').fill('Home');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Action plan')).toBeFocused();
+  await expect(field(page, 'Action plan')).toHaveValue('x'.repeat(2001));
+  await expect(page.getByRole('alert')).toHaveText([/limit is 2,?000/, /phone number/]);
+  await expect(page.getByRole('alert').first()).toBeInViewport();
+
+  await field(page, 'Action plan').fill('1. One\n2. Two');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Contact phone')).toBeFocused();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await field(page, 'Contact phone').fill('ask at the desk');
+  await expect(page.getByRole('alert')).toHaveText('Enter a number that can be dialled.');
+
+  await field(page, 'Contact phone').fill('');
+  await field(page, 'Contact name').fill('');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Share image')).toBeVisible();
+});
+
+test('the picker takes Enter, shows a list before adding it, and refuses what does not fit', async ({ page }) => {
+  await openNewCard(page);
+  const other = field(page, 'Other allergen');
+  await other.pressSequentially('prawns\n');
+  await expect(button(page, 'Shrimp')).toHaveAttribute('aria-pressed', 'true');
+
+  await other.fill('milk, egg; sesame');
+  await other.press('Enter');
+  await expect(page.getByRole('dialog')).toContainText(/Milk\s+• Egg\s+• Sesame/);
+  await button(page, 'Add all 3').click();
+  await expect(page.getByRole('button', { pressed: true })).toHaveCount(4);
+
+  for (const [typed, refusal] of [
+    ['x'.repeat(61), /60 characters/],
+    [ALLERGENS.slice(0, 31).join(), /room for 30/],
+  ]) {
+    await other.fill(typed);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert')).toHaveText(refusal);
+    await expect(other).toHaveValue(typed);
+  }
+});
+
+test('the preview follows the typing, a draft survives a restart, and leaving asks first', async ({ page }) => {
+  await openNewCard(page, ['Egg']);
+  await field(page, 'Medication').fill('Blue pouch <b>in the bag</b>');
+  await expect(page.locator(':not(textarea)', { hasText: 'Blue pouch <b>in the bag</b>' }).last()).toBeAttached();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+
+  await page.reload();
+  await expect(field(page, 'Medication')).toHaveValue('Blue pouch <b>in the bag</b>');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await button(page, 'Allergy cards').click();
+  await button(page, 'New card').click();
+  await expect(field(page, 'Medication')).toHaveValue('');
+});
+
+test('a card that lacks the child’s new allergen is marked, and asks before it is shared', async ({ page }) => {
+  const child = aChild({ allergens: ['Peanut', 'Sesame'] });
+  await restoreDiary(page, { children: [child], cards: [aCard(child)] });
+  await page.goto('/cards');
+  await expect(text(page, /^Missing Sesame/)).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText(['Peanut']);
+
+  await button(page, 'Nursery').click();
+  await button(page, 'Share image').click();
+  await expect(page.getByRole('dialog')).toContainText('Missing Sesame');
+  await expectImageFrom(page, button(page, 'Share as it is'));
+  await button(page, 'Back').click();
+  await button(page, 'Add Sesame').click();
+  await expect(text(page, 'Changed since it was last shared')).toBeVisible();
+
+  await button(page, 'Undo').click();
+  await expect(text(page, /^Missing Sesame/)).toBeVisible();
+  await button(page, 'Nursery').click();
+  await button(page, 'Share image').click();
+  await expectImageFrom(page, button(page, 'Update and share'));
+  await button(page, 'Back').click();
+  await expect(page.getByRole('listitem')).toHaveText(['Peanut', 'Sesame']);
+  await expect(text(page, 'Changed since it was last shared')).toHaveCount(0);
+});
+
+test('Today opens the card that was used last, with no network', async ({ page, context }) => {
+  const child = aChild();
+  const cards = [aCard(child), aCard(child, { title: 'Holiday', updatedAt: '2026-02-01T00:00:00Z' })];
+  await restoreDiary(page, { children: [child], cards });
+  await page.goto('/today');
+  await button(page, 'Allergy cards').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Holiday');
+  for (const tap of ['All cards', 'Nursery', 'Back']) await button(page, tap).click();
+  // The full-screen card, two screens down, follows once the use is stored.
+  await expect(page.locator('h1', { hasText: 'Holiday' })).toHaveCount(0);
+
+  await page.goto('/today');
+  await expect(button(page, 'Allergy cards')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Allergy cards').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Nursery');
+});
+
+test('each card screen is accessible, and grows with the text on a small phone', async ({ page }) => {
+  const child = aChild({ allergens: ['Sesame'], formulaName: 'Amino A' });
+  const card = aCard(child, {
+    allergens: ['Crustaceans', 'W'.repeat(60)],
+    allergenNotes: [{ allergen: 'Crustaceans', note: 'Stock too' }],
+    actionPlan: '1. One\n2. Two',
+    contacts: [{ name: 'Home', phone: '+44 20 7946 0958' }],
+  });
+  await restoreDiary(page, { children: [child], cards: [card] });
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const path of ['', `/show/${child.id}`, `/edit/${child.id}/${card.id}`]) {
+    await page.goto(`/cards${path}`);
+    const allergen = text(page, /^Crustaceans$/).first();
+    const size = () => allergen.evaluate((node) => parseFloat(getComputedStyle(node).fontSize));
+    const usual = await size();
+    await expectAccessible(page);
+    await doubleTheText(page);
+    expect(await size()).toBe(usual * 2);
+    const long = await text(page, /^W{60}$/)
+      .first()
+      .boundingBox();
+    expect(long.x + long.width).toBeLessThanOrEqual(320);
+  }
+});
+
+test('a card that two phones changed shows both copies’ allergens, and is settled before it is shared', async ({
+  page,
+  newPhone,
+  server,
+}) => {
+  const child = aChild();
+  const card = aCard(child);
+  await restoreDiary(page, { children: [child], cards: [card] });
+  const email = await signIn(page, server);
+  const other = await newPhone();
+  await signIn(other, server, email);
+
+  for (const [phone, allergen] of [
+    [page, 'Egg'],
+    [other, 'Sesame'],
+  ]) {
+    await phone.goto('/cards');
+    await expect(button(phone, 'Nursery')).toBeVisible();
+    await phone.route('**/api/sync/push', (route) => route.abort());
+    for (const tap of ['Nursery', 'Edit card', allergen, 'Save']) await button(phone, tap).click();
+    await expect(button(phone, 'Share image')).toBeVisible();
+  }
+  for (const phone of [other, page]) {
+    await phone.unrouteAll();
+    const pushed = phone.waitForResponse('**/api/sync/push');
+    await phone.goto(`/cards/show/${child.id}`);
+    await pushed;
+  }
+
+  await expect(text(page, /not settled/)).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText(['Peanut', 'Sesame', 'Egg']);
+  await button(page, 'Share').click();
+  await button(page, 'Share image').click();
+  await expect(page.getByRole('dialog')).toContainText('Settle this card first');
+  await button(page.getByRole('dialog'), 'Choose a copy').click();
+  await page.getByRole('button', { name: /^Keep/ }).first().click();
+  await button(page, 'Leave out').click();
+  await button(page, 'Back').click();
+  await expectImageFrom(page, button(page, 'Share image'));
+});
+
+test('a card has its own copy of the child’s photo, and so has its duplicate', async ({ page }) => {
+  await page.goto('/child');
+  await field(page, 'Name').fill('Ada');
+  await button(page, 'Egg').click();
+  await choosePhotos(page, await sidewaysPhoto(page, { width: 400, height: 300 }));
+  await expect(page.getByRole('button', { name: /^Remove photo/ })).toBeVisible();
+  for (const tap of ['Save', 'Allergy cards', 'New card', 'Save', 'Duplicate']) await button(page, tap).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Ada’s allergy card (copy)');
+  expect(await storedPhotos(page)).toHaveLength(3);
+  await button(page, 'Show full screen').click();
+  await expect(page.getByRole('img', { name: 'Photo of Ada', exact: true })).toBeVisible();
+});

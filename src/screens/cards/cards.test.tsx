@@ -1,0 +1,177 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { aCard, aChild, anEvent } from '../../../test/records';
+import { renderApp } from '../../../test/renderApp';
+import { allCards, readCardUse, recordCardUse } from '../../db/cards';
+import { findDraft } from '../../db/drafts';
+import { saveRecord } from '../../store/records';
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+async function type(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+const stored = (diary) => diary.read(allCards);
+
+async function save() {
+  await press('Save');
+  await screen.findByRole('button', { name: 'Share image' });
+}
+
+const home = { name: 'Home', phone: '(555) 010-0199 x12' };
+const clinic = { name: 'Clinic', phone: '+44 20 7946 0958' };
+
+test('a card with no allergen is not saved, and one that is only typed is not lost', async () => {
+  const child = aChild();
+  const diary = await renderApp(`cards/edit/${child.id}`, { children: [child] });
+  await type('Other allergen', '   ');
+  await press('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Add at least one allergen.');
+  expect(await stored(diary)).toEqual([]);
+
+  await type('Other allergen', 'groundnut');
+  await save();
+  expect(await stored(diary)).toMatchObject([{ allergens: ['Peanut'], contacts: [] }]);
+  expect(await diary.read((sql) => findDraft(sql, { childId: child.id, slot: 'card new' }))).toBeNull();
+});
+
+test('typed text that could mean several things is asked about', async () => {
+  const child = aChild();
+  const diary = await renderApp(`cards/edit/${child.id}`, { children: [child] });
+  for (const [typed, ...answers] of [
+    ['milk\negg\nnuts', 'Add all 3', 'Both'],
+    ['shellfish', 'Molluscs'],
+    ['lactose', 'Keep as typed'],
+    ['nuts, except almond', 'Keep as one'],
+  ]) {
+    await type('Other allergen', typed);
+    await press('Add allergen');
+    for (const answer of answers) await press(answer);
+    await waitFor(() => expect(screen.getByLabelText('Other allergen')).toHaveDisplayValue(''));
+  }
+  await save();
+  const [{ allergens }] = await stored(diary);
+  expect(allergens).toEqual(['Milk', 'Egg', 'Peanut', 'Tree nuts', 'Molluscs', 'lactose', 'nuts, except almond']);
+});
+
+test('a new card copies this child’s contacts, and only offers a sibling’s', async () => {
+  const [child, sibling] = [aChild({ allergens: ['Egg'] }), aChild({ name: 'Ben' })];
+  const cards = [aCard(child, { contacts: [home] }), aCard(sibling, { contacts: [clinic] })];
+  const diary = await renderApp(`cards/edit/${child.id}`, { children: [child, sibling], cards });
+  expect(await screen.findByLabelText('Contact name')).toHaveDisplayValue('Home');
+  await press('Add Clinic, +44 20 7946 0958');
+  await press('Move contact 2 up');
+  await save();
+  expect((await stored(diary))[0]).toMatchObject({
+    title: 'Ada’s allergy card',
+    allergens: ['Egg'],
+    contacts: [clinic, home],
+  });
+});
+
+test('a note stays with its allergen when another is removed', async () => {
+  const child = aChild();
+  const card = aCard(child, {
+    allergens: ['Milk', 'Egg', 'Soy'],
+    allergenNotes: [{ allergen: 'Milk', note: 'Any form' }],
+  });
+  const diary = await renderApp(`cards/edit/${child.id}/${card.id}`, { children: [child], cards: [card] });
+  await type('Note on Egg', 'Baked egg is fine');
+  await press('Milk');
+  await save();
+  expect(await stored(diary)).toMatchObject([
+    { allergens: ['Egg', 'Soy'], allergenNotes: [{ allergen: 'Egg', note: 'Baked egg is fine' }] },
+  ]);
+});
+
+test('the weight and formula are on a card only while they are switched on', async () => {
+  const child = aChild({ allergens: ['Milk'], formulaName: 'Amino A' });
+  const events = [anEvent(child, 'growth', { startAt: '2025-03-01T12:00:00Z' })];
+  const diary = await renderApp(`cards/edit/${child.id}`, { children: [child], events });
+  for (const name of ['Show weight', 'Show formula', 'Has asthma']) await press(name, 'switch');
+  await save();
+  expect(await stored(diary)).toMatchObject([
+    { weightKg: 5.44, weighedOn: '2025-03-01', formulaName: 'Amino A', hasAsthma: true },
+  ]);
+
+  await press('Edit card');
+  await press('Show weight', 'switch');
+  await save();
+  const [card] = await stored(diary);
+  expect([card.weightKg, card.weighedOn, card.formulaName]).toEqual([undefined, undefined, 'Amino A']);
+});
+
+test('saving keeps an allergen that arrived while the editor was open', async () => {
+  const child = aChild();
+  const card = aCard(child);
+  const diary = await renderApp(`cards/edit/${child.id}/${card.id}`, { children: [child], cards: [card] });
+  await type('Title', 'School');
+  await act(() => saveRecord('cards', { ...card, allergens: ['Peanut', 'Sesame'] }));
+  await save();
+  expect(await stored(diary)).toMatchObject([{ title: 'School', allergens: ['Peanut', 'Sesame'] }]);
+});
+
+test('saving with no change leaves the card’s date alone', async () => {
+  const child = aChild();
+  const card = aCard(child, { contacts: [home] });
+  const diary = await renderApp(`cards/edit/${child.id}/${card.id}`, { children: [child], cards: [card] });
+  await save();
+  expect(await stored(diary)).toEqual([card]);
+});
+
+test('the list marks what is out of date, and changes it only when asked', async () => {
+  const child = aChild({ allergens: ['Peanut', 'Sesame'], formulaName: 'Amino B' });
+  const card = aCard(child, { weightKg: 5, weighedOn: '2025-01-01', formulaName: 'Amino A', reviewOn: '2025-06-01' });
+  const events = [
+    anEvent(child, 'growth', { startAt: '2025-03-01T12:00:00Z', weightKg: 6.2 }),
+    anEvent(child, 'growth', { startAt: '2025-04-01T12:00:00Z', weightKg: undefined, heightCm: 60 }),
+  ];
+  const diary = await renderApp('cards', { children: [child], cards: [card], events });
+  await act(() => diary.write((sql) => recordCardUse(sql, card, card.updatedAt)));
+  await screen.findByText(/due for review/);
+  expect(screen.queryByText('Changed since it was last shared')).toBeNull();
+  expect(await stored(diary)).toEqual([card]);
+
+  for (const cure of ['Add Sesame', 'Update weight', 'Update formula']) {
+    await press(cure);
+    await waitFor(() => expect(screen.queryByRole('button', { name: cure })).toBeNull());
+  }
+  expect(await stored(diary)).toMatchObject([
+    { allergens: ['Peanut', 'Sesame'], weightKg: 6.2, weighedOn: '2025-03-01', formulaName: 'Amino B' },
+  ]);
+  expect(screen.getByText('Changed since it was last shared')).toBeOnTheScreen();
+});
+
+test('a card is duplicated, and a deleted one comes back with Undo', async () => {
+  const child = aChild();
+  const card = aCard(child);
+  const diary = await renderApp(`cards/${card.id}`, { children: [child], cards: [card] });
+  await press('Duplicate');
+  await screen.findByRole('heading', { name: 'Nursery (copy)' });
+  await press('Delete');
+  await screen.findByRole('button', { name: 'New card' });
+  expect(await stored(diary)).toEqual([card]);
+  await press('Undo');
+  await screen.findByRole('button', { name: 'Nursery (copy)' });
+});
+
+test('the full-screen card dials its numbers, and says so where it cannot', async () => {
+  const child = aChild();
+  const card = aCard(child, { contacts: [home, clinic] });
+  const diary = await renderApp(`cards/show/${child.id}`, { children: [child], cards: [card] });
+  const openURL = jest
+    .spyOn(Linking, 'openURL')
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(new Error('No dialler'));
+  await press('Call Home');
+  await press('Call Clinic, +44 20 7946 0958');
+  expect(openURL.mock.calls).toEqual([['tel:5550100199,12'], ['tel:+442079460958']]);
+  await screen.findByText(/cannot make calls/);
+  expect(await diary.read((sql) => readCardUse(sql, child.id))).toMatchObject({ lastUsedId: card.id });
+});
