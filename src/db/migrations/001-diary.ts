@@ -12,6 +12,7 @@ const recordColumns = `
 
 const recordIndexes = (table: string) => `
   CREATE INDEX ${table}_unsynced ON ${table} (sync_state) WHERE sync_state != 'synced';
+  CREATE INDEX ${table}_refused ON ${table} (sync_state) WHERE refusal IS NOT NULL;
   CREATE INDEX ${table}_purgeable ON ${table} (updated_ms) WHERE deleted = 1 AND data IS NOT NULL;`;
 
 export default `
