@@ -2,7 +2,6 @@ import './global.css';
 import './src/i18n/i18n';
 
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -12,15 +11,13 @@ import { store } from './src/store/store';
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar style="light" />
-        <Provider store={store}>
-          <ErrorBoundary>
-            <Shell />
-          </ErrorBoundary>
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar style="light" />
+      <Provider store={store}>
+        <ErrorBoundary>
+          <Shell />
+        </ErrorBoundary>
+      </Provider>
+    </SafeAreaProvider>
   );
 }

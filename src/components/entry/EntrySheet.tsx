@@ -4,15 +4,18 @@ import { Keyboard, View } from 'react-native';
 import { rememberFocus } from '../../services/device/focus';
 import { removeEntrySheet, useEntrySheet } from '../../store/entrySheet';
 import { motionMs } from '../../theme/tokens';
-import EntryEditor from './EntryEditor';
+import loadLater from '../shell/loadLater';
 import { hiddenWhen } from './sheet/hiddenWhen';
-import TypeChooser from './TypeChooser';
+
+const SheetContents = loadLater(() => import('./SheetContents'));
 
 /** The app's one entry sheet, over the screens that it is given. `openEntry` opens it. */
 export default function EntrySheet({ children }: PropsWithChildren) {
   const { content, phase } = useEntrySheet();
   const open = phase === 'open';
   const restoreFocus = useRef<() => void>(undefined);
+
+  useEffect(() => void SheetContents.preload(), []);
 
   useLayoutEffect(() => {
     if (!open) return;
@@ -41,11 +44,7 @@ export default function EntrySheet({ children }: PropsWithChildren) {
           className="absolute inset-0"
           style={{ opacity: phase === 'aside' ? 0 : 1 }}
         >
-          {content.form ? (
-            <EntryEditor start={content.form} open={open} />
-          ) : (
-            <TypeChooser child={content.child} open={open} />
-          )}
+          <SheetContents child={content.child} form={content.form} open={open} />
         </View>
       )}
     </>

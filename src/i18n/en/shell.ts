@@ -35,6 +35,10 @@ export default {
       message:
         'Nothing in it has been changed. Check that the device has free space, and that this is not a private window.',
     },
+    unloaded: {
+      title: 'This part of the app could not be loaded',
+      message: 'Connect to the internet and try again. Everything you saved is still in the diary.',
+    },
     crash: {
       title: 'Something went wrong',
       message: 'Everything you saved is still in the diary.',
