@@ -45,3 +45,13 @@ export async function expectAccessible(page) {
 
 /** What a browser's or phone's largest usual text setting does. */
 export const doubleTheText = (page) => page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+
+/** No text inside `area` reaches past its right edge. A chart, which is read as one picture, may scroll. */
+export async function expectNothingCutOff(area) {
+  const cutOff = await area.evaluate((box) =>
+    [...box.querySelectorAll('[dir=auto], input, textarea')]
+      .filter((part) => !part.closest('[role=img]') && part.getBoundingClientRect().right > box.getBoundingClientRect().right + 1)
+      .map((part) => part.textContent),
+  );
+  expect(cutOff).toEqual([]);
+}
