@@ -45,14 +45,14 @@ test('the fullest card keeps its words to the last line, and each further page s
   await openCard(page, fullest());
   const lines = readPicture((await download(page, 'Share image')).bytes);
   expect(lines.at(-1)).toMatch(DISCLAIMER);
-  for (const word of ['Food28n6', 'note29n12', 'sign330', 'step9n30', 'dose78', 'Name4n6', 'formula6']) {
+  for (const word of ['Food28n6', 'note29n12', 'sign330', 'step9n30', 'dose78', 'Name4n6', 'formula12']) {
     expect(lines.join(' ')).toContain(word);
   }
 
   const pdf = (await download(page, 'Share PDF')).bytes;
   const { length } = pagesOf(pdf);
   const last = readPicture(pagePicture(pdf, length, 200));
-  expect(last.join(' ')).toMatch(new RegExp(`Child6.*Food28n6.*formula6.*Page ${length} of ${length}`));
+  expect(last.join(' ')).toMatch(new RegExp(`Child6.*Food28n6.*formula12.*Page ${length} of ${length}`));
   expect(last.at(-1)).toMatch(DISCLAIMER);
 
   await chooseLayout(page, 'Wallet');

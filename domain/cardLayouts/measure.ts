@@ -5,7 +5,7 @@ import { lineHeightOf, type Box, type BoxStyle, type Shape, type Words } from '.
 /** Widths in ems, regular then bold. The first match counts. */
 const LETTER_WIDTHS: [RegExp, number, number][] = [
   [/[\u0300-\u036f\u200b-\u200f\ufe0f]/, 0, 0],
-  [/[ ijlI.,'’/|]/, 0.28, 0.29],
+  [/[ \u00a0ijlI.,'’/|]/, 0.28, 0.29],
   [/[ft:;!()[\]-]/, 0.32, 0.34],
   [/r/, 0.34, 0.39],
   [/[mM%æœ]/, 0.89, 0.92],

@@ -54,9 +54,12 @@ export const allergenTags = (allergens: string[], size: number, ground: string =
     ),
   );
 
+/** A short name stays on one line, so that "Sweet potato" never shows a line that starts with "potato". */
+const unbroken = (name: string) => (name.length <= 20 ? name.replaceAll(' ', '\u00a0') : name);
+
 /** The tightest way to name them all. A bullet, since a typed allergen can hold a comma. */
 export const allergenRun = (allergens: string[], size: number) =>
-  words(allergens.join('\u00a0• '), size, { bold: true });
+  words(allergens.map(unbroken).join('\u00a0• '), size, { bold: true });
 
 /** The number stands beside the name where it leaves the name half of `width`, and under it elsewhere. */
 export function contactLine({ name, relationship, phone }: CardContact, size: number, width: number): Shape {

@@ -17,8 +17,13 @@ interface Order {
 }
 
 const INSET = 10;
+/** The fewer the allergens, the larger their type. */
+const ALLERGEN_SIZES = [
+  { upTo: 1, size: 20 },
+  { upTo: 6, size: 15 },
+];
 /** A card that would be taller than this is set two cards wide. */
-const TALLEST_NARROW_CARD = 215;
+const TALLEST_NARROW_CARD = 300;
 
 /** What is shown as typed, whatever the language. */
 export const untranslatedText = (card: CardContent): string[] =>
@@ -78,7 +83,7 @@ function faceOf(order: Order, size: number, inset: number): Shape {
 
 /** A list that is longer than a page runs on, and each page repeats the request. */
 function longList(order: Order, paper: Paper): Shape[] {
-  const section = { rows: allergenLines(order, 9.5), frame: (rows: Shape[]) => stack({ gap: 2 }, ...rows) };
+  const section = { rows: allergenLines(order, 9), frame: (rows: Shape[]) => stack({ gap: 1 }, ...rows) };
   return paginate([section], withSpare(printableArea(paper)), (sections, page, pages) =>
     stack(
       { ...padding(10, 14), gap: 4, borderWidth: 2.5, borderRadius: 12, borderColor: INKS.red },
@@ -108,7 +113,7 @@ function orderOf({ card, language, updatedOn, wording }: CardSubject): Order {
 export function restaurantLayout(subject: CardSubject): CardLayout {
   const order = orderOf(subject);
   const isBilingual = order.languages.length > 1;
-  const size = order.allergens.length > 6 ? 12 : isBilingual ? 15 : 17;
+  const size = ALLERGEN_SIZES.find(({ upTo }) => order.allergens.length <= upTo)?.size ?? 12;
 
   const pages = (paper: Paper) => {
     const content = faceOf(order, size - 2, INSET);

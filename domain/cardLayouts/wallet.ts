@@ -44,13 +44,15 @@ function headline({ child, wording }: CardSubject, allergens: Shape): Shape {
 function headlineChoices(subject: CardSubject): Shape[] {
   const { card, child, wording } = subject;
   const tags = [28, 22, 19, 16, 14, 12, 10].map((size) => allergenTags(card.allergens, size));
-  const tightest = stack(
-    {},
-    words(child.name, 11, { bold: true }),
-    label(wording.say('allergicTo'), 9, INKS.red),
-    allergenRun(card.allergens, 9),
+  const tight = [11, 10, 9].map((size) =>
+    stack(
+      {},
+      words(child.name, size + 2, { bold: true }),
+      label(wording.say('allergicTo'), 9, INKS.red),
+      allergenRun(card.allergens, size),
+    ),
   );
-  return [...[...tags, allergenRun(card.allergens, 10)].map((allergens) => headline(subject, allergens)), tightest];
+  return [...[...tags, allergenRun(card.allergens, 10)].map((allergens) => headline(subject, allergens)), ...tight];
 }
 
 /** The first contact comes before the medication, and the medication before further contacts. */

@@ -69,7 +69,7 @@ test('the image is captured once it is laid out and its photo has loaded, whatev
   const onShared = await showPanel(usual({ photoId: PHOTO_ID }));
   await press('Share image');
   expect(stage()).toHaveProp('collapsable', false);
-  expect(stage()).toHaveStyle({ backgroundColor: '#ffffff', width: 1440 / PixelRatio.get() });
+  expect(stage()).toHaveStyle({ backgroundColor: '#ffffff', width: 1200 / PixelRatio.get() });
   const sized = stage()
     .findAllByType(Text)
     .filter(({ props }) => props.style.fontSize);

@@ -109,8 +109,8 @@ describe('Wallet', () => {
         const sheet = sheetOf(usual({ allergens, allergenNotes: [] }), 'wallet');
         if (!sheet) return expect(allergens.length).toBeGreaterThan(14);
         for (const allergen of allergens) {
-          expect(imageText(sheet)).toContain(allergen);
-          expect(pagesOf(sheet)[0]).toContain(allergen);
+          for (const text of [imageText(sheet), pagesOf(sheet)[0]])
+            expect(text.replace(/\s/g, ' ')).toContain(allergen);
         }
       }),
       { seed: 1, numRuns: 60 },
