@@ -111,7 +111,7 @@ test('past the rate limit an account is told how long to wait, and no other is s
     expect(response.status).toBe(429);
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
   }
-  expect((await pull(other)).status).toBe(200);
+  expect((await push(other, [])).status).toBe(200);
 });
 
 test('deleting the account erases its records and photos', async () => {

@@ -50,8 +50,7 @@ syncRoutes.openapi(
   }),
   async (c) => {
     const { db, account } = c.var;
-    await spend(c.var, SYNC_RATE, account.id);
-    const page = await pull(db, account.id, c.req.valid('query').since);
+    const page = await pull(db, account.id, c.req.valid('query').since, () => spend(c.var, SYNC_RATE, account.id));
     // A full page must fit the app's timeout on a slow link. A short one is not worth compressing.
     if (page.copies.length < COMPRESSED_FROM) c.header('Cache-Control', 'no-store, no-transform');
     return c.json(page, 200);

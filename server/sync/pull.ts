@@ -5,10 +5,19 @@ import { copyOf, recordsOf } from './records';
 
 const MOST_SENT_AHEAD = 100;
 
-export async function pull(db: Db, accountId: string, since: string | undefined): Promise<PullAnswer> {
+/** `count` is called before any record is read. Most pulls find nothing new, and so write nothing to the disk. */
+export async function pull(
+  db: Db,
+  accountId: string,
+  since: string | undefined,
+  count: () => Promise<void>,
+): Promise<PullAnswer> {
   const position = await positionOf(db, accountId, since);
   // Nothing later than this commit is sent, so the cursor vouches for all that the device has seen.
   const commit = await latestCommit(db, accountId);
+  if (position === commit.counter) return { cursor: cursorOf(position, commit), copies: [], more: false };
+  await count();
+
   const after = (version: number) =>
     recordsOf(db, accountId).where('version', '>', version).where('version', '<=', commit.counter);
 

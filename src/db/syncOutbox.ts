@@ -42,7 +42,7 @@ export async function pushEverythingAgain(sql: Writer): Promise<void> {
   }
 }
 
-const REFUSED = `${inState('local')} AND refusal IS NOT NULL`;
+const REFUSED = "sync_state = 'local' AND refusal IS NOT NULL";
 const REFUSALS_LISTED = 20;
 
 export interface Refused {
