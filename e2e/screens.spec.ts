@@ -63,12 +63,16 @@ async function reach(page, name, key = 'Enter') {
     expect(presses, `Tab reaches ${name}`).toBeLessThan(80);
     await page.keyboard.press('Tab');
     // The focus never goes to a screen that is out of sight.
-    expect(await page.evaluate(() => document.activeElement.closest('[aria-hidden=true]')?.outerHTML.slice(0, 200))).toBeUndefined();
+    expect(
+      await page.evaluate(() => document.activeElement.closest('[aria-hidden=true]')?.outerHTML.slice(0, 200)),
+    ).toBeUndefined();
   }
   if (key) await page.keyboard.press(key);
 }
 
-test('the keyboard alone adds a child, shares a card, reads History and Charts, and makes a report', async ({ page }) => {
+test('the keyboard alone adds a child, shares a card, reads History and Charts, and makes a report', async ({
+  page,
+}) => {
   await page.goto('/');
   await reach(page, 'Continue offline');
   await reach(page, 'Add child');

@@ -50,7 +50,10 @@ export const doubleTheText = (page) => page.evaluate(() => (document.documentEle
 export async function expectNothingCutOff(area) {
   const cutOff = await area.evaluate((box) =>
     [...box.querySelectorAll('[dir=auto], input, textarea')]
-      .filter((part) => !part.closest('[role=img]') && part.getBoundingClientRect().right > box.getBoundingClientRect().right + 1)
+      .filter(
+        (part) =>
+          !part.closest('[role=img]') && part.getBoundingClientRect().right > box.getBoundingClientRect().right + 1,
+      )
       .map((part) => part.textContent),
   );
   expect(cutOff).toEqual([]);

@@ -10,13 +10,13 @@ import { noteCardUse, readForSharing } from '../store/cards';
 import { ask } from '../store/dialog';
 import { saveRecord } from '../store/records';
 import { useSettings } from '../store/store';
-import { useToday } from './useNow';
+import { useCurrentDay } from './useNow';
 
 /** The questions before a card leaves the app, and the note that it has. */
 export function useCardSharing(shown: AllergyCard, child: Child) {
   const navigation = useNavigation();
   const { units } = useSettings();
-  const today = useToday();
+  const today = useCurrentDay();
   const leaving = useRef<AllergyCard>(null);
 
   async function askToSettle() {

@@ -3,7 +3,7 @@ import type { AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
 import { useLatestWeight } from '../store/cards';
 import { useRival } from '../store/sync';
-import { useToday } from './useNow';
+import { useCurrentDay } from './useNow';
 
 export interface CardStanding {
   /** The card to draw: the stored one, with the other copy's allergens while it is in conflict. */
@@ -15,7 +15,7 @@ export interface CardStanding {
 export function useCardStanding(card: AllergyCard, child: Child): CardStanding {
   const rival = useRival('cards', card.id);
   const weight = useLatestWeight(child.id).currentData ?? null;
-  const today = useToday();
+  const today = useCurrentDay();
   const shown = rival ? withBothCopies(card, rival) : card;
   return { shown, unsettled: Boolean(rival), marks: marksOf(shown, { child, weight, today }) };
 }

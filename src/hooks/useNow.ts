@@ -32,4 +32,4 @@ const readToday = () => dayOf(Date.now(), currentRegion().zone);
 export const useNow = (): number => useClock(readNow);
 
 /** The phone's date. */
-export const useToday = (): Day => useClock(readToday);
+export const useCurrentDay = (): Day => useClock(readToday);

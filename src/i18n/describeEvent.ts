@@ -47,7 +47,7 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
     const amount = volumeText(volumeMl, volumeUnit);
     return {
       figure: amount,
-      summary: [productName, t(isFormula ? 'events:formula' : 'events:notFormula')],
+      summary: isFormula ? [productName || t('events:formula')] : [productName, t('events:notFormula')],
       fields: { amount, product: productName, formula: yesOrNo(isFormula) },
     };
   },

@@ -9,7 +9,6 @@ import { useSettings } from '../store/store';
 import { palette } from '../theme/tokens';
 import { linking } from './linking';
 import { stackRoutes } from './routes/all';
-import ScreenFrame from './ScreenFrame';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -21,11 +20,7 @@ export default function RootNavigator() {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common:appName') }}>
       <EntrySheet>
-        <Stack.Navigator
-          initialRouteName={welcomed ? 'Tabs' : 'Welcome'}
-          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
-          screenOptions={{ headerShown: false }}
-        >
+        <Stack.Navigator initialRouteName={welcomed ? 'Tabs' : 'Welcome'} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(stackRoutes).map(([name, { component }]) => (
             <Stack.Screen key={name} name={name} component={component as ComponentType} />

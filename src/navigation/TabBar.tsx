@@ -43,13 +43,7 @@ export default function TabBar({ state, navigation, insets, rail, onAdd }: TabBa
         >
           <Icon name={ICONS[name]} size={24} tone={current ? 'action' : 'muted'} />
         </View>
-        <Txt
-          variant="label"
-          tone={current ? 'action' : 'muted'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={{ fontSize: 12, lineHeight: 16 }}
-        >
+        <Txt variant="tab" tone={current ? 'action' : 'muted'} numberOfLines={1}>
           {t(`shell:tabs.${name}`)}
         </Txt>
       </Tap>

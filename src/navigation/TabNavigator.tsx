@@ -6,7 +6,6 @@ import { useSelectedChild } from '../store/children';
 import { openEntry } from '../store/entrySheet';
 import { widths } from '../theme/tokens';
 import { tabRoutes } from './routes/all';
-import ScreenFrame from './ScreenFrame';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -19,7 +18,6 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} rail={rail} onAdd={add} />}
-      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
     >
       {Object.entries(tabRoutes).map(([name, { component }]) => (

@@ -7,7 +7,7 @@ import { SEXES, type Child } from '../../../domain/records/child';
 import { checkChild } from '../../../domain/records/childForm';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { problemText } from '../../i18n/problemText';
 import { toastSaved } from '../../services/toast';
 import { removeChild, selectChild } from '../../store/children';
@@ -33,7 +33,7 @@ interface ChildFormProps {
 export default function ChildForm({ stored, isNew }: ChildFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useCurrentDay();
   const scroller = useRef<ScrollView>(null);
   const picker = useRef<AllergenPickerHandle>(null);
   // Only what was touched, so that a change that syncs in meanwhile is not written over.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Child } from '../../../domain/records/child';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { ageText } from '../../i18n/dates';
 import { selectChild } from '../../store/children';
 import AllergenChips from '../allergens/AllergenChips';
@@ -21,7 +21,7 @@ interface ChildSummaryProps {
 export default function ChildSummary({ child }: ChildSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useCurrentDay();
   const age = child.birthDate && ageText(child.birthDate, today);
 
   function open() {

@@ -42,7 +42,7 @@ export default function ChildSwitcher({ child }: ChildSwitcherProps) {
         onPress={choose}
         className="min-h-12 min-w-12 shrink flex-row items-center gap-1"
       >
-        <Txt variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
+        <Txt variant="screenTitle" numberOfLines={1} className="shrink">
           {child.name}
         </Txt>
         <Icon name="chevron-down" size={24} />

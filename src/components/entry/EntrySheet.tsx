@@ -5,7 +5,7 @@ import { rememberFocus } from '../../services/device/focus';
 import { removeEntrySheet, useEntrySheet } from '../../store/entrySheet';
 import { motionMs } from '../../theme/tokens';
 import loadLater from '../shell/loadLater';
-import { hiddenWhen } from './sheet/hiddenWhen';
+import { hiddenWhen } from '../ui/hiddenWhen';
 
 const SheetContents = loadLater(() => import('./SheetContents'));
 

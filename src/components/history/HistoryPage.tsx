@@ -1,7 +1,7 @@
 import { Fragment, memo, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { useOpenEvent } from '../../hooks/useOpenEvent';
 import { nearDayText } from '../../i18n/dates';
 import { comesBefore, useHistoryPage, type HistoryFilter, type HistoryKey } from '../../store/insights';
@@ -31,7 +31,7 @@ interface HistoryPageProps {
 }
 
 function HistoryPage({ filter, mark, until, onOverflow, empty }: HistoryPageProps) {
-  const today = useToday();
+  const today = useCurrentDay();
   const openEvent = useOpenEvent();
   const query = useHistoryPage({ filter, after: mark.after, count: PAGE_ROWS + 1 });
   // The last answer stays up while a search is typed.

@@ -21,7 +21,7 @@ export default function RangeFields({ value, onChange, errors, clearable }: Rang
   return (
     <View className="flex-row flex-wrap gap-3">
       {(['from', 'to'] as const).map((end) => (
-        <View key={end} className="max-w-full grow basis-[9.5rem]">
+        <View key={end} className="max-w-full grow basis-[10.5rem]">
           <DateField
             label={t(`history:${end}`)}
             value={value[end]}

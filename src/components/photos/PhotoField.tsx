@@ -1,17 +1,17 @@
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PHOTO_RULES } from '../../../domain/photoSize';
 import { usePhotoIntake, type PhotoIntakeOptions } from '../../hooks/usePhotoIntake';
 import { openSystemSettings } from '../../services/device/systemSettings';
+import loadLater from '../shell/loadLater';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
 import Notice from '../ui/Notice';
 import Txt from '../ui/Txt';
 import PhotoGallery from './PhotoGallery';
 
-const CameraCapture = lazy(() => import('./CameraCapture'));
+const CameraCapture = loadLater(() => import('./CameraCapture'));
 
 interface PhotoFieldProps extends PhotoIntakeOptions {
   label: string;
@@ -66,11 +66,7 @@ export default function PhotoField({ label, ...options }: PhotoFieldProps) {
         </Notice>
       ) : null}
       <ErrorText message={intake.problem && t(`photos:problem.${intake.problem}`, limits)} />
-      {intake.cameraOpen ? (
-        <Suspense>
-          <CameraCapture onDone={intake.closeCamera} />
-        </Suspense>
-      ) : null}
+      {intake.cameraOpen ? <CameraCapture onDone={intake.closeCamera} /> : null}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { problemsOf, type Problem } from '../../../domain/records/problems';
 import { reportSchema, type Report } from '../../../domain/records/report';
 import { lastDays, RANGE_CHOICES } from '../../../domain/totals/days';
 import { useAction } from '../../hooks/useAction';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { problemText } from '../../i18n/problemText';
 import { loadPrinter } from '../../services/documents/pdf';
 import { newId, saveFailureText } from '../../store/records';
@@ -30,7 +30,7 @@ const USUAL_DAYS = 14;
 export default function ReportForm({ childId }: ReportFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useCurrentDay();
   const [changes, setChanges] = useState<Partial<Choices>>({});
   const [problems, setProblems] = useState<Problem[]>([]);
   const choices: Choices = { ...lastDays(USUAL_DAYS, today), types: [...EVENT_TYPES], ...changes };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Day } from '../../../domain/time/calendar';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { dayText } from '../../i18n/dates';
 import ErrorText from './ErrorText';
 import IconButton from './IconButton';
@@ -16,7 +16,7 @@ type DateFieldProps = { label: string; value?: Day; error?: string } & (
 export default function DateField(props: DateFieldProps) {
   const { label, value, error } = props;
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useCurrentDay();
   const clear = props.clearable ? () => props.onChange(undefined) : undefined;
   return (
     <View className="gap-2">

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hiddenWhen } from './hiddenWhen';
 import IconButton from './IconButton';
 import Txt from './Txt';
 
@@ -31,6 +32,7 @@ export default function Screen(props: ScreenProps) {
   const { title, eyebrow, heading, actions, footer, width = 'reading', scroll = true, scrollRef, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
   const back = props.back ?? !isTab;
@@ -39,6 +41,7 @@ export default function Screen(props: ScreenProps) {
   return (
     <View
       role="main"
+      {...hiddenWhen(!focused)}
       className="flex-1 bg-screen"
       style={{
         paddingTop: insets.top,
@@ -60,12 +63,12 @@ export default function Screen(props: ScreenProps) {
           )}
           <View className="flex-1">
             {eyebrow ? (
-              <Txt tone="muted" numberOfLines={1}>
+              <Txt variant="eyebrow" tone="muted" numberOfLines={1}>
                 {eyebrow}
               </Txt>
             ) : null}
             {heading ?? (
-              <Txt variant="headline" heading={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+              <Txt variant="screenTitle" heading={1} numberOfLines={2}>
                 {title}
               </Txt>
             )}

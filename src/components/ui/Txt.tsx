@@ -13,7 +13,13 @@ const VARIANTS = {
   label: 'font-semibold text-xs',
   caption: 'font-regular text-xs',
   chart: 'font-medium text-chart',
+  screenTitle: 'font-bold text-2xl web:text-[min(1.5rem,32px)] web:leading-tight',
+  eyebrow: 'font-regular text-sm web:text-[min(0.875rem,18px)] web:leading-normal',
+  tab: 'font-semibold text-xs web:text-[min(0.75rem,16px)] web:leading-snug',
 } as const;
+
+/** The bars at the top and bottom grow by a third at most, so that large text leaves room for the content. */
+const BAR_VARIANTS: (keyof typeof VARIANTS)[] = ['screenTitle', 'eyebrow', 'tab'];
 
 export interface TxtProps extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -37,6 +43,7 @@ export default function Txt({
     <Text
       className={`min-w-0 max-w-full ${VARIANTS[variant]} ${className}`}
       style={[{ color: palette[tone] }, figures && { fontVariant: ['tabular-nums'] }, style]}
+      maxFontSizeMultiplier={BAR_VARIANTS.includes(variant) ? 4 / 3 : undefined}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
     />

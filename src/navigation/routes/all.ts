@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import loadLater from '../../components/shell/loadLater';
 import TodayScreen from '../../screens/today/TodayScreen';
 import accounts from './accounts';
 import cards from './cards';
@@ -12,7 +11,7 @@ import type { Routes, TabRoutes } from './types';
 export const tabRoutes: TabRoutes = {
   Today: { path: 'today', component: TodayScreen },
   ...insightTabs,
-  More: { path: 'more', component: lazy(() => import('../../screens/more/MoreScreen')) },
+  More: { path: 'more', component: loadLater(() => import('../../screens/more/MoreScreen')) },
 };
 
 export const stackRoutes: Routes = { ...accounts, ...diary, ...cards, ...insights, ...content, ...sync };

@@ -1,18 +1,17 @@
-import { lazy } from 'react';
-
+import loadLater from '../../components/shell/loadLater';
 import type { Routes } from './types';
 
 export default {
-  Resources: { path: 'resources', component: lazy(() => import('../../screens/content/ResourcesScreen')) },
-  Tip: { path: 'resources/:tipId', component: lazy(() => import('../../screens/content/TipScreen')) },
-  Recipes: { path: 'recipes', component: lazy(() => import('../../screens/content/RecipesScreen')) },
+  Resources: { path: 'resources', component: loadLater(() => import('../../screens/content/ResourcesScreen')) },
+  Tip: { path: 'resources/:tipId', component: loadLater(() => import('../../screens/content/TipScreen')) },
+  Recipes: { path: 'recipes', component: loadLater(() => import('../../screens/content/RecipesScreen')) },
   Recipe: {
     path: 'recipes/:recipeId',
     alias: ['r/:recipeId'],
-    component: lazy(() => import('../../screens/content/RecipeScreen')),
+    component: loadLater(() => import('../../screens/content/RecipeScreen')),
   },
-  Products: { path: 'products', component: lazy(() => import('../../screens/content/ProductsScreen')) },
-  Product: { path: 'products/:productId', component: lazy(() => import('../../screens/content/ProductScreen')) },
-  Pharmacies: { path: 'pharmacies', component: lazy(() => import('../../screens/content/PharmaciesScreen')) },
-  Coverage: { path: 'coverage', component: lazy(() => import('../../screens/content/CoverageScreen')) },
+  Products: { path: 'products', component: loadLater(() => import('../../screens/content/ProductsScreen')) },
+  Product: { path: 'products/:productId', component: loadLater(() => import('../../screens/content/ProductScreen')) },
+  Pharmacies: { path: 'pharmacies', component: loadLater(() => import('../../screens/content/PharmaciesScreen')) },
+  Coverage: { path: 'coverage', component: loadLater(() => import('../../screens/content/CoverageScreen')) },
 } satisfies Routes;

@@ -1,10 +1,9 @@
-import { lazy } from 'react';
-
+import loadLater from '../../components/shell/loadLater';
 import HistoryScreen from '../../screens/history/HistoryScreen';
 import type { Routes, TabRoutes } from './types';
 
 const chartScreen = (name: 'ChartsScreen' | 'GrowthScreen') =>
-  lazy(async () => ({ default: (await import('../../screens/charts/chartScreens'))[name] }));
+  loadLater(async () => ({ default: (await import('../../screens/charts/chartScreens'))[name] }));
 
 export const insightTabs = {
   History: { path: 'history', component: HistoryScreen },
@@ -13,6 +12,6 @@ export const insightTabs = {
 
 export default {
   Growth: { path: 'growth', component: chartScreen('GrowthScreen') },
-  Reports: { path: 'reports', component: lazy(() => import('../../screens/reports/ReportsScreen')) },
-  Report: { path: 'reports/:reportId', component: lazy(() => import('../../screens/reports/ReportScreen')) },
+  Reports: { path: 'reports', component: loadLater(() => import('../../screens/reports/ReportsScreen')) },
+  Report: { path: 'reports/:reportId', component: loadLater(() => import('../../screens/reports/ReportScreen')) },
 } satisfies Routes;

@@ -1,7 +1,6 @@
-import { lazy } from 'react';
-
+import loadLater from '../../components/shell/loadLater';
 import type { Routes } from './types';
 
 export default {
-  Conflicts: { path: 'conflicts', component: lazy(() => import('../../screens/sync/ConflictsScreen')) },
+  Conflicts: { path: 'conflicts', component: loadLater(() => import('../../screens/sync/ConflictsScreen')) },
 } satisfies Routes;

@@ -13,14 +13,14 @@ import ChildChips from '../../components/history/ChildChips';
 import EmptyState from '../../components/ui/EmptyState';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { useSelectedChild } from '../../store/children';
 import { useTotals } from '../../store/insights';
 
 export default function ChartsScreen() {
   const { t } = useTranslation();
   const child = useSelectedChild();
-  const today = useToday();
+  const today = useCurrentDay();
   const [count, setCount] = useState(7);
   // A tab stays mounted, and would be drawn again behind every save.
   const focused = useIsFocused();

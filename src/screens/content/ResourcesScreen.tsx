@@ -7,7 +7,7 @@ import ContentRows from '../../components/content/ContentRows';
 import EmptyState from '../../components/ui/EmptyState';
 import Loading from '../../components/ui/Loading';
 import Screen from '../../components/ui/Screen';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { ageText } from '../../i18n/dates';
 import { localDayText } from '../../i18n/localDay';
 import { useSelectedChild } from '../../store/children';
@@ -18,7 +18,7 @@ export default function ResourcesScreen() {
   const navigation = useNavigation();
   const query = useTips();
   const child = useSelectedChild();
-  const today = useToday();
+  const today = useCurrentDay();
   const eyebrow =
     child?.birthDate && t('content:tips.forAge', { name: child.name, age: ageText(child.birthDate, today) });
 

@@ -9,7 +9,7 @@ import SyncNotice from '../../components/sync/SyncNotice';
 import Button from '../../components/ui/Button';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
-import { useToday } from '../../hooks/useNow';
+import { useCurrentDay } from '../../hooks/useNow';
 import { dayText } from '../../i18n/dates';
 import { useChildren, useSelectedChild } from '../../store/children';
 
@@ -18,7 +18,7 @@ export default function TodayScreen() {
   const navigation = useNavigation();
   const children = useChildren();
   const child = useSelectedChild();
-  const today = useToday();
+  const today = useCurrentDay();
 
   if (!child) {
     return (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDismissKey } from '../../../hooks/useDismissKey';
 import { motionMs, widths } from '../../../theme/tokens';
-import { hiddenWhen } from './hiddenWhen';
+import { hiddenWhen } from '../../ui/hiddenWhen';
 
 const SLIDE = { duration: motionMs.quick, easing: Easing.out(Easing.cubic) };
 
