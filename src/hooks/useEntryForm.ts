@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { checkEntry, type EntryProblem } from '../../domain/entries/check';
 import { isEdited, type EntryFields, type EntryValues } from '../../domain/entries/values';
@@ -10,7 +10,6 @@ import { toastSaved } from '../services/toast';
 import { saveEdit } from '../store/entries';
 import { moveEntrySheet, type EntryStart } from '../store/entrySheet';
 import { saveRecord } from '../store/records';
-import { useAction } from './useAction';
 import { useEntryDraft } from './useEntryDraft';
 import { confirmDiscard } from './useLeaveGuard';
 import { useNow } from './useNow';
@@ -35,6 +34,7 @@ export function useEntryForm(start: EntryStart) {
   const [values, setValues] = useState(initial);
   const [refusal, setRefusal] = useState<{ path: string; at: number }>();
   const [unfinished, setUnfinished] = useState<{ path: string; told: boolean }>();
+  const writing = useRef(false);
   const [changedAt, setChangedAt] = useState(0);
   // The clock ticks once a minute, and a timer can be late.
   const now = Math.max(useNow(), changedAt, refusal?.at ?? 0);
@@ -74,7 +74,8 @@ export function useEntryForm(start: EntryStart) {
     moveEntrySheet('closing');
   }
 
-  const save = useAction(async () => {
+  /** Throws when the diary cannot be written, and the form then stays as it is. */
+  async function save() {
     if (draft.isReleased()) return;
     const at = Date.now();
     if (unfinished && !unfinished.told) {
@@ -84,16 +85,18 @@ export function useEntryForm(start: EntryStart) {
     const checked = checkEntry(values, { id, now: at, original });
     if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
     if (original && !edited) return finish();
-    const { record, undo } = await (original
+    writing.current = true;
+    const write = original
       ? saveEdit(original, checked.event, draft.keyToDrop)
-      : saveRecord('events', checked.event, draft.keyToDrop));
+      : saveRecord('events', checked.event, draft.keyToDrop);
+    const { record, undo } = await write.finally(() => (writing.current = false));
     finish();
     toastSaved(savedText(record, child.name, original !== undefined, at), undo);
-  });
+  }
 
   /** Gives whether the form was closed. */
   async function close(): Promise<boolean> {
-    if (save.busy || (edited && !(await confirmDiscard()))) return false;
+    if (writing.current || (edited && !(await confirmDiscard()))) return false;
     finish();
     return true;
   }

@@ -21,7 +21,7 @@ export default function TypeChooser({ child, open }: TypeChooserProps) {
   const { t } = useTranslation();
   return (
     <Sheet label={t('forms:chooser')} open={open} height={340} onDismiss={close}>
-      <SheetHeader title={t('forms:chooser')} childName={child.name} open={open} onClose={close} />
+      <SheetHeader title={t('forms:chooser')} childName={child.name} onClose={close} />
       <ScrollView className="flex-1" contentContainerClassName="px-5 pb-5 pt-2">
         <TypeTiles childId={child.id} />
       </ScrollView>

@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +49,10 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
     if (open && !(await onDismiss())) sheet.current?.snapToIndex(0);
   }
 
+  const snapPoints = useMemo(
+    () => [height * Math.max(1, fontScale) + insets.bottom],
+    [height, fontScale, insets.bottom],
+  );
   const side = Math.max(insets.left, insets.right, (width - widths.form) / 2);
   return (
     // The sheet's whole container gives way to the keyboard, so any text input works in it and Save stays in sight.
@@ -62,7 +66,7 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
       <View pointerEvents="box-none" className="flex-1" style={{ marginHorizontal: side, marginTop: insets.top + 12 }}>
         <BottomSheet
           ref={sheet}
-          snapPoints={[height * Math.max(1, fontScale) + insets.bottom]}
+          snapPoints={snapPoints}
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           // Room for dragging past the top would be room that a browser scrolls into when it shows a focused field.

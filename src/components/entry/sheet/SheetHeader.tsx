@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { EventType } from '../../../../domain/records/event';
 import { moveFocusTo } from '../../../services/device/focus';
+import { useEntrySheet } from '../../../store/entrySheet';
 import { EVENT_ICONS } from '../../../theme/eventLooks';
 import IconButton from '../../ui/IconButton';
 import IconDisc from '../../ui/IconDisc';
@@ -13,13 +14,13 @@ interface SheetHeaderProps {
   title: string;
   childName: string;
   type?: EventType;
-  /** The title takes the focus whenever this turns true. No field does, so no keyboard opens unasked. */
-  open: boolean;
   onClose: () => void;
 }
 
-export default function SheetHeader({ title, childName, type, open, onClose }: SheetHeaderProps) {
+/** The title takes the focus when the sheet opens. No field does, so no keyboard opens unasked. */
+export default function SheetHeader({ title, childName, type, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
+  const open = useEntrySheet().phase === 'open';
   const heading = useRef<View>(null);
   useEffect(() => {
     if (open && heading.current) moveFocusTo(heading.current);
