@@ -12,7 +12,9 @@ export const setClock = (iso) => jest.spyOn(Date, 'now').mockReturnValue(Date.pa
 /** The app comes back to the front at this time. */
 export async function resumeAt(iso) {
   setClock(iso);
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  const { calls, results } = AppState.addEventListener.mock;
+  const isLive = (index) => results[index].value.remove.mock.calls.length === 0;
+  const listeners = calls.filter(([event], index) => event === 'change' && isLive(index));
   await act(async () => listeners.forEach(([, listener]) => listener('active')));
 }
 
