@@ -8,6 +8,7 @@ import EntrySheet from '../components/entry/EntrySheet';
 import { useSettings } from '../store/store';
 import { palette } from '../theme/tokens';
 import { linking } from './linking';
+import { onceOpen } from './onceOpen';
 import { stackRoutes } from './routes/all';
 import TabNavigator from './TabNavigator';
 
@@ -23,7 +24,7 @@ export default function RootNavigator() {
         <Stack.Navigator initialRouteName={welcomed ? 'Tabs' : 'Welcome'} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(stackRoutes).map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+            <Stack.Screen key={name} name={name} component={component as ComponentType} layout={onceOpen} />
           ))}
         </Stack.Navigator>
       </EntrySheet>

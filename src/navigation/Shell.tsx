@@ -1,7 +1,6 @@
 import { reloadAppAsync } from 'expo';
-import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 
 import DialogHost from '../components/shell/DialogHost';
@@ -9,25 +8,26 @@ import ToastHost from '../components/shell/ToastHost';
 import Trouble from '../components/shell/Trouble';
 import { useQuestion } from '../store/dialog';
 import { useLaunchPhase } from '../store/startup/launch';
-import { fontFiles } from '../theme/fonts';
 import RootNavigator from './RootNavigator';
 
-/** The screens, with the dialog and toasts above them, once the diary is open. */
+/** The screens, with the dialog and toasts above them. They are drawn while the diary opens, which saves that time. */
 export default function Shell() {
-  const phase = useLaunchPhase();
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  // A deferred render pauses often, and a browser starts the database's worker only in such a pause.
+  const phase = useDeferredValue(useLaunchPhase(), 'starting');
   const asking = useQuestion() !== null;
-  const waiting = phase === 'opening' || !(fontsLoaded || fontError);
+  const waiting = phase === 'starting' || phase === 'opening';
 
   useEffect(() => {
     if (!waiting) void hideAsync();
   }, [waiting]);
 
-  if (waiting) return <View className="flex-1 bg-screen" />;
-  if (phase !== 'ready') return <Trouble reason={phase} onRetry={phase === 'unopened' ? reloadAppAsync : undefined} />;
+  if (phase === 'starting') return <View className="flex-1 bg-screen" />;
+  if (phase !== 'ready' && phase !== 'opening') {
+    return <Trouble reason={phase} onRetry={phase === 'unopened' ? reloadAppAsync : undefined} />;
+  }
   return (
     <>
-      <View className="flex-1" aria-hidden={asking}>
+      <View className="flex-1" aria-hidden={asking} pointerEvents={waiting ? 'none' : 'auto'}>
         <RootNavigator />
         <ToastHost />
       </View>

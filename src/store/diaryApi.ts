@@ -1,7 +1,7 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { Reader, Table } from '../db/connection';
-import { currentDiary } from '../services/currentDiary';
+import { openedDiary } from '../services/currentDiary';
 
 /** Queries over the local database. Each is tagged with the tables it reads, and runs again when one changes. */
 export const diaryApi = createApi({
@@ -14,7 +14,7 @@ export const diaryApi = createApi({
 });
 
 /** Reads once, for a value that is not kept fresh. */
-export const readDiary = <Result>(read: (sql: Reader) => Promise<Result>) => currentDiary().read(read);
+export const readDiary = <Result>(read: (sql: Reader) => Promise<Result>) => openedDiary().then((diary) => diary.read(read));
 
 /** Declares a live query and gives its RTK Query hook. `read` gives null, never undefined, for nothing. */
 export function liveQuery<Result, Arg = void>(

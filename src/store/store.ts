@@ -13,8 +13,8 @@ export const store = configureStore({
   enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
 });
 
-onDiarySwitch((diary) => {
-  store.dispatch(diaryApi.util.resetApiState());
+onDiarySwitch((diary, previous) => {
+  if (previous) store.dispatch(diaryApi.util.resetApiState());
   diary.watch((tables) => store.dispatch(diaryApi.util.invalidateTags(tables)));
 });
 

@@ -1,19 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { loadAsync } from 'expo-font';
 
 import { NewerDatabaseError } from '../../db/migrations/migrate';
 import { sweepSharedFiles } from '../../services/device/share';
 import { claimStorage, type StorageObstacle } from '../../services/device/storageClaim';
+import { fontFiles } from '../../theme/fonts';
 import { loadSettings, settingsChanged } from '../settings';
 import { addSlice, store } from '../store';
 import { openFirstDiary } from './accounts';
 import { startPlatform } from './platform';
 import { startSync } from './sync';
 
-type Phase = 'opening' | 'ready' | 'newer' | 'unopened' | StorageObstacle;
+type Phase = 'starting' | 'opening' | 'ready' | 'newer' | 'unopened' | StorageObstacle;
 
 const slice = createSlice({
   name: 'launch',
-  initialState: 'opening' as Phase,
+  initialState: 'starting' as Phase,
   reducers: { reached: (_phase, { payload }: PayloadAction<Phase>) => payload },
 });
 
@@ -25,7 +27,12 @@ export async function launch(): Promise<void> {
   try {
     await claimStorage(reach);
     store.dispatch(settingsChanged(await loadSettings()));
-    await openFirstDiary();
+    const opening = openFirstDiary();
+    // Without its fonts the app still works, in the system's.
+    const fonts = loadAsync(fontFiles).catch(() => undefined);
+    await Promise.race([fonts, opening.then(() => fonts)]);
+    reach('opening');
+    await opening;
   } catch (error) {
     return reach(error instanceof NewerDatabaseError ? 'newer' : 'unopened');
   }
