@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 
 import { saveFailureText } from '../store/records';
 
@@ -16,7 +16,8 @@ export function useAction<Args extends unknown[]>(
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
-    setState({ busy: true });
+    // The work starts first; the screen shows it when there is time.
+    startTransition(() => setState({ busy: true }));
     try {
       await work(...args);
       setState({ busy: false });

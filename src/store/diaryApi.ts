@@ -1,4 +1,4 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { createApi, fakeBaseQuery, type skipToken } from '@reduxjs/toolkit/query/react';
 
 import type { Reader, Table } from '../db/connection';
 import { openedDiary } from '../services/currentDiary';
@@ -14,7 +14,8 @@ export const diaryApi = createApi({
 });
 
 /** Reads once, for a value that is not kept fresh. */
-export const readDiary = <Result>(read: (sql: Reader) => Promise<Result>) => openedDiary().then((diary) => diary.read(read));
+export const readDiary = <Result>(read: (sql: Reader) => Promise<Result>) =>
+  openedDiary().then((diary) => diary.read(read));
 
 /** Declares a live query and gives its RTK Query hook. `read` gives null, never undefined, for nothing. */
 export function liveQuery<Result, Arg = void>(
@@ -35,5 +36,9 @@ export function liveQuery<Result, Arg = void>(
       }),
     }),
   });
-  return endpoints[name]!.useQuery;
+  const { useQuery } = endpoints[name]!;
+  // Without the fetching flags, a screen is drawn again only when its answer changes.
+  return function useLiveQuery(arg: Arg | typeof skipToken) {
+    return useQuery(arg, { selectFromResult: ({ data, currentData, isError }) => ({ data, currentData, isError }) });
+  };
 }

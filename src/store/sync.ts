@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { skipToken } from '@reduxjs/toolkit/query';
 
 import { RECORD_KINDS, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
 import type { Side } from '../../domain/sync/conflicts';
@@ -73,7 +74,7 @@ const useTroubleQuery = liveQuery('syncTrouble', [...RECORD_KINDS], async (sql) 
 
 /** What sync needs the user to look at, if anything. */
 export const useSyncTrouble = () =>
-  useTroubleQuery(undefined, { skip: useSession().status === 'signedOut' }).currentData;
+  useTroubleQuery(useSession().status === 'signedOut' ? skipToken : undefined).currentData;
 
 export const useToReview = liveQuery('syncToReview', [...RECORD_KINDS], async (sql) => ({
   conflicts: await listConflicts(sql),

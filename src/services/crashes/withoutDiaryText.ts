@@ -8,15 +8,13 @@ const placeOf = ({ type, mechanism, stacktrace }: Exception): Exception => ({
   type,
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
   stacktrace: {
-    frames: stacktrace?.frames
-      ?.filter(isCode)
-      .map(({ filename, function: name, lineno, colno, in_app }) => ({
-        filename,
-        function: name,
-        lineno,
-        colno,
-        in_app,
-      })),
+    frames: stacktrace?.frames?.filter(isCode).map(({ filename, function: name, lineno, colno, in_app }) => ({
+      filename,
+      function: name,
+      lineno,
+      colno,
+      in_app,
+    })),
   },
 });
 
