@@ -44,6 +44,5 @@ export const coverageRequestBody = coverageFormSchema.extend({
 export const coverageRequestsReply = z.object({ requests: z.array(coverageRequestSchema) });
 
 export type SharedRecipe = z.infer<typeof recipesReply>['recipes'][number];
-export type CoverageReply = z.infer<typeof coverageReply>;
 export type PharmaciesQuery = z.infer<typeof pharmaciesQuery>;
 export type PharmaciesReply = z.infer<typeof pharmaciesReply>;

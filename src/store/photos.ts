@@ -15,14 +15,6 @@ export async function copyPhoto(id: string): Promise<string | null> {
   return copyId;
 }
 
-/** The photo as a `data:` URI, for documents. Null if its file has not arrived on this device. */
-export async function photoDataUri(id: string): Promise<string | null> {
-  const bytes = await photoFiles.read(currentDiary().name, id);
-  if (!bytes) return null;
-  const { strFromU8 } = await import('fflate');
-  return `data:image/jpeg;base64,${btoa(strFromU8(bytes, true))}`;
-}
-
 /** Undefined while it is looked up; null without an id, or until the file arrives on this device. */
 export function usePhotoUri(id: string | undefined): string | null | undefined {
   const [found, setFound] = useState<{ id: string; uri: string | null }>();

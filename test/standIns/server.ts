@@ -14,8 +14,8 @@ import { createLog } from '../../server/log';
 import { createServices } from '../../server/services';
 import { newPostgresDatabase, POSTGRES_URL } from './database';
 
-/** `env` holds the server's environment variables. */
-export async function startStandIn(env = {}) {
+/** `env` holds the server's environment variables. `file` is a SQLite database to start from. */
+export async function startStandIn(env = {}, file) {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address();
@@ -24,9 +24,9 @@ export async function startStandIn(env = {}) {
   const config = readConfig({ PORT: String(port), WEB_DIR: `${__dirname}/web`, ...env });
   const logLines = [];
   const log = createLog(config, { write: (line) => logLines.push(line) });
-  const ownDatabase = POSTGRES_URL && !config.databaseUrl ? await newPostgresDatabase() : null;
+  const ownDatabase = POSTGRES_URL && !file && !config.databaseUrl ? await newPostgresDatabase() : null;
   const databaseUrl = config.databaseUrl ?? ownDatabase?.url;
-  const db = await (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(':memory:'));
+  const db = await (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(file ?? ':memory:'));
 
   /**
    * `failWith`: a status (500, 429, 401) to answer with. `delayMs`: a wait before each answer. `loseAnswers`: do the

@@ -1,6 +1,5 @@
 export default {
   appName: 'Food Allergy Diary',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -25,7 +24,6 @@ export default {
   undone: 'Undone',
   undoFailed: 'That could not be undone.',
   notSet: 'Not set',
-  failed: 'That did not work. Please try again.',
   count: '{{length}} of {{limit}} characters',
   today: 'Today',
   yesterday: 'Yesterday',
