@@ -11,9 +11,6 @@ const withPostgres = args.length === 0;
 requirePrograms(['chromium', 'pdftotext', 'tesseract', ...(withPostgres ? ['initdb'] : [])]);
 await installMissing({ dev: true });
 await buildStale();
-await runTool('@playwright/test', ['test', ...args]);
-
-if (withPostgres) {
-  const env = { TEST_DATABASE_URL: process.env.TEST_DATABASE_URL || (await startPostgres()) };
-  await runTool('jest', ['server/', 'src/services/sync/', '--selectProjects', 'node'], { env });
-}
+const env = withPostgres ? { TEST_DATABASE_URL: process.env.TEST_DATABASE_URL || (await startPostgres()) } : {};
+await runTool('@playwright/test', ['test', ...args], { env });
+if (withPostgres) await runTool('jest', ['server/', 'src/services/sync/', '--selectProjects', 'node'], { env });

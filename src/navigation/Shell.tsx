@@ -27,7 +27,7 @@ export default function Shell() {
   }
   return (
     <>
-      <View className="flex-1" aria-hidden={asking} pointerEvents={waiting ? 'none' : 'auto'}>
+      <View collapsable={false} className="flex-1" aria-hidden={asking} pointerEvents={waiting ? 'none' : 'auto'}>
         <RootNavigator />
         <ToastHost />
       </View>
