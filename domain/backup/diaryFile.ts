@@ -43,15 +43,27 @@ const envelope = z.object({
   photos: list,
 });
 
-/** Other programs write null for a field that has no value. */
-const withoutNulls = (value: unknown) =>
-  value && typeof value === 'object' && Object.values(value).includes(null)
-    ? Object.fromEntries(Object.entries(value).filter(([, field]) => field !== null))
-    : value;
+const SPELLED_TIME = /^(\d{4}-\d\d-\d\d)[ T](\d\d:\d\d)(:[\d.]+)?(?:(Z)|([+-]\d\d):?(\d\d)?)$/;
+
+const strictTime = (text: string) =>
+  text.replace(
+    SPELLED_TIME,
+    (_all, day, clock, seconds = ':00', utc, hours, minutes = '00') =>
+      `${day}T${clock}${seconds}${utc ?? `${hours}:${minutes}`}`,
+  );
+
+/** Other programs write null for a field with no value, and spell ISO 8601 in its other ways. */
+function tidied(record: unknown): unknown {
+  if (!record || typeof record !== 'object') return record;
+  const fields = Object.entries(record).filter(([, value]) => value !== null);
+  return Object.fromEntries(
+    fields.map(([name, value]) => [name, name.endsWith('At') && typeof value === 'string' ? strictTime(value) : value]),
+  );
+}
 
 function checkList<Item>(name: ListName, schema: z.ZodType<Item>, items: unknown[] | null | undefined): Item[] {
   return (items ?? []).map((item, index) => {
-    const { data, error } = schema.safeParse(withoutNulls(item));
+    const { data, error } = schema.safeParse(tidied(item));
     if (!error) return data;
     const problem = problemsOf(error)[0] ?? { path: '', code: 'invalid' };
     throw new BackupRefused({ reason: 'badRecord', list: name, position: index + 1, problem });

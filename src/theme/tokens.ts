@@ -41,4 +41,4 @@ export const typeface = {
 
 export const widths = { railFrom: 600, form: 720, reading: 840 } as const;
 
-export const motionMs = { quick: 200, usual: 300, slow: 400 } as const;
+export const motionMs = { quick: 200, usual: 300 } as const;

@@ -1,9 +1,11 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastExtras } from '../../services/toast';
+import { motionMs } from '../../theme/tokens';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
@@ -33,5 +35,10 @@ const ABOVE_THE_BAR = 88;
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} type="bar" position="bottom" bottomOffset={bottom + ABOVE_THE_BAR} />;
+  const [still, setStill] = useState(false);
+  useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setStill), []);
+  const slide = { type: 'timing', duration: still ? 0 : motionMs.quick } as const;
+  return (
+    <Toast config={config} animationConfig={slide} type="bar" position="bottom" bottomOffset={bottom + ABOVE_THE_BAR} />
+  );
 }
