@@ -11,7 +11,7 @@ const SOURCES = {
   server: [...SHARED, 'server', 'scripts/build-server.mjs'],
   web: [
     ...SHARED,
-    ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'global.css', 'scripts/build-web.mjs'],
+    ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'global.css', 'scripts/build-web.mjs', 'scripts/metro'],
     ...['app.config.js', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts'],
   ],
 };

@@ -2,12 +2,29 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, type SqliteDatabase } from 'kysely';
 import type { Logger } from 'pino';
 
 import type { Config } from '../config';
 import { migrate } from './migrate';
 import type { Db, Tables } from './schema';
+
+const STATEMENTS_KEPT = 200;
+
+/** Kysely would have SQLite compile every query afresh, which takes longer than most take to run. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(query) {
+      if (statements.size > STATEMENTS_KEPT) statements.clear();
+      const statement = statements.get(query) ?? database.prepare(query);
+      // A long one is a batch of rows, whose number seldom repeats.
+      if (query.length < 1000) statements.set(query, statement);
+      return statement;
+    },
+  };
+}
 
 export async function openSqlite(file: string): Promise<Db> {
   const database = new Sqlite(file);
@@ -18,7 +35,10 @@ export async function openSqlite(file: string): Promise<Db> {
   database.pragma('secure_delete = ON');
   // Kysely migrates in a transaction on PostgreSQL, but not on SQLite.
   database.exec('BEGIN IMMEDIATE');
-  const db = await migrate(new Kysely<Tables>({ dialect: new SqliteDialect({ database }) }), { bytes: 'blob' });
+  const db = await migrate(
+    new Kysely<Tables>({ dialect: new SqliteDialect({ database: keepingStatements(database) }) }),
+    { bytes: 'blob' },
+  );
   database.exec('COMMIT');
   return db;
 }

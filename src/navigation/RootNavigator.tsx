@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ExpiryWatcher from '../components/account/ExpiryWatcher';
@@ -15,7 +15,7 @@ import TabNavigator from './TabNavigator';
 const Stack = createNativeStackNavigator();
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.screen } };
 
-export default function RootNavigator() {
+function RootNavigator() {
   const { t } = useTranslation();
   const { welcomed } = useSettings();
   return (
@@ -32,3 +32,5 @@ export default function RootNavigator() {
     </NavigationContainer>
   );
 }
+
+export default memo(RootNavigator);

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { AFTER_LAUNCH_MS } from '../../config/launch';
 import { rememberFocus } from '../../services/device/focus';
 import { removeEntrySheet, useEntrySheet } from '../../store/entrySheet';
 import { motionMs } from '../../theme/tokens';
@@ -15,7 +16,10 @@ export default function EntrySheet({ children }: PropsWithChildren) {
   const open = phase === 'open';
   const restoreFocus = useRef<() => void>(undefined);
 
-  useEffect(() => void SheetContents.preload(), []);
+  useEffect(() => {
+    const timer = setTimeout(SheetContents.preload, AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useLayoutEffect(() => {
     if (!open) return;

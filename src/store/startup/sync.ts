@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { AFTER_LAUNCH_MS } from '../../config/launch';
 import type { Diary } from '../../db/connection';
 import { reportError } from '../../services/crashes/reportError';
 import { currentDiary, onDiarySwitch } from '../../services/currentDiary';
@@ -16,7 +17,7 @@ const purge = (diary: Diary) =>
 export function startSync(): void {
   syncSession(currentSession());
   onSessionChange(syncSession);
-  void purge(currentDiary());
+  setTimeout(() => purge(currentDiary()), AFTER_LAUNCH_MS);
   onDiarySwitch(purge);
 
   AppState.addEventListener('change', (state) => {
