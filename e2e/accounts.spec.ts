@@ -1,4 +1,4 @@
-import { aChild } from '../test/records';
+import { aCard, aChild } from '../test/records';
 import { addChild, button, doubleTheText, expectAccessible, field, restoreDiary } from './support/app';
 import { expect, test as base } from './support/fixtures';
 import { startServer } from './support/server';
@@ -160,7 +160,8 @@ test('deleting the account returns another phone to sign-in, with its diary usab
   mail,
   newPhone,
 }) => {
-  await addChild(page, 'Ada');
+  const child = aChild();
+  await restoreDiary(page, { children: [child], cards: [aCard(child)] });
   const [email] = await Promise.all([signIn(page, mail), pushed(page)]);
   const second = await newPhone();
   await signIn(second, mail, email);
@@ -176,6 +177,7 @@ test('deleting the account returns another phone to sign-in, with its diary usab
   await expect(field(page, 'E-mail')).toHaveValue(email);
   await expectAccessible(page);
   await button(page, 'Continue offline').click();
-  await expect(text(page, 'Ada')).toBeVisible();
+  await button(page, 'Allergy cards').click();
+  await expect(text(page, 'Peanut')).toBeVisible();
   await addChild(page, 'Ben');
 });
