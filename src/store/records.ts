@@ -3,6 +3,7 @@ import { dropDraft, type DraftKey } from '../db/drafts';
 import { ChildGoneError, saveChange } from '../db/records';
 import { t } from '../i18n/i18n';
 import { currentDiary } from '../services/currentDiary';
+import { queriesRefreshed } from './store';
 
 export { randomUUID as newId } from 'expo-crypto';
 
@@ -24,6 +25,8 @@ export async function saveRecord<Kind extends RecordKind>(
     if (draft) await dropDraft(sql, draft);
     return saveChange(sql, kind, checked, Date.now());
   });
+  // The next screen must not open on what was there before, such as a sibling in place of a new child.
+  await queriesRefreshed();
   const undone = before ?? { ...saved, deleted: true };
   return { record: saved, undo: () => diary.write((sql) => saveChange(sql, kind, undone, Date.now())) };
 }

@@ -18,6 +18,14 @@ onDiarySwitch((diary, previous) => {
   diary.watch((tables) => store.dispatch(diaryApi.util.invalidateTags(tables)));
 });
 
+/** Resolves once the live queries show every write that has been committed. */
+export async function queriesRefreshed(): Promise<void> {
+  const running = () => Promise.all(store.dispatch(diaryApi.util.getRunningQueriesThunk()));
+  // A refresh starts only when the queries that were under way have ended.
+  await running();
+  await running();
+}
+
 /** Adds a feature's slice to the store, and gives the ways to read it. */
 export function addSlice<State>(slice: { name: string; reducer: Reducer<State>; getInitialState: () => State }) {
   reducer.inject({ reducerPath: slice.name, reducer: slice.reducer });

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { aChild, anEvent } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
+import { sqliteHooks } from '../../../test/standIns/expoSqlite';
 import { listChildren } from '../../db/children';
 import { selectRecords } from '../../db/records';
 
@@ -45,4 +47,16 @@ test('More leads to the child list and to Settings', async () => {
   await press('Settings');
   await press('Imperial');
   expect(await screen.findByText(/^Shown as 12\slb/)).toBeTruthy();
+});
+
+test("on a slow database, a new child's Today is never a sibling's, even for a moment", async () => {
+  await renderApp('child', { children: [aChild({ name: 'Bo' })] });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Ada');
+  sqliteHooks.before = async (statement) => {
+    if (statement.includes('rival FROM children')) await sleep(1500);
+  };
+  await press('Save');
+  const title = await screen.findByRole('button', { name: /switch child$/ });
+  sqliteHooks.before = async () => {};
+  expect(title).toHaveAccessibleName('Ada, switch child');
 });
