@@ -6,6 +6,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   reporter: 'list',
+  // A test that needs its second try is listed as flaky. Look into each: it can be a race in the app.
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   // A test of offline use allows the service worker; the rest skip its download of the whole build.

@@ -57,6 +57,8 @@ test('a profile keeps every field, refuses a future birth date, and asks before 
   await button(page, 'Save').click();
   await expect(button(page, 'Ada, 6 months, Peanut')).toBeVisible();
 
+  // The address follows a step back a moment later.
+  await page.waitForURL('/children');
   await page.reload();
   await button(page, 'Edit Ada').click();
   await expect(field(page, 'Female')).toBeChecked();
@@ -116,6 +118,7 @@ test('a deleted child takes its card along, and both come back from an export', 
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(page.getByText('Add your first child to start logging.')).toBeVisible();
+  await page.waitForURL('/today');
   await page.goto('/settings');
   await chooseRestoreFile(page, zip);
   await button(page, 'Bring back').click();
