@@ -55,7 +55,7 @@ export default function TabBar({ state, navigation, insets, rail, onAdd }: TabBa
     <View
       role="navigation"
       aria-label={t('shell:sections')}
-      className={`border-hairline bg-card ${rail ? 'justify-center gap-1 border-r' : 'flex-row border-t px-1 pt-1.5'}`}
+      className={`border-divider bg-card ${rail ? 'justify-center gap-1 border-r' : 'flex-row border-t px-1 pt-1.5'}`}
       style={
         rail ? { width: 88 + insets.left, paddingLeft: insets.left } : { paddingBottom: Math.max(insets.bottom, 6) }
       }

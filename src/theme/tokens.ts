@@ -10,7 +10,7 @@ export const palette = {
   muted: '#c4c6d0',
   faint: '#9aa0aa',
   line: '#44474f',
-  hairline: '#2b2d35',
+  divider: '#2b2d35',
   /** The edge of a control: 3:1 or more against every surface. */
   edge: '#868a95',
   action: '#ffffff',

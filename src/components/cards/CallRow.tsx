@@ -18,7 +18,7 @@ export default function CallRow({ contact }: CallRowProps) {
       aria-label={t('cards:show.call', contact)}
       accessibilityHint={contact.relationship}
       onPress={() => call(contact.phone)}
-      className="flex-row items-center gap-3 rounded-card border border-hairline bg-card p-4"
+      className="flex-row items-center gap-3 rounded-card border border-divider bg-card p-4"
     >
       <View className="flex-1 gap-0.5">
         <Txt variant="title" tone="muted">

@@ -59,7 +59,7 @@ export default function CardSharing({ card, child }: CardSharingProps) {
     >
       <CardNotices card={card} standing={standing} />
       <CardSharePanel card={standing.shown} child={child} {...sharing} />
-      <View className="flex-row flex-wrap gap-2 border-t border-hairline pt-4">
+      <View className="flex-row flex-wrap gap-2 border-t border-divider pt-4">
         <Button
           icon="fullscreen"
           label={t('cards:showCard')}

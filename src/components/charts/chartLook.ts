@@ -20,7 +20,7 @@ export const chartLook = (scale: Scale, width: number) => ({
   xAxisColor: palette.line,
   xAxisLabelsHeight: 0,
   rulesType: 'solid',
-  rulesColor: palette.hairline,
+  rulesColor: palette.divider,
   endSpacing: 0,
   allowFontScaling: false,
   disableScroll: true,

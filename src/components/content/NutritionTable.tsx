@@ -20,7 +20,7 @@ export default function NutritionTable({ rows }: NutritionTableProps) {
           <View
             key={row}
             role="row"
-            className={`flex-row gap-3 px-4 py-3 ${row > 0 ? 'border-t border-hairline' : 'bg-field'}`}
+            className={`flex-row gap-3 px-4 py-3 ${row > 0 ? 'border-t border-divider' : 'bg-field'}`}
           >
             {cells.map((cell, column) => (
               <Txt

@@ -12,7 +12,7 @@ import { regionOf, type PharmacyMapProps } from './mapProps';
 
 const PIN = 'rounded-full border-2 border-sheet bg-ink text-center leading-[24px] text-on-action';
 const ORIGIN = 'rounded-full border-2 border-sheet bg-bottle';
-const GRID_LINE = `${palette.hairline} 1px, transparent 1px`;
+const GRID_LINE = `${palette.divider} 1px, transparent 1px`;
 
 const groundStyle = {
   height: 280,

@@ -48,7 +48,7 @@ export default function PharmacyResults({ title, origin, reply }: PharmacyResult
       <PharmacyMap origin={origin} pharmacies={pharmacies} />
       <Panel flush role="list" aria-label={title}>
         {pharmacies.map(({ id, name, addressLine, stocks, km }, index) => (
-          <View key={id} role="listitem" className="-mt-px flex-row items-start gap-3 border-t border-hairline p-4">
+          <View key={id} role="listitem" className="-mt-px flex-row items-start gap-3 border-t border-divider p-4">
             <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-ink px-1">
               <Txt variant="label" tone="on-action" figures>
                 {index + 1}

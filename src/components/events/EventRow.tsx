@@ -31,7 +31,7 @@ function EventRow({ event, day, childName, onOpen }: EventRowProps) {
     <Tap
       aria-label={[title, childName, time, figure, summary, event.note, photos].filter(Boolean).join(', ')}
       onPress={() => onOpen(event.id)}
-      className="flex-row items-center gap-3 rounded-entry border border-hairline bg-card p-3 pr-4"
+      className="flex-row items-center gap-3 rounded-entry border border-divider bg-card p-3 pr-4"
     >
       <IconDisc icon={EVENT_ICONS[event.type]} tone={event.type} size={48} />
       <View className="flex-1 gap-0.5">

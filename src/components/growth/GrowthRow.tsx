@@ -36,7 +36,7 @@ function GrowthRow({ entry, birthDate }: GrowthRowProps) {
     <Tap
       aria-label={t('growth:edit', { entry: spoken })}
       onPress={() => openEntry({ childId: entry.childId, event: entry })}
-      className="min-h-14 justify-center gap-0.5 border-t border-hairline px-1 py-2"
+      className="min-h-14 justify-center gap-0.5 border-t border-divider px-1 py-2"
     >
       <GrowthCells date={dayText(day)} measures={cells.map(({ text }) => text ?? '–')} />
       {aside.length > 0 && (

@@ -19,7 +19,7 @@ export default function LinkRow({ title, detail, icon, onPress }: LinkRowProps) 
       aria-label={title}
       accessibilityHint={detail}
       onPress={onPress}
-      className="-mt-px min-h-18 flex-row items-center gap-3 border-t border-hairline px-4 py-3"
+      className="-mt-px min-h-18 flex-row items-center gap-3 border-t border-divider px-4 py-3"
     >
       {icon && <IconDisc icon={icon} />}
       <View className="flex-1 gap-0.5">

@@ -9,7 +9,7 @@ interface PanelProps extends ViewProps {
 export default function Panel({ flush, className = '', ...rest }: PanelProps) {
   return (
     <View
-      className={`rounded-card border border-hairline bg-card ${flush ? 'overflow-hidden' : 'gap-4 p-4'} ${className}`}
+      className={`rounded-card border border-divider bg-card ${flush ? 'overflow-hidden' : 'gap-4 p-4'} ${className}`}
       {...rest}
     />
   );

@@ -17,7 +17,7 @@ export default function Segmented<Value>({ label, options, value, onChange, role
     <View
       role={role === 'radio' ? 'radiogroup' : 'group'}
       aria-label={label}
-      className="flex-row flex-wrap rounded-sheet border border-hairline bg-field p-0.5"
+      className="flex-row flex-wrap rounded-sheet border border-divider bg-field p-0.5"
     >
       {options.map((option) => {
         const chosen = option.value === value;

@@ -15,7 +15,7 @@ export default function SaveBar({ onSave, waiting }: SaveBarProps) {
   const { t } = useTranslation();
   const { run, busy, error } = useAction(onSave);
   return (
-    <View className="gap-2 border-t border-hairline px-5 py-3">
+    <View className="gap-2 border-t border-divider px-5 py-3">
       <ErrorText message={error} />
       <Button kind="main" label={t('common:save')} busy={busy || waiting} onPress={run} />
     </View>

@@ -32,7 +32,7 @@ export default function Tile({ label, detail, icon, tone, columns, chosen, ...re
         className="min-h-20 grow items-center gap-0.5 rounded-entry border py-3"
         style={{
           backgroundColor: chosen ? wash(tone) : palette.field,
-          borderColor: palette[chosen ? tone : 'hairline'],
+          borderColor: palette[chosen ? tone : 'divider'],
         }}
         {...described}
         {...rest}
