@@ -1,10 +1,14 @@
-import { reloadAppAsync } from 'expo';
-import { Component, type PropsWithChildren } from 'react';
+import { Component, type ReactNode } from 'react';
 
 import { reportError } from '../../services/crashes/reportError';
-import Trouble from './Trouble';
 
-export default class ErrorBoundary extends Component<PropsWithChildren, { failed: boolean }> {
+interface ErrorBoundaryProps {
+  /** Drawn in place of children that failed. `retry` draws them again. */
+  instead: (retry: () => void) => ReactNode;
+  children: ReactNode;
+}
+
+export default class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
@@ -12,6 +16,6 @@ export default class ErrorBoundary extends Component<PropsWithChildren, { failed
   override componentDidCatch = (error: Error) => reportError(error, 'render');
 
   override render() {
-    return this.state.failed ? <Trouble reason="crash" onRetry={reloadAppAsync} /> : this.props.children;
+    return this.state.failed ? this.props.instead(() => this.setState({ failed: false })) : this.props.children;
   }
 }

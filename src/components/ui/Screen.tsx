@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Contained from './Contained';
 import { hiddenWhen } from './hiddenWhen';
 import IconButton from './IconButton';
 import Txt from './Txt';
@@ -22,6 +23,7 @@ interface ScreenProps {
   /** False where the content is a list that scrolls by itself, and so sets its own gutter. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  refreshControl?: ScrollViewProps['refreshControl'];
   /** False on a first screen, which has nothing behind it. */
   back?: boolean;
   children: ReactNode;
@@ -37,6 +39,7 @@ export default function Screen(props: ScreenProps) {
   const isTab = navigation.getState()?.type === 'tab';
   const back = props.back ?? !isTab;
   const column = `w-full self-center ${width === 'form' ? 'max-w-form' : 'max-w-reading'}`;
+  const parts = Children.map(children, (part) => <Contained>{part}</Contained>);
 
   return (
     <View
@@ -78,18 +81,19 @@ export default function Screen(props: ScreenProps) {
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            refreshControl={props.refreshControl}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             className="flex-1"
             contentContainerClassName="grow"
           >
-            <View className={`grow gap-4 px-5 pb-6 pt-1 ${column}`}>{children}</View>
+            <View className={`grow gap-4 px-5 pb-6 pt-1 ${column}`}>{parts}</View>
           </ScrollView>
         ) : (
-          <View className={`flex-1 ${column}`}>{children}</View>
+          <View className={`flex-1 ${column}`}>{parts}</View>
         )}
         {footer ? (
-          <View className="border-t border-hairline">
+          <View className="border-t border-divider">
             <View className={`gap-2 px-5 py-3 ${column}`}>{footer}</View>
           </View>
         ) : null}

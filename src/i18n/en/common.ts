@@ -13,6 +13,7 @@ export default {
   edit: 'Edit',
   loading: 'Loading',
   loadFailed: 'This could not be read from the diary.',
+  partFailed: 'This part could not be shown. Everything you saved is still in the diary.',
   remove: 'Remove {{name}}',
   clear: 'Clear {{name}}',
   retry: 'Retry',
