@@ -2,7 +2,7 @@ import { marksOf, withBothCopies, type Mark } from '../../domain/cards/marks';
 import type { AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
 import { useLatestWeight } from '../store/cards';
-import { useRival } from '../store/sync';
+import { useRival } from '../store/conflicts';
 import { useCurrentDay } from './useNow';
 
 export interface CardStanding {

@@ -10,7 +10,7 @@ import { toast, toastSaved } from '../../services/toast';
 import { useChild } from '../../store/children';
 import { ask } from '../../store/dialog';
 import { useSettings } from '../../store/store';
-import { keepCopy, type Conflict } from '../../store/sync';
+import { keepCopy, type Conflict } from '../../store/conflicts';
 import ErrorText from '../ui/ErrorText';
 import Panel from '../ui/Panel';
 import Txt from '../ui/Txt';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { momentText } from '../../i18n/describeCopy';
-import type { Conflict } from '../../store/sync';
+import type { Conflict } from '../../store/conflicts';
 import Photo from '../photos/Photo';
 import Button from '../ui/Button';
 import Txt from '../ui/Txt';

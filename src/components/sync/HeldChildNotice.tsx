@@ -5,7 +5,7 @@ import { toast } from '../../services/toast';
 import { exportDiary } from '../../store/backup';
 import { removeChild } from '../../store/children';
 import { ask } from '../../store/dialog';
-import type { HeldChild } from '../../store/sync';
+import type { HeldChild } from '../../store/conflicts';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
 import Notice from '../ui/Notice';

@@ -6,7 +6,7 @@ import { recordTitle } from '../../i18n/describeCopy';
 import { problemText } from '../../i18n/problemText';
 import { useChild } from '../../store/children';
 import { useSettings } from '../../store/store';
-import type { Refused } from '../../store/sync';
+import type { Refused } from '../../store/conflicts';
 import LinkRow from '../ui/LinkRow';
 
 interface RefusedRowProps {

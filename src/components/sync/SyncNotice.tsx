@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncTrouble } from '../../store/sync';
+import { useSyncTrouble } from '../../store/conflicts';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 import HeldChildNotice from './HeldChildNotice';

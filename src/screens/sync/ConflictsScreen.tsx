@@ -8,7 +8,7 @@ import Panel from '../../components/ui/Panel';
 import Screen from '../../components/ui/Screen';
 import Section from '../../components/ui/Section';
 import Txt from '../../components/ui/Txt';
-import { useToReview } from '../../store/sync';
+import { useToReview } from '../../store/conflicts';
 
 const MOST_SHOWN = 20;
 

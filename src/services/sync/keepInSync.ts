@@ -1,23 +1,16 @@
 import { RECORD_KINDS } from '../../../domain/records/kinds';
 import { changesToPush } from '../../db/syncOutbox';
-import { ApiError } from '../api/client';
 import { reportError } from '../crashes/reportError';
 import type { Session } from '../currentSession';
+import { failureOf, type SyncFailure } from './failure';
 import { syncPhotos } from './photos';
 import { syncRecords } from './records';
 import { createScheduler, type Scheduler } from './scheduler';
-
-export type SyncFailure = 'unreachable' | 'server' | 'device';
 
 export interface SyncProgress {
   running: boolean;
   /** Why the last sync failed, until one works. */
   failure: SyncFailure | null;
-}
-
-function failureOf(error: unknown): SyncFailure {
-  if (!(error instanceof ApiError)) return 'device';
-  return error.code === 'unreachable' || error.code === 'timeout' ? 'unreachable' : 'server';
 }
 
 /** Syncs a session's diary now and after each change, until it is stopped. */
