@@ -1,9 +1,18 @@
 import { z } from 'zod';
 
 import { recordId } from '../records/fields';
-import { RECORD_KINDS, type AnyRecord } from '../records/kinds';
+import { RECORD_KINDS } from '../records/kinds';
 import { LINEAGE_LENGTH, REVISION_BYTES } from '../sync/copies';
 import { problemSchema } from './errors';
+
+/** What records may hold. It rises with each release that adds a kind, type, field or choice. */
+export const RECORD_FORMAT = 2;
+
+/** The code of the 409 that refuses a call in another format. It names the side that needs an update. */
+export const outdatedSide = (app = 1, server = 1) =>
+  app === server ? null : app < server ? 'appOutdated' : 'serverOutdated';
+
+const format = z.coerce.number().optional().meta({ description: "The sender's record format." });
 
 /** A page ends at either limit. Its characters, at three bytes each, fit the body limit of a push. */
 export const PAGE_LIMITS = { pushed: 500, pulled: 2000, characters: 600_000 } as const;
@@ -33,10 +42,11 @@ const envelope = z.object({
   record: z.unknown().meta({ description: 'A child, event, card or report. Null once purged.' }),
 });
 
-/** The server checked the record when it was pushed. */
-const copy = envelope.extend({ record: z.custom<AnyRecord | null>().meta({ type: ['object', 'null'] }) });
+/** The app checks each kind and record itself, for the same reason. */
+const copy = envelope.extend({ kind: z.string() });
 
 export const pushRequest = z.object({
+  format,
   since: cursor.optional(),
   // Counted first, so that an overlong list is refused unread.
   changes: z.preprocess(
@@ -55,9 +65,9 @@ export const pushAnswer = z.object({
   missingPhotos: z.array(recordId),
 });
 
-export const pullQuery = z.object({ since: cursor.optional() });
+export const pullQuery = z.object({ format, since: cursor.optional() });
 
-export const pullAnswer = z.object({ cursor, copies: z.array(copy), more: z.boolean() });
+export const pullAnswer = z.object({ format, cursor, copies: z.array(copy), more: z.boolean() });
 
 export const photoAnswer = z.object({ remoteUrl: z.string() });
 

@@ -8,7 +8,9 @@ export const recordId = z.guid({ error: 'notAnId' }).toLowerCase();
 /** An ISO 8601 time with any offset, kept as UTC with milliseconds so that equal instants are equal text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: 'notATime' })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  // In every zone, and with a day's margin, the year then has four digits.
+  .refine((text) => text >= '0001' && text < '9999', { abort: true, error: 'yearOutOfRange' });
 
 export const calendarDate = z.iso.date({ error: 'notADate' });
 

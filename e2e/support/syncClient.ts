@@ -1,3 +1,4 @@
+import { RECORD_FORMAT as format } from '../../domain/api/sync';
 import { changeOf } from '../../test/changes';
 
 /** Push and pull with no app, keeping the cursor as a device does. Rejects on any answer but 200. */
@@ -15,10 +16,10 @@ export function syncClient(token) {
   }
   return {
     push: (server, kind, records) =>
-      call(server, 'push', { since, changes: records.map((record) => changeOf(kind, record)) }),
+      call(server, 'push', { format, since, changes: records.map((record) => changeOf(kind, record)) }),
     async pullAll(server) {
       const pages = [];
-      do pages.push(await call(server, `pull?since=${since ?? ''}`));
+      do pages.push(await call(server, `pull?format=${format}&since=${since ?? ''}`));
       while (pages.at(-1).more);
       return pages.flatMap(({ copies }) => copies);
     },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { RECORD_FORMAT as format } from '../../domain/api/sync';
 import { REVISION_BYTES } from '../../domain/sync/copies';
 import { aChild, anEvent } from '../../test/records';
 import { startStandIn } from '../../test/standIns/server';
@@ -16,7 +17,7 @@ async function accountWithDiary() {
     ...{ kind, record, id: record.id, childId: child.id },
     lineage: 'ab'.repeat(REVISION_BYTES),
   }));
-  await server.request('/api/sync/push', { token, json: { changes } });
+  await server.request('/api/sync/push', { token, json: { format, changes } });
   const body = new FormData();
   body.set('id', child.photoId);
   body.set('ownerId', child.id);
@@ -42,5 +43,5 @@ test("deleting an account leaves no row of it, and all of another's", async () =
   expect((await server.request('/api/account', { method: 'DELETE', token: gone.token })).status).toBe(204);
   expect(await rowsNaming(gone.account)).toEqual([]);
   expect(await rowsNaming(other.account)).toEqual(otherRows);
-  expect((await server.request('/api/sync/pull', { token: gone.token })).status).toBe(401);
+  expect((await server.request(`/api/sync/pull?format=${format}`, { token: gone.token })).status).toBe(401);
 });

@@ -1,5 +1,6 @@
 import { startSmtp } from '../../e2e/support/smtp';
 import { MAIL_LIMITS } from '../../domain/api/reports';
+import { RECORD_FORMAT as format } from '../../domain/api/sync';
 import { SENDING_LIMIT_MS } from '../../domain/records/report';
 import { HOUR } from '../../domain/time/calendar';
 import { aChild } from '../../test/records';
@@ -31,7 +32,7 @@ async function aSender() {
   const push = (kind, record, lineage = '000000000001') =>
     server.request('/api/sync/push', {
       token,
-      json: { changes: [{ kind, id: record.id, childId: child.id, lineage, record }] },
+      json: { format, changes: [{ kind, id: record.id, childId: child.id, lineage, record }] },
     });
   await push('children', child);
   await push('reports', report);
@@ -41,7 +42,7 @@ async function aSender() {
     return body.error ? `${response.status} ${body.error.code}` : body;
   }
   async function pulled() {
-    const { copies } = await (await server.request('/api/sync/pull', { token })).json();
+    const { copies } = await (await server.request(`/api/sync/pull?format=${format}`, { token })).json();
     return copies.find(({ id }) => id === report.id).record;
   }
   return { account, child, report, push, post, pulled };

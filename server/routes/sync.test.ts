@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { RECORD_FORMAT as format } from '../../domain/api/sync';
 import { changeOf } from '../../test/changes';
 import { aChild, anEvent } from '../../test/records';
 import { startStandIn } from '../../test/standIns/server';
@@ -20,8 +21,9 @@ beforeEach(async () => {
   await upload(mine, photoId, event.id, JPEG);
 });
 
-const push = ({ token }, changes, since) => server.request('/api/sync/push', { token, json: { since, changes } });
-const pull = ({ token }, since = '') => server.request(`/api/sync/pull?since=${since}`, { token });
+const push = ({ token }, changes, since) =>
+  server.request('/api/sync/push', { token, json: { format, since, changes } });
+const pull = ({ token }, since = '') => server.request(`/api/sync/pull?format=${format}&since=${since}`, { token });
 const download = ({ token }, id) => server.request(`/api/photos/${id}`, { token });
 function upload({ token }, id, ownerId, bytes) {
   const body = new FormData();

@@ -1,9 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
 
-import { pullAnswer, pullQuery, pushAnswer, pushRequest } from '../../domain/api/sync';
+import { outdatedSide, pullAnswer, pullQuery, pushAnswer, pushRequest, RECORD_FORMAT } from '../../domain/api/sync';
 import { MINUTE } from '../../domain/time/calendar';
 import { requireAccount } from '../auth/requireAccount';
+import { Refusal } from '../errors';
 import { apiRoutes, bearer, errorResponses, json, jsonBody } from '../openapi';
 import { spend, type RateLimit } from '../rateLimit';
 import { pull } from '../sync/pull';
@@ -12,6 +13,11 @@ import { push } from '../sync/push';
 export const SYNC_RATE: RateLimit = { name: 'sync', max: 1200, windowMs: MINUTE };
 
 const COMPRESSED_FROM = 20;
+
+function requireFormat(format: number | undefined): void {
+  const side = outdatedSide(format, RECORD_FORMAT);
+  if (side) throw new Refusal(409, side, `This server syncs records of format ${RECORD_FORMAT} only.`);
+}
 
 export const syncRoutes = apiRoutes();
 
@@ -29,10 +35,12 @@ syncRoutes.openapi(
   }),
   async (c) => {
     const { db, now, account } = c.var;
+    const request = c.req.valid('json');
+    requireFormat(request.format);
     const answer = await db.transaction().execute(async (inside) => {
       // Counted in the same transaction, so that a push waits for the disk once.
       await spend({ db: inside, now }, SYNC_RATE, account.id);
-      return push(inside, account.id, c.req.valid('json'), now());
+      return push(inside, account.id, request, now());
     });
     return c.json(answer, 200);
   },
@@ -50,9 +58,11 @@ syncRoutes.openapi(
   }),
   async (c) => {
     const { db, account } = c.var;
-    const page = await pull(db, account.id, c.req.valid('query').since, () => spend(c.var, SYNC_RATE, account.id));
+    const { format, since } = c.req.valid('query');
+    requireFormat(format);
+    const page = await pull(db, account.id, since, () => spend(c.var, SYNC_RATE, account.id));
     // A full page must fit the app's timeout on a slow link. A short one is not worth compressing.
     if (page.copies.length < COMPRESSED_FROM) c.header('Cache-Control', 'no-store, no-transform');
-    return c.json(page, 200);
+    return c.json({ format: RECORD_FORMAT, ...page }, 200);
   },
 );

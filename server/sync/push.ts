@@ -1,6 +1,5 @@
 import type { PushAnswer, PushRequest } from '../../domain/api/sync';
-import { childIdOf, recordSchemas } from '../../domain/records/kinds';
-import { problemsOf, type Problem } from '../../domain/records/problems';
+import { checkCopy } from '../../domain/sync/checkCopy';
 import { isDeleted, verdict, type Copy } from '../../domain/sync/copies';
 import type { Db } from '../db/schema';
 import { cascadeChildDeletion } from './erase';
@@ -9,16 +8,6 @@ import { missingPhotos, releaseUnnamedPhotos } from './photos';
 import { copyOf, recordsOf, storeCopies } from './records';
 
 type Change = PushRequest['changes'][number];
-
-function checked(change: Change, held: Copy | undefined): Copy | Problem {
-  if (held && held.kind !== change.kind) return { path: 'id', code: 'invalid' };
-  if (change.record === null) return { ...change, record: null };
-  const { data: record, error } = recordSchemas[change.kind].safeParse(change.record);
-  if (error) return problemsOf(error)[0]!;
-  if (record.id !== change.id) return { path: 'id', code: 'invalid' };
-  if (childIdOf(record) !== change.childId) return { path: 'childId', code: 'invalid' };
-  return { ...change, record };
-}
 
 /** Sorts the changes into those to store, those that a copy on the server answers, and those that break a rule. */
 function judge(changes: Change[], held: Map<string, Copy>) {
@@ -30,7 +19,7 @@ function judge(changes: Change[], held: Map<string, Copy>) {
 
   for (const change of changes) {
     const [theirs, child] = [latest(change.id), latest(change.childId)];
-    const copy = checked(change, theirs);
+    const copy = theirs && theirs.kind !== change.kind ? { path: 'id', code: 'invalid' } : checkCopy(change);
     if ('code' in copy) refused.push({ id: change.id, problem: copy });
     else if (child?.kind === 'children' && isDeleted(child)) answers.set(child.id, child);
     else {

@@ -3,7 +3,7 @@ import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 import type { RecordKind } from '../../domain/records/kinds';
 import { migrate } from './migrations/migrate';
 
-export type Table = RecordKind | 'photos' | 'drafts' | 'facts';
+export type Table = RecordKind | 'photos' | 'drafts' | 'facts' | 'unreadable';
 
 export interface Reader {
   all<Row>(query: string, params?: SQLiteBindValue[]): Promise<Row[]>;

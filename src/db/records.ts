@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import type { SQLiteBindValue } from 'expo-sqlite';
 
 import { childIdOf, nextUpdatedAt, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
@@ -52,9 +53,16 @@ export async function upsertRows(
   );
 }
 
+/** The lineage of a copy that is based on no other, and so is never overtaken without the user's choice. */
+export const newLineage = () =>
+  randomUUID()
+    .replace('-', '')
+    .slice(0, 2 * REVISION_BYTES);
+
 /** Stores checked records as they are, each as a new revision. A record in conflict stays so until it is settled. */
 export async function putRecords<Kind extends RecordKind>(sql: Writer, kind: Kind, records: RecordOf[Kind][]) {
-  await upsertRows(sql, kind, records.map(columnsOf), {
+  const rows = records.map(columnsOf).map((row) => ({ ...row, own_ms: row.updated_ms }));
+  await upsertRows(sql, kind, rows, {
     sync_state: ["'local'", "iif(rival IS NULL, 'local', 'conflict')"],
     lineage: [
       `lower(hex(randomblob(${REVISION_BYTES})))`,

@@ -1,10 +1,12 @@
 import { RECORD_KINDS, type RecordKind } from '../../domain/records/kinds';
+import type { SentCopy } from '../../domain/sync/checkCopy';
 import { afterReceiving, sidesOf } from '../../domain/sync/conflicts';
 import { isDeleted, type Copy } from '../../domain/sync/copies';
 import { cascadeChildDeletion } from './children';
 import type { Reader, Writer } from './connection';
 import { notePhotos } from './photos';
 import { countRows, HELD_CHILDREN, IN_LIST, putHoldings, selectHoldings } from './syncRows';
+import { sortOutUnreadable } from './syncUnreadable';
 
 const KINDS_OF_A_CHILD = RECORD_KINDS.filter((kind) => kind !== 'children');
 
@@ -46,8 +48,9 @@ async function idsFrom(sql: Reader, query: string): Promise<Set<string>> {
 }
 
 /** Takes in the server's copies, from a pull or from the answer to a push. */
-export async function receiveCopies(sql: Writer, copies: Copy[], now: number): Promise<void> {
-  if (copies.length === 0) return;
+export async function receiveCopies(sql: Writer, sent: SentCopy[], now: number): Promise<void> {
+  if (sent.length === 0) return;
+  const copies = await sortOutUnreadable(sql, sent);
   const children = copies.filter(({ kind }) => kind === 'children');
   for (const deletion of children.filter(isDeleted)) await receiveChildDeletion(sql, deletion, now);
   const held = await idsFrom(sql, HELD_CHILDREN);

@@ -4,8 +4,10 @@ import type { Problem } from '../../domain/records/problems';
 import type { Copy } from '../../domain/sync/copies';
 import type { Reader, Writer } from './connection';
 import { BY_URGENCY, HELD_CHILDREN, inState, ofEachKind, selectHoldings } from './syncRows';
+import { askToReadAgain } from './syncUnreadable';
 
-const TO_PUSH = `${inState('local')} AND refusal IS NULL AND child_id NOT IN (${HELD_CHILDREN})`;
+const TO_PUSH = `${inState('local')} AND refusal IS NULL AND child_id NOT IN (${HELD_CHILDREN})
+  AND id NOT IN (SELECT id FROM unreadable)`;
 
 /** The next page of changes. Every answer to a push takes its changes off this list. */
 export async function changesToPush(sql: Reader, most: number = PAGE_LIMITS.pushed): Promise<Copy[]> {
@@ -63,6 +65,8 @@ export const listRefused = (sql: Reader): Promise<Refused[]> =>
     }));
   });
 
+/** Both ways: what the server refused is pushed again, and what this app could not read is pulled again. */
 export async function offerRefusedAgain(sql: Writer): Promise<void> {
+  await askToReadAgain(sql);
   for (const kind of RECORD_KINDS) await sql.change(kind, `UPDATE ${kind} SET refusal = NULL WHERE ${REFUSED}`);
 }

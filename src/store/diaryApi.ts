@@ -7,7 +7,7 @@ import { openedDiary } from '../services/currentDiary';
 export const diaryApi = createApi({
   reducerPath: 'diary',
   baseQuery: fakeBaseQuery<string>(),
-  tagTypes: ['children', 'events', 'cards', 'reports', 'photos', 'drafts', 'facts'] satisfies Table[],
+  tagTypes: ['children', 'events', 'cards', 'reports', 'photos', 'drafts', 'facts', 'unreadable'] satisfies Table[],
   // A form must never open on an answer that a later write has outdated, and SQLite is quick to ask again.
   keepUnusedDataFor: 0,
   endpoints: () => ({}),

@@ -1,9 +1,10 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import diary from './001-diary';
+import joinedEdits from './002-joined-edits';
 
 /** A database at `user_version` N has had the first N of these. Released ones never change. */
-const MIGRATIONS = [diary];
+const MIGRATIONS = [diary, joinedEdits];
 
 export class NewerDatabaseError extends Error {}
 

@@ -8,6 +8,8 @@ export default {
   tooLow: 'This is too low. The least is {{limit}}.',
   notAnId: 'This is not a valid id.',
   notATime: 'This is not a time in ISO 8601 form, such as 2027-01-06T03:10:00Z.',
+  yearOutOfRange: 'The year is too far away.',
+  unknownField: 'This field is not known in this release.',
   notADate: 'This is not a date in the form 2027-01-06.',
   notAZone: 'This is not a known time zone.',
   notAPhone: 'Enter a number that can be dialled.',

@@ -12,6 +12,10 @@ export default {
     unreachable: 'The server cannot be reached. Everything is saved on this device, and sync will try again.',
     server: 'The server had a problem. Everything is saved on this device, and sync will try again.',
     device: 'This device could not store what came from the server. Check that it has free space.',
+    appOutdated:
+      'Sync has stopped, because this app is older than the server. Update the app. Until then, what you save stays on this device.',
+    serverOutdated:
+      'Sync has stopped, because the server is older than this app. Ask whoever runs the server to update it. Until then, what you save stays on this device.',
   },
   lastSynced: 'Last synced: {{ago}}',
   changes_one: '{{count}} change is waiting',

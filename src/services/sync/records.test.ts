@@ -16,7 +16,7 @@ let server, account, token, one, two, child, event, card;
 beforeAll(async () => (server = await startStandIn()));
 afterAll(() => server.close());
 beforeEach(async () => {
-  Object.assign(server.switches, { failWith: null, delayMs: 0, loseAnswers: false });
+  Object.assign(server.switches, { failWith: null, delayMs: 0, loseAnswers: false, only: /./ });
   ({ account, token } = await server.signIn());
   [one, two] = [await newDevice(server, token), await newDevice(server, token, { skewMs: HOUR })];
   child = await one.save('children', aChild({ allergens: ['Milk'] }));
@@ -75,7 +75,7 @@ test.each([
 
 test('a push whose answer was lost is no conflict, even once the other device has built on it', async () => {
   await one.edit('events', event, { note: 'Lost answer' });
-  server.switches.loseAnswers = true;
+  Object.assign(server.switches, { loseAnswers: true, only: /push/ });
   await expect(one.sync()).rejects.toMatchObject({ code: 'unreachable' });
   server.switches.loseAnswers = false;
   await two.sync();

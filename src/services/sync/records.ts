@@ -1,10 +1,18 @@
-import { pullAnswer, pushAnswer, UNKNOWN_CURSOR, type PullAnswer } from '../../../domain/api/sync';
+import {
+  outdatedSide,
+  pullAnswer,
+  pushAnswer,
+  RECORD_FORMAT,
+  UNKNOWN_CURSOR,
+  type PullAnswer,
+} from '../../../domain/api/sync';
 import type { Diary } from '../../db/connection';
 import { readFact, writeFact } from '../../db/facts';
 import { settleTheAgreed } from '../../db/syncConflicts';
 import { receiveCopies } from '../../db/syncInbox';
 import { changesToPush, noteAnswer, pushEverythingAgain } from '../../db/syncOutbox';
 import { uploadAgain } from '../../db/syncPhotos';
+import { forgetUnreadableIfDue } from '../../db/syncUnreadable';
 import { ApiError, type Api } from '../api/client';
 
 /** One account on one device. */
@@ -17,20 +25,23 @@ export interface Device {
 const CURSOR = 'syncCursor';
 export const SYNCED_AT = 'syncedAt';
 
-const readCursor = async (diary: Diary) => (await diary.read((sql) => readFact<string>(sql, CURSOR))) ?? undefined;
+export const readCursor = async (diary: Diary) =>
+  (await diary.read((sql) => readFact<string>(sql, CURSOR))) ?? undefined;
 
 // Each page is stored together with its cursor, so a sync can be cut short anywhere.
 
-async function push({ diary, api, now }: Device): Promise<void> {
+/** Gives whether there was anything to send. */
+async function push({ diary, api, now }: Device): Promise<boolean> {
   let sentLast = '';
   for (;;) {
     const changes = await diary.read(changesToPush);
-    if (changes.length === 0) return;
+    if (changes.length === 0) return sentLast !== '';
     const sending = changes.map(({ lineage }) => lineage).join();
     if (sending === sentLast) throw new Error('A push made no progress');
     sentLast = sending;
 
-    const answer = await api.post('/sync/push', pushAnswer, { since: await readCursor(diary), changes });
+    const since = await readCursor(diary);
+    const answer = await api.post('/sync/push', pushAnswer, { format: RECORD_FORMAT, since, changes });
     await diary.write(async (sql) => {
       await noteAnswer(sql, changes, answer);
       await receiveCopies(sql, answer.copies, now());
@@ -40,13 +51,20 @@ async function push({ diary, api, now }: Device): Promise<void> {
   }
 }
 
-async function pull({ diary, api, now }: Device): Promise<void> {
-  const fetchPage = (since?: string) => api.get('/sync/pull', pullAnswer, { since });
-  let coming: Promise<PullAnswer> | null = fetchPage(await readCursor(diary));
+async function fetchPage({ api }: Device, since?: string): Promise<PullAnswer> {
+  const page = await api.get('/sync/pull', pullAnswer, { format: RECORD_FORMAT, since });
+  const side = outdatedSide(RECORD_FORMAT, page.format);
+  if (side) throw new ApiError(409, side);
+  return page;
+}
+
+async function pull(device: Device, first?: PullAnswer): Promise<void> {
+  const { diary, now } = device;
+  let coming: PullAnswer | Promise<PullAnswer> | null = first ?? fetchPage(device, await readCursor(diary));
   while (coming) {
     const { copies, cursor, more }: PullAnswer = await coming;
     // The next page travels while this one is stored. If it fails, that is heard on the next turn.
-    coming = more ? fetchPage(cursor) : null;
+    coming = more ? fetchPage(device, cursor) : null;
     coming?.catch(() => undefined);
     await diary.write(async (sql) => {
       await receiveCopies(sql, copies, now());
@@ -56,18 +74,27 @@ async function pull({ diary, api, now }: Device): Promise<void> {
   }
 }
 
+async function exchange(device: Device): Promise<void> {
+  const { diary } = device;
+  // Nothing is sent to a server until it has answered in this app's format. After a push, that answer is out of date.
+  const first = await fetchPage(device, await readCursor(diary));
+  await pull(device, (await push(device)) ? undefined : first);
+  if (await diary.write(async (sql) => (await forgetUnreadableIfDue(sql)) && writeFact(sql, CURSOR, null))) {
+    await pull(device);
+  }
+}
+
 /** Sends this device's changes, then takes in the others'. Never run two at once on one diary. */
 export async function syncRecords(device: Device): Promise<void> {
-  const exchange = () => push(device).then(() => pull(device));
   await device.diary.write((sql) => settleTheAgreed(sql, device.now()));
   try {
-    await exchange();
+    await exchange(device);
   } catch (error) {
     if (!(error instanceof ApiError && error.code === UNKNOWN_CURSOR)) throw error;
     await device.diary.write(async (sql) => {
       await pushEverythingAgain(sql);
       await writeFact(sql, CURSOR, null);
     });
-    await exchange();
+    await exchange(device);
   }
 }

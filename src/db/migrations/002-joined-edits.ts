@@ -1,0 +1,14 @@
+/** `own_ms` is the `updated_ms` of the latest change that was made on this device. */
+const ownChanges = (table: string) => `
+  ALTER TABLE ${table} ADD COLUMN own_ms INTEGER;
+  UPDATE ${table} SET own_ms = updated_ms WHERE sync_state != 'synced' AND rival IS NULL;`;
+
+export default `
+  ${['children', 'cards', 'reports', 'events'].map(ownChanges).join('')}
+
+  CREATE TABLE unreadable (id TEXT PRIMARY KEY NOT NULL, looks_newer INTEGER NOT NULL, tried_format INTEGER);
+
+  -- The draft of an edit names the copy that it started from, where that copy is still at hand.
+  UPDATE drafts SET data = json_set(drafts.data, '$.from', json(events.data)) FROM events
+  WHERE events.id = slot AND events.data ->> 'updatedAt' = drafts.data ->> '$.fields.updatedAt';
+`;
