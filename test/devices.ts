@@ -6,10 +6,11 @@ jest.mock('../src/services/device/formFile', () => require('../src/services/devi
 const { RECORD_KINDS } = require('../domain/records/kinds');
 const { deleteChild } = require('../src/db/children');
 const { openDiary } = require('../src/db/connection');
-const { findRecord, putRecords, saveChange, selectRecords } = require('../src/db/records');
-const { listConflicts, settle } = require('../src/db/syncConflicts');
+const { findRecord, putRecords, selectRecords } = require('../src/db/records');
+const { listConflicts, settle, unsettle } = require('../src/db/syncConflicts');
 const { createApi } = require('../src/services/api/client');
 const { photoFiles } = require('../src/services/device/photoFiles');
+const { saveEdit } = require('../src/services/saveEdit');
 const { syncPhotos } = require('../src/services/sync/photos');
 const { purgeDiary } = require('../src/services/sync/purge');
 const { syncRecords } = require('../src/services/sync/records');
@@ -31,7 +32,9 @@ export async function newDevice(server, token, { skewMs = 0, timeoutMs, name = r
     api: createApi({ baseUrl: server.url, token, fetch: send, timeoutMs }),
     onAnswer: async (_url) => {},
     sync: () => syncRecords(device).then(() => syncPhotos(device)),
-    save: async (kind, record) => (await diary.write((sql) => saveChange(sql, kind, record, now()))).saved,
+    /** Saves a form that was opened on `from`. */
+    saveEdit: (kind, from, to, draft) => saveEdit(device, kind, { from, to }, draft),
+    save: async (kind, record) => (await device.saveEdit(kind, await device.find(kind, record.id), record)).record,
     saveMany: (kind, records) => diary.write((sql) => putRecords(sql, kind, records)),
     edit: async (kind, { id }, change) => device.save(kind, { ...(await device.find(kind, id)), ...change }),
     deleteChild: ({ id }) => diary.write((sql) => deleteChild(sql, id, now())),
@@ -41,6 +44,7 @@ export async function newDevice(server, token, { skewMs = 0, timeoutMs, name = r
     everything: () => Promise.all(RECORD_KINDS.map(device.list)),
     conflicts: () => diary.read(listConflicts),
     keep: (conflict, side) => diary.write((sql) => settle(sql, conflict, side, now())),
+    undoKeep: (conflict, side) => diary.write((sql) => unsettle(sql, conflict, side)),
     purge: (aheadMs) => purgeDiary(diary, now() + aheadMs),
     photo: (id) => photoFiles.read(name, id),
     async addPhoto(bytes = aJpeg()) {

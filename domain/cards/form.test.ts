@@ -4,7 +4,7 @@ import { aCard, aChild } from '../../test/records';
 import { ALLERGENS } from '../allergens/catalogue';
 import { cardSchema } from '../records/card';
 import { contactsToOffer, withContact } from './contacts';
-import { BLANK_CONTACT, cardOf, formOf, formProblems, rebased } from './form';
+import { BLANK_CONTACT, cardOf, formOf, formProblems } from './form';
 
 const child = aChild();
 const card = aCard(child);
@@ -88,21 +88,6 @@ test('any card comes back unchanged from the editor and from a stored draft', ()
     }),
     { seed: 4 },
   );
-});
-
-describe('a card that changed while it was being edited', () => {
-  const start = formOf({ title: 'Nursery', allergens: ['Egg', 'Milk'] });
-
-  test('keeps the other change where the user left a field alone', () => {
-    const merged = rebased({ ...start, title: 'School' }, start, { ...start, title: 'Gran', medication: 'In the bag' });
-    expect(merged).toMatchObject({ title: 'School', medication: 'In the bag' });
-  });
-
-  test('keeps the allergens that either added, without the one that the user removed', () => {
-    const edited = { ...start, allergens: rows('Egg', 'Soy') };
-    const current = { ...start, allergens: rows('Egg', 'Milk', 'Sesame', 'soya') };
-    expect(rebased(edited, start, current).allergens).toEqual(rows('Egg', 'Soy', 'Sesame'));
-  });
 });
 
 test('other cards’ contacts are offered once each, while there is room', () => {

@@ -118,16 +118,3 @@ export function formProblems(form: CardForm, identity: CardIdentity): Problem[] 
 }
 
 export const sameContent = (one: unknown, other: unknown): boolean => JSON.stringify(one) === JSON.stringify(other);
-
-/**
- * The user's edits, made from `start`, laid over a card that has since become `current` (by sync, say).
- * A field that the user left alone follows `current`, and an allergen that either of them added stays.
- */
-export function rebased(edited: CardForm, start: CardForm, current: CardForm): CardForm {
-  const isEdited = (field: keyof CardForm) => !sameContent(edited[field], start[field]);
-  const edits = (Object.keys(edited) as (keyof CardForm)[]).filter(isEdited);
-  const merged: CardForm = { ...current, ...Object.fromEntries(edits.map((field) => [field, edited[field]])) };
-  const known = [...start.allergens, ...merged.allergens];
-  const added = current.allergens.filter((row) => !known.some(({ name }) => sameAllergen(name, row.name)));
-  return { ...merged, allergens: [...merged.allergens, ...added] };
-}

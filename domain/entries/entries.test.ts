@@ -3,7 +3,7 @@ import { HOUR } from '../time/calendar';
 import { checkEntry } from './check';
 import { distinctMeals, foodsIn, lastTaken, rankFoods, suggestFoods, withFoods } from './foods';
 import { likelyEnd, likelySpan, sleepsOverlap } from './times';
-import { changesBetween, isEdited, newValues, valuesOf } from './values';
+import { isEdited, newValues, valuesOf } from './values';
 
 const at = (time) => Date.parse(`2027-01-${time}Z`);
 const iso = (time) => new Date(at(time)).toISOString();
@@ -78,13 +78,6 @@ describe('checking', () => {
   test('a food that is still in the text field is saved too', () => {
     expect(check('meal', { foods: ['Pear'] }, { typedFood: 'pear, Oats ' }).event.foods).toEqual(['Pear', 'Oats']);
     expect(codes(check('meal', {}, { typedFood: 'x'.repeat(121) }))).toEqual(['foods tooLong']);
-  });
-
-  test('changes name what was taken away', () => {
-    expect(changesBetween({ kind: 'dirty', stool: 'loose', note: '' }, { kind: 'wet', note: '' })).toStrictEqual({
-      kind: 'wet',
-      stool: undefined,
-    });
   });
 });
 

@@ -1,6 +1,7 @@
 import type { Child } from '../records/child';
 import type { DiaryEvent, EventOf, EventType } from '../records/event';
 import type { Measure } from '../records/fields';
+import { same } from '../records/joinValues';
 import { minuteOf } from '../time/picking';
 import type { TypedAmount } from '../units/amounts';
 
@@ -18,11 +19,13 @@ export interface EntryValues<Type extends EventType = EventType> {
   typed: Partial<Record<Measure, TypedAmount>>;
   /** A food that was typed and is not yet a chip. It is saved with the rest. */
   typedFood?: string;
+  /** The copy of the event that an edit started from. */
+  from?: DiaryEvent;
 }
 
 export const isoOf = (ms: number): string => new Date(ms).toISOString();
 
-export const valuesOf = (event: DiaryEvent): EntryValues => ({ fields: event, typed: {} });
+export const valuesOf = (event: DiaryEvent): EntryValues => ({ fields: event, typed: {}, from: event });
 
 /** What a bottle has in common with the next one. */
 export const sameBottle = ({ productId, productName, volumeMl, isFormula }: EventOf<'bottle'>) => ({
@@ -49,22 +52,10 @@ export function newValues({ type, child, now, zone, lastBottle }: NewEntry): Ent
   return { fields: { ...common, ...(type === 'bottle' && bottle) }, typed: {} };
 }
 
-const isBlank = (value: unknown) => value === undefined || value === '' || (Array.isArray(value) && value.length === 0);
-
-/** The fields of `after` that differ from `before`. One that was taken away is there as undefined. */
-export function changesBetween<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
-  const names = Object.keys({ ...before, ...after }) as (keyof Fields)[];
-  const changed = names.filter(
-    (name) =>
-      !(isBlank(before[name]) && isBlank(after[name])) && JSON.stringify(before[name]) !== JSON.stringify(after[name]),
-  );
-  return Object.fromEntries(changed.map((name) => [name, after[name]])) as Partial<Fields>;
-}
-
 /** Whether closing the form would lose anything. */
 export function isEdited(initial: EntryValues, { fields, typed, typedFood }: EntryValues): boolean {
   const amountTouched = Object.entries(typed).some(
     ([measure, { text, ounces }]) => text || ounces || measure in initial.fields,
   );
-  return amountTouched || Boolean(typedFood) || Object.keys(changesBetween(initial.fields, fields)).length > 0;
+  return amountTouched || Boolean(typedFood) || !same(initial.fields, fields);
 }

@@ -8,7 +8,7 @@ export type Side = Copy & { record: AnyRecord };
 /** What a device keeps beside the copy that it shows, until the user chooses. */
 export interface Rivals {
   others: Side[];
-  /** The revisions, of the shown copy or the others, that came from the server. */
+  /** The revisions that came from another device. Each is a side, or what a side was edited from. */
   received: string[];
 }
 
@@ -19,17 +19,32 @@ export interface Holding {
   synced: boolean;
 }
 
-export function sidesOf(copies: Copy[]): Side[] {
-  const words = copies.find((copy) => copy.record)?.record;
+/** `spare` lends its words where every copy is purged. */
+export function sidesOf(copies: Copy[], spare?: AnyRecord): Side[] {
+  const words = copies.find((copy) => copy.record)?.record ?? spare;
   if (!words) return [];
   const purged = { ...words, deleted: true, updatedAt: new Date(0).toISOString() };
   return copies.map((copy) => ({ ...copy, record: copy.record ?? purged }));
 }
 
-/** The newest comes first, except that a deletion never hides an allergy card that is still in question. */
+/** The newest comes first, except that a deletion never hides a child or an allergy card that is still in question. */
 function showingOrder(a: Side, b: Side): number {
-  const byLife = a.kind === 'cards' ? Number(isDeleted(a)) - Number(isDeleted(b)) : 0;
+  const byLife = a.kind === 'cards' || a.kind === 'children' ? Number(isDeleted(a)) - Number(isDeleted(b)) : 0;
   return byLife || Date.parse(b.record.updatedAt) - Date.parse(a.record.updatedAt);
+}
+
+export function inConflict(sides: Side[], received: string[]): Holding {
+  const [shown, ...others] = [...sides].sort(showingOrder);
+  const traced = received.filter((revision) => sides.some(({ lineage }) => lineage.includes(revision)));
+  return { shown: shown!, rivals: { others, received: traced }, synced: false };
+}
+
+/** `both`: it came from another device, and has changes from this one. */
+export type Origin = 'here' | 'elsewhere' | 'both';
+
+export function originOf(side: Copy, received: string[]): Origin {
+  if (received.includes(revisionOf(side))) return 'elsewhere';
+  return received.some((revision) => side.lineage.includes(revision)) ? 'both' : 'here';
 }
 
 /**
@@ -46,10 +61,8 @@ export function afterReceiving(held: Holding | undefined, theirs: Copy): Holding
   if (standing.every((copy) => verdict(copy, theirs) === 'conflict')) standing.push(theirs);
   if (standing.length === 1) return { shown: standing[0]!, rivals: null, synced: false };
 
-  const [shown, ...others] = sidesOf(standing).sort(showingOrder);
-  const known = [...(held.rivals?.received ?? []), revisionOf(theirs)];
-  const received = standing.map(revisionOf).filter((revision) => known.includes(revision));
-  return { shown: shown!, rivals: { others, received }, synced: false };
+  const isNews = standing.includes(theirs) && !copies.some((copy) => revisionOf(copy) === revisionOf(theirs));
+  return inConflict(sidesOf(standing), [...(held.rivals?.received ?? []), ...(isNews ? [revisionOf(theirs)] : [])]);
 }
 
 const allergensOf = (record: AnyRecord) => ('allergens' in record ? record.allergens : []);

@@ -1,8 +1,8 @@
 import type { Child } from '../../domain/records/child';
-import { RECORD_KINDS } from '../../domain/records/kinds';
+import { nextUpdatedAt, RECORD_KINDS } from '../../domain/records/kinds';
 import { withAllergensOf, type Rivals } from '../../domain/sync/conflicts';
 import type { Reader, Writer } from './connection';
-import { findRecord, saveChange } from './records';
+import { findRecord, putRecords } from './records';
 
 /** A child in conflict has the allergens of both copies. */
 export async function listChildren(sql: Reader): Promise<Child[]> {
@@ -29,10 +29,12 @@ export async function cascadeChildDeletion(sql: Writer, childId: string, now: nu
   await sql.change('drafts', 'DELETE FROM drafts WHERE child_id = ?', [childId]);
 }
 
+/** A child's deletion wins over every other change, so there is nothing to join. */
 export async function deleteChild(sql: Writer, childId: string, now: number): Promise<void> {
   const child = await findRecord(sql, 'children', childId);
   if (!child) return;
   await sql.change('children', 'UPDATE children SET rival = NULL WHERE id = ?', [childId]);
-  await saveChange(sql, 'children', { ...child, deleted: true }, now);
+  const updatedAt = nextUpdatedAt(Date.parse(child.updatedAt), now);
+  await putRecords(sql, 'children', [{ ...child, updatedAt, deleted: true }]);
   await cascadeChildDeletion(sql, childId, now);
 }

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { aCard, aChild, anEvent } from '../../test/records';
 import { databases, sqliteHooks } from '../../test/standIns/expoSqlite';
+import { ChildGoneError, saveChange } from './changes';
 import { deleteChild, listChildren } from './children';
 import { openDiary } from './connection';
 import { findDraft, putDraft } from './drafts';
 import { NewerDatabaseError } from './migrations/migrate';
-import { ChildGoneError, putRecords, saveChange, selectRecords } from './records';
+import { putRecords, selectRecords } from './records';
 
 afterEach(() => {
   sqliteHooks.before = async () => {};
@@ -15,8 +16,10 @@ afterEach(() => {
 test('a record reads back as it was saved, stamped after its past even on a slow clock', async () => {
   const diary = await openDiary(randomUUID());
   const child = aChild({ name: `Zoë "美咲" 😀` });
-  const first = await diary.write((sql) => saveChange(sql, 'children', child, 5000));
-  const second = await diary.write((sql) => saveChange(sql, 'children', child, 1000));
+  const first = await diary.write((sql) =>
+    saveChange(sql, 'children', { from: null, to: { ...child, name: 'Zoe' } }, 5000),
+  );
+  const second = await diary.write((sql) => saveChange(sql, 'children', { from: first.saved, to: child }, 1000));
   expect(second.before).toEqual(first.saved);
   expect(await diary.read(listChildren)).toEqual([{ ...child, updatedAt: new Date(5001).toISOString() }]);
 });
@@ -53,9 +56,9 @@ test("deleting a child takes its events, cards, photos and drafts, and leaves a 
     expect(await sql.all('SELECT id FROM photos')).toEqual([]);
     expect(await findDraft(sql, draft)).toBeNull();
   });
-  await expect(diary.write((sql) => saveChange(sql, 'events', anEvent(child, 'mood'), 0))).rejects.toThrow(
-    ChildGoneError,
-  );
+  await expect(
+    diary.write((sql) => saveChange(sql, 'events', { from: null, to: anEvent(child, 'mood') }, 0)),
+  ).rejects.toThrow(ChildGoneError);
 });
 
 test('a database from a newer release is refused and left as it was', async () => {

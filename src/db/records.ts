@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { SQLiteBindValue } from 'expo-sqlite';
 
-import { childIdOf, nextUpdatedAt, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { childIdOf, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
 import { LINEAGE_LENGTH, REVISION_BYTES } from '../../domain/sync/copies';
 import type { Reader, Writer } from './connection';
 import { eventColumns } from './eventColumns';
@@ -70,24 +70,4 @@ export async function putRecords<Kind extends RecordKind>(sql: Writer, kind: Kin
     ],
   });
   await notePhotos(sql, kind, records, 'pending');
-}
-
-export class ChildGoneError extends Error {}
-
-/** Stores the user's own change, stamped and waiting for sync. Gives the record as stored, and as it was before. */
-export async function saveChange<Kind extends RecordKind>(
-  sql: Writer,
-  kind: Kind,
-  record: RecordOf[Kind],
-  now: number,
-): Promise<{ saved: RecordOf[Kind]; before: RecordOf[Kind] | null }> {
-  const [row] = await sql.all<{ data: string | null; updated_ms: number; child_deleted: number | null }>(
-    `SELECT data, updated_ms, (SELECT deleted FROM children WHERE id = ?) AS child_deleted
-     FROM (SELECT 1) LEFT JOIN ${kind} ON id = ?`,
-    [childIdOf(record), record.id],
-  );
-  if (row?.child_deleted) throw new ChildGoneError('The profile was deleted');
-  const saved = { ...record, updatedAt: nextUpdatedAt(row?.updated_ms, now) };
-  await putRecords(sql, kind, [saved]);
-  return { saved, before: row?.data ? (JSON.parse(row.data) as RecordOf[Kind]) : null };
 }

@@ -1,24 +1,24 @@
 import type { Child } from '../../domain/records/child';
 import { nextUpdatedAt, RECORD_KINDS, type RecordKind, type RecordOf } from '../../domain/records/kinds';
-import { sidesOf, withAllergensOf, type Side } from '../../domain/sync/conflicts';
+import { inConflict, originOf, sidesOf, withAllergensOf, type Origin, type Side } from '../../domain/sync/conflicts';
 import { joinLineages, revisionOf, sayTheSame } from '../../domain/sync/copies';
 import { deleteChild } from './children';
 import type { Reader, Writer } from './connection';
-import { putRecords, selectRecords } from './records';
+import { newLineage, putRecords, selectRecords } from './records';
 import { countUnsyncedOfChild } from './syncInbox';
 import { BY_URGENCY, countRows, HELD_CHILDREN, inState, ofEachKind, putHoldings, selectHoldings } from './syncRows';
 
 const TO_SETTLE = `${inState('conflict')} AND child_id NOT IN (${HELD_CHILDREN})`;
 
 /** The copies of one record, the one that is shown meanwhile first. */
-export type Conflict = (Side & { fromHere: boolean })[];
+export type Conflict = (Side & { origin: Origin })[];
 
 async function selectConflicts(sql: Reader, kind: RecordKind, where: string, params?: string[]): Promise<Conflict[]> {
   const holdings = await selectHoldings(sql, kind, where, params);
   return holdings.map(({ shown, rivals }) =>
     sidesOf([shown, ...(rivals?.others ?? [])]).map((side) => ({
       ...side,
-      fromHere: !rivals?.received.includes(revisionOf(side)),
+      origin: originOf(side, rivals?.received ?? []),
     })),
   );
 }
@@ -46,6 +46,28 @@ export async function settle(sql: Writer, conflict: Conflict, chosen: Side, now:
   await putHoldings(sql, chosen.kind, [{ shown: { ...chosen, lineage }, rivals: null, synced: false }]);
   await putRecords(sql, chosen.kind, [{ ...chosen.record, updatedAt: nextUpdatedAt(latest, now) }]);
   return true;
+}
+
+/** Undoes `settle`. The choice may have synced, so the copies that it dropped come back as ones that it is not based on. */
+export async function unsettle(sql: Writer, conflict: Conflict, chosen: Side): Promise<void> {
+  const living = 'id = ? AND child_id NOT IN (SELECT id FROM children WHERE deleted = 1)';
+  const [held] = await selectHoldings(sql, chosen.kind, living, [chosen.id]);
+  if (!held) throw new Error('The record has gone with its profile');
+  const { shown, rivals } = held;
+  const unchanged = sayTheSame(shown, chosen);
+  const standing = sidesOf(
+    [unchanged ? { ...shown, record: chosen.record } : shown, ...(rivals?.others ?? [])],
+    chosen.record,
+  );
+  const received = [...(rivals?.received ?? [])];
+  const dropped: Side[] = [];
+  for (const { origin, ...side } of conflict) {
+    const wasChosen = revisionOf(side) === revisionOf(chosen);
+    const lineage = wasChosen ? shown.lineage : newLineage();
+    if (!wasChosen) dropped.push({ ...side, lineage });
+    if (origin !== 'here') received.push(revisionOf({ lineage }));
+  }
+  await putHoldings(sql, chosen.kind, [inConflict([...standing, ...dropped], received)]);
 }
 
 /** A child that was deleted elsewhere, and how many of its records exist only here. */

@@ -9,7 +9,7 @@ import { columnsOf, upsertRows } from './records';
 export const inState = (state: Exclude<SyncState, 'synced'>) => `sync_state != 'synced' AND sync_state = '${state}'`;
 
 /** The children that were deleted elsewhere, and are kept here until the user has seen what would go with them. */
-export const HELD_CHILDREN = "SELECT id FROM children WHERE rival ->> '$.others[0].record.deleted'";
+export const HELD_CHILDREN = "SELECT id FROM children WHERE rival ->> '$.others[#-1].record.deleted'";
 
 /** A long diary never stands in front of an allergy card. */
 export const BY_URGENCY: RecordKind[] = ['children', 'cards', 'reports', 'events'];

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { set, useForm, useWatch, type FieldErrors, type Path } from 'react-hook-form';
 
-import { cardOf, formOf, formProblems, rebased, sameContent, type CardForm } from '../../domain/cards/form';
+import type { CardDraft } from '../../domain/cards/draft';
+import { cardOf, formProblems, sameContent, type CardForm } from '../../domain/cards/form';
 import type { Problem } from '../../domain/records/problems';
 import { t } from '../i18n/i18n';
 import { problemText } from '../i18n/problemText';
-import { readCard, type CardDraft, type CardSitting } from '../store/cards';
+import type { Saved } from '../services/saveEdit';
+import type { CardSitting } from '../store/cards';
 import { saveRecord } from '../store/records';
 import { useDraftKeeper } from './useDraftKeeper';
 import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
@@ -51,27 +53,22 @@ export function useCardForm(sitting: CardSitting) {
   }, [isSubmitted, trigger, values]);
 
   /** Stores the card. Gives the first field in error instead, if there is one. */
-  async function save(): Promise<Path<CardForm> | undefined> {
-    const stored = await readCard(identity.id);
-    const current = stored && formOf(stored);
-    if (current && !sameContent(current, start)) {
-      form.reset(rebased(form.getValues(), start, current));
-      setStart(current);
-    }
+  async function save(): Promise<Saved<'cards'> | Path<CardForm>> {
+    let saved: Saved<'cards'> | undefined;
     await form.handleSubmit(async (checked) => {
-      const card = cardOf(checked, identity);
-      // Saving no change would move the card's date, and mark it as changed since it was shared.
-      if (!sameContent(formOf(card), current)) await saveRecord('cards', card, draftKey);
+      saved = await saveRecord('cards', { from: cardOf(start, identity), to: cardOf(checked, identity) }, draftKey);
       dropDraft();
       release();
     })();
-    return formProblems(form.getValues(), identity)[0]?.path as Path<CardForm> | undefined;
+    return saved ?? (formProblems(form.getValues(), identity)[0]!.path as Path<CardForm>);
   }
 
   async function startOver(): Promise<boolean> {
     const sure = await confirmDiscard();
-    if (sure) form.reset(start);
-    return sure;
+    if (!sure) return false;
+    form.reset(sitting.fresh);
+    setStart(sitting.fresh);
+    return true;
   }
 
   return { form, values, save, startOver };

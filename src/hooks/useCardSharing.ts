@@ -4,11 +4,12 @@ import { useRef } from 'react';
 import { cureFor, marksOf, type Mark } from '../../domain/cards/marks';
 import type { AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
+import { same } from '../../domain/records/joinValues';
 import { markText } from '../i18n/cardText';
 import { t } from '../i18n/i18n';
 import { noteCardUse, readForSharing } from '../store/cards';
 import { ask } from '../store/dialog';
-import { saveRecord } from '../store/records';
+import { changeRecord } from '../store/records';
 import { useSettings } from '../store/store';
 import { useCurrentDay } from './useNow';
 
@@ -29,7 +30,8 @@ export function useCardSharing(shown: AllergyCard, child: Child) {
     return null;
   }
 
-  async function askAboutMarks(card: AllergyCard, marks: Mark[]): Promise<AllergyCard | null> {
+  /** Gives whether to go on. */
+  async function askAboutMarks(card: AllergyCard, marks: Mark[]): Promise<boolean> {
     const cures = marks.map((mark) => cureFor(card, mark));
     const answer = await ask<'update' | 'edit' | 'share'>({
       title: t('cards:beforeShare.staleTitle'),
@@ -42,21 +44,24 @@ export function useCardSharing(shown: AllergyCard, child: Child) {
         { label: t('cards:beforeShare.asItIs'), value: 'share' },
       ],
     });
-    if (answer === 'update') return (await saveRecord('cards', Object.assign({ ...card }, ...cures))).record;
+    if (answer === 'update') await changeRecord('cards', card, Object.assign({}, ...cures));
     if (answer === 'edit') navigation.navigate('CardEditor', { childId: card.childId, cardId: card.id });
-    return answer === 'share' ? card : null;
+    return answer === 'update' || answer === 'share';
+  }
+
+  /** A change can arrive while a question is open, so the card is read again after each answer. */
+  async function cardToShare(answered: Mark[] = []): Promise<AllergyCard | null> {
+    const { card, unsettled, ...present } = await readForSharing(shown);
+    if (!card) return null;
+    if (unsettled) return askToSettle();
+    const marks = marksOf(card, { ...present, child: present.child ?? child, today });
+    if (marks.every((mark) => answered.some((earlier) => same(earlier, mark)))) return card;
+    return (await askAboutMarks(card, marks)) ? cardToShare(marks) : null;
   }
 
   return {
     /** The card to share, or null for none. */
-    async beforeShare(): Promise<AllergyCard | null> {
-      const { card, unsettled, weight } = await readForSharing(shown);
-      if (!card) return null;
-      if (unsettled) return askToSettle();
-      const marks = marksOf(card, { child, weight, today });
-      leaving.current = marks.length > 0 ? await askAboutMarks(card, marks) : card;
-      return leaving.current;
-    },
+    beforeShare: async () => (leaving.current = await cardToShare()),
     onShared() {
       if (leaving.current) noteCardUse(leaving.current, leaving.current.updatedAt);
     },

@@ -7,7 +7,6 @@ import type { Measure } from '../../domain/records/fields';
 import type { TypedAmount } from '../../domain/units/amounts';
 import { entryProblemText, savedText } from '../i18n/entryText';
 import { toastSaved } from '../services/toast';
-import { saveEdit } from '../store/entries';
 import { moveEntrySheet, type EntryStart } from '../store/entrySheet';
 import { saveRecord } from '../store/records';
 import { useEntryDraft } from './useEntryDraft';
@@ -86,12 +85,10 @@ export function useEntryForm(start: EntryStart) {
     if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
     if (original && !edited) return finish();
     writing.current = true;
-    const write = original
-      ? saveEdit(original, checked.event, draft.keyToDrop)
-      : saveRecord('events', checked.event, draft.keyToDrop);
-    const { record, undo } = await write.finally(() => (writing.current = false));
+    const write = saveRecord('events', { from: values.from ?? null, to: checked.event }, draft.keyToDrop);
+    const saved = await write.finally(() => (writing.current = false));
     finish();
-    toastSaved(savedText(record, child.name, original !== undefined, at), undo);
+    toastSaved(savedText(saved.record, child.name, original !== undefined, at), saved);
   }
 
   /** Gives whether the form was closed. */
@@ -103,7 +100,7 @@ export function useEntryForm(start: EntryStart) {
 
   async function resume() {
     if (edited && !(await confirmDiscard())) return;
-    change(() => ({ typedFood: undefined, ...draft.offered }));
+    change(() => ({ typedFood: undefined, from: undefined, ...draft.offered }));
     draft.taken();
   }
 

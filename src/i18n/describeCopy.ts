@@ -60,10 +60,21 @@ function fieldsOf(record: AnyRecord, choice: UnitChoice): Fields {
   return 'name' in record ? childFields(record) : {};
 }
 
+const AS_STORED: UnitChoice = { units: 'metric', volumeUnit: 'ml' };
+
+const distinct = (values: string[]) => new Set(values).size;
+
 /** The fields in which copies of one record differ, each with its value in every copy. */
 export function differences(records: AnyRecord[], choice: UnitChoice): { label: string; values: string[] }[] {
-  const copies = records.map((record) => fieldsOf(record, choice));
-  return [...new Set(copies.flatMap(Object.keys))]
-    .map((label) => ({ label, values: copies.map((fields) => fields[label] ?? '') }))
-    .filter(({ values }) => new Set(values).size > 1);
+  const chosen = records.map((record) => fieldsOf(record, choice));
+  const stored = records.map((record) => fieldsOf(record, AS_STORED));
+  return [...new Set(chosen.flatMap(Object.keys))].flatMap((label) => {
+    const [values, exact] = [chosen, stored].map((copies) => copies.map((fields) => fields[label] ?? '')) as [
+      string[],
+      string[],
+    ];
+    if (distinct(exact) <= distinct(values)) return distinct(values) > 1 ? [{ label, values }] : [];
+    // The user's unit rounds the difference away.
+    return [{ label, values: values.map((value, at) => value && t('sync:exactly', { value, exact: exact[at]! })) }];
+  });
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import ExpiryWatcher from '../components/account/ExpiryWatcher';
 import EntrySheet from '../components/entry/EntrySheet';
+import { rootNavigation } from '../services/navigation';
 import { useSettings } from '../store/store';
 import { palette } from '../theme/tokens';
 import { linking } from './linking';
@@ -19,7 +20,12 @@ function RootNavigator() {
   const { t } = useTranslation();
   const { welcomed } = useSettings();
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common:appName') }}>
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common:appName') }}
+    >
       <EntrySheet>
         <Stack.Navigator initialRouteName={welcomed ? 'Tabs' : 'Welcome'} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

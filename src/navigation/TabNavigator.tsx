@@ -6,6 +6,7 @@ import { useSelectedChild } from '../store/children';
 import { openEntry } from '../store/entrySheet';
 import { widths } from '../theme/tokens';
 import { tabRoutes } from './routes/all';
+import { screenBoundary } from './screenBoundary';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -18,6 +19,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} rail={rail} onAdd={add} />}
+      screenLayout={screenBoundary}
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
     >
       {Object.entries(tabRoutes).map(([name, { component }]) => (

@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { t } from '../i18n/i18n';
 import { tick } from './device/haptics';
+import { rootNavigation } from './navigation';
 
 export interface ToastExtras {
   failed?: boolean;
@@ -21,13 +22,30 @@ export function toast(message: string, extras: ToastExtras = {}): void {
 
 export const hideToast = () => Toast.hide();
 
+/** How a change to the diary went. */
+export interface Outcome {
+  /** It met another change to the same thing, and the user must choose between them. */
+  clashed?: boolean;
+  /** Takes the change back, and leaves whatever else has changed since. */
+  undo?: () => Promise<Outcome>;
+}
+
+function toastClash(): void {
+  const run = () => {
+    hideToast();
+    rootNavigation.current?.navigate('Conflicts');
+  };
+  toast(t('sync:clashed'), { failed: true, action: { label: t('sync:review'), run } });
+}
+
 /** Confirms a change to the diary with a tick and a toast, which offers Undo when there is one. */
-export function toastSaved(message: string, undo?: () => Promise<unknown>): void {
+export function toastSaved(message: string, { clashed, undo }: Outcome = {}): void {
+  if (clashed) return toastClash();
   tick();
   const run = () => {
     hideToast();
     undo?.().then(
-      () => toast(t('common:undone')),
+      (undone) => (undone.clashed ? toastClash() : toast(t('common:undone'))),
       () => toast(t('common:undoFailed'), { failed: true }),
     );
   };

@@ -1,7 +1,9 @@
-import { formOf, rebased, type CardForm, type CardIdentity } from '../../domain/cards/form';
+import { resumed, type CardDraft } from '../../domain/cards/draft';
+import { formOf, type CardForm, type CardIdentity } from '../../domain/cards/form';
 import { CARD_LIMITS, type AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
 import { allCards, cardsOfChild, latestWeight, readCardUse, recordCardUse } from '../db/cards';
+import { listChildren } from '../db/children';
 import { findRecord } from '../db/records';
 import { findRival } from '../db/syncConflicts';
 import { cardTitle } from '../i18n/cardText';
@@ -10,7 +12,7 @@ import { currentDiary } from '../services/currentDiary';
 import { liveQuery, readDiary } from './diaryApi';
 import { loadDraft, type DraftKey } from './drafts';
 import { copyPhoto } from './photos';
-import { newId, saveRecord } from './records';
+import { addRecord, newId } from './records';
 
 export const useCard = liveQuery('card', ['cards'], (sql, id: string) => findRecord(sql, 'cards', id));
 
@@ -26,13 +28,14 @@ export const useKnownContacts = liveQuery('knownContacts', ['cards'], async (sql
 
 export const useLatestWeight = liveQuery('latestWeight', ['events'], latestWeight);
 
-export const readCard = (id: string) => readDiary((sql) => findRecord(sql, 'cards', id));
+const readCard = (id: string) => readDiary((sql) => findRecord(sql, 'cards', id));
 
 /** A card as it is at this moment, with what decides whether it may be shared. A screen's queries can be a step behind. */
 export const readForSharing = ({ id, childId }: AllergyCard) =>
   readDiary(async (sql) => ({
     card: await findRecord(sql, 'cards', id),
     unsettled: (await findRival(sql, 'cards', id)) !== null,
+    child: (await listChildren(sql)).find((child) => child.id === childId),
     weight: await latestWeight(sql, childId),
   }));
 
@@ -49,7 +52,7 @@ const copyOfPhoto = async (id: string | undefined) => (id && (await copyPhoto(id
 export async function duplicateCard(card: AllergyCard) {
   const marked = t('cards:copyTitle', { title: cardTitle(card) });
   const title = marked.length > CARD_LIMITS.title ? card.title : marked;
-  return saveRecord('cards', { ...card, id: newId(), title, photoId: await copyOfPhoto(card.photoId) });
+  return addRecord('cards', { ...card, id: newId(), title, photoId: await copyOfPhoto(card.photoId) });
 }
 
 async function newCardForm(child: Child): Promise<CardForm> {
@@ -62,15 +65,11 @@ async function newCardForm(child: Child): Promise<CardForm> {
   });
 }
 
-/** What the user has typed, and the form that they started from. */
-export interface CardDraft {
-  start: CardForm;
-  values: CardForm;
-}
-
 export interface CardSitting extends CardDraft {
   identity: CardIdentity;
   draftKey: DraftKey;
+  /** The form with no draft laid over it. */
+  fresh: CardForm;
 }
 
 /** What the editor opens on: the card or a new one, with any unsaved changes laid over it. Null if the card is gone. */
@@ -78,13 +77,10 @@ export async function openCard(childId: string, cardId: string | undefined): Pro
   const child = await readDiary((sql) => findRecord(sql, 'children', childId));
   const card = cardId ? await readCard(cardId) : undefined;
   if (!child || card === null || (card && card.childId !== child.id)) return null;
-  const start = card ? formOf(card) : await newCardForm(child);
+  const fresh = card ? formOf(card) : await newCardForm(child);
   const draftKey = { childId: child.id, slot: `card ${cardId ?? 'new'}` };
   const draft = (await loadDraft<CardDraft>(draftKey))?.values;
-  return {
-    identity: { id: cardId ?? newId(), childId: child.id, updatedAt: new Date().toISOString() },
-    draftKey,
-    start,
-    values: draft ? rebased(draft.values, draft.start, start) : start,
-  };
+  const identity = { id: cardId ?? newId(), childId: child.id, updatedAt: new Date().toISOString() };
+  const opening = draft ? resumed(draft, fresh, identity, card !== undefined) : { start: fresh, values: fresh };
+  return { identity, draftKey, fresh, ...opening };
 }

@@ -1,29 +1,38 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-
 import { RECORD_KINDS, type AnyRecord, type RecordKind, type RecordOf } from '../../domain/records/kinds';
 import type { Side } from '../../domain/sync/conflicts';
-import { countConflicts, findRival, listConflicts, listHeldChildren, settle, type Conflict } from '../db/syncConflicts';
+import {
+  countConflicts,
+  findRival,
+  listConflicts,
+  listHeldChildren,
+  settle,
+  unsettle,
+  type Conflict,
+} from '../db/syncConflicts';
 import { listRefused } from '../db/syncOutbox';
+import { countUnreadable } from '../db/syncUnreadable';
 import { currentDiary } from '../services/currentDiary';
+import type { Outcome } from '../services/toast';
 import { liveQuery } from './diaryApi';
-import { useSession } from './session';
 
 export type { Conflict, HeldChild } from '../db/syncConflicts';
 export type { Refused } from '../db/syncOutbox';
 
-const useTroubleQuery = liveQuery('syncTrouble', [...RECORD_KINDS], async (sql) => {
+const useTroubleQuery = liveQuery('syncTrouble', [...RECORD_KINDS, 'unreadable'], async (sql) => {
   const trouble = {
     conflicts: await countConflicts(sql),
     allergenConflicts: await countConflicts(sql, ['children', 'cards']),
     heldChildren: await listHeldChildren(sql),
     refused: (await listRefused(sql)).length,
+    newer: (await countUnreadable(sql)).newer,
   };
-  return trouble.conflicts + trouble.heldChildren.length + trouble.refused > 0 ? trouble : null;
+  return trouble.conflicts + trouble.heldChildren.length + trouble.refused + trouble.newer > 0 ? trouble : null;
 });
 
 /** What sync needs the user to look at, if anything. */
-export const useSyncTrouble = () =>
-  useTroubleQuery(useSession().status === 'signedOut' ? skipToken : undefined).currentData;
+export const useSyncTrouble = () => useTroubleQuery().currentData;
+
+export const useUnreadable = liveQuery('unreadable', ['unreadable'], countUnreadable);
 
 export const useToReview = liveQuery('syncToReview', [...RECORD_KINDS], async (sql) => ({
   conflicts: await listConflicts(sql),
@@ -38,6 +47,9 @@ const useRivalQuery = liveQuery<AnyRecord | null, [RecordKind, string]>('rival',
 export const useRival = <Kind extends RecordKind>(kind: Kind, id: string) =>
   (useRivalQuery([kind, id]).currentData ?? null) as RecordOf[Kind] | null;
 
-/** Gives false when the copies changed before the choice was stored. */
-export const keepCopy = (conflict: Conflict, chosen: Side) =>
-  currentDiary().write((sql) => settle(sql, conflict, chosen, Date.now()));
+/** Gives null when the copies changed before the choice was stored. */
+export async function keepCopy(conflict: Conflict, chosen: Side): Promise<Outcome | null> {
+  const diary = currentDiary();
+  if (!(await diary.write((sql) => settle(sql, conflict, chosen, Date.now())))) return null;
+  return { undo: () => diary.write((sql) => unsettle(sql, conflict, chosen)).then(() => ({})) };
+}

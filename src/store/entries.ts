@@ -1,14 +1,12 @@
 import { lastUpTo } from '../../domain/entries/times';
-import { changesBetween, isoOf, newValues, sameBottle } from '../../domain/entries/values';
+import { isoOf, newValues, sameBottle } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
-import type { DiaryEvent, EventOf } from '../../domain/records/event';
+import type { EventOf } from '../../domain/records/event';
 import { minuteOf } from '../../domain/time/picking';
 import { feedsBefore, previousGrowth, quickLogEntries, sleepsAround } from '../db/entries';
-import { findRecord } from '../db/records';
 import { currentRegion } from '../i18n/region';
-import { liveQuery, readDiary } from './diaryApi';
-import type { DraftKey } from './drafts';
-import { newId, saveRecord } from './records';
+import { liveQuery } from './diaryApi';
+import { addRecord, changeRecord, newId } from './records';
 
 export type { Feed, GrowthMeasure } from '../db/entries';
 
@@ -19,18 +17,12 @@ export const useFeedsBefore = liveQuery('feedsBefore', ['events'], feedsBefore);
 export const useSleepsAround = liveQuery('sleepsAround', ['events'], sleepsAround);
 export const usePreviousGrowth = liveQuery('previousGrowth', ['events'], previousGrowth);
 
-/** Saves only what differs from `original`, over the stored record, which a sync may have changed meanwhile. */
-export async function saveEdit(original: DiaryEvent, edited: DiaryEvent, draft?: DraftKey) {
-  const stored = await readDiary((sql) => findRecord(sql, 'events', original.id));
-  return saveRecord('events', { ...(stored ?? original), ...changesBetween(original, edited) } as DiaryEvent, draft);
-}
-
 type OneTap = Pick<EventOf<'diaper'>, 'type' | 'kind'> | Pick<EventOf<'bottle'>, 'type' | 'volumeMl' | 'isFormula'>;
 
 function logNow(child: Child, details: OneTap) {
   const now = Date.now();
   const { fields } = newValues({ type: details.type, child, now, zone: currentRegion().zone });
-  return saveRecord('events', { ...fields, ...details, id: newId(), updatedAt: isoOf(now), deleted: false });
+  return addRecord('events', { ...fields, ...details, id: newId(), updatedAt: isoOf(now), deleted: false });
 }
 
 export const repeatBottle = (child: Child, last: EventOf<'bottle'>) =>
@@ -40,4 +32,4 @@ export const logWetDiaper = (child: Child) => logNow(child, { type: 'diaper', ki
 
 /** A sleep may have been given a start a few minutes ahead; ending it before then gives it no length. */
 export const endSleep = (sleep: EventOf<'sleep'>) =>
-  saveEdit(sleep, { ...sleep, endAt: isoOf(Math.max(minuteOf(Date.now()), Date.parse(sleep.startAt))) });
+  changeRecord('events', sleep, { endAt: isoOf(Math.max(minuteOf(Date.now()), Date.parse(sleep.startAt))) });

@@ -75,15 +75,13 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
     type === 'bottle' ? latestEvents(sql, { childId, type, untilMs }) : [],
     type === 'meal' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_MEALS }) : [],
   ]);
-  // Resuming changes to an older version of the event would quietly undo the newer one.
-  const outdated = original && draft?.values.fields.updatedAt !== original.updatedAt;
   return {
     id: original?.id ?? newId(),
     child,
     initial: original ? valuesOf(original) : newValues({ type, child, now, zone: currentRegion().zone, lastBottle }),
     original,
     draftKey,
-    draft: outdated ? undefined : draft?.values,
+    draft: draft?.values,
     recentMeals: meals.map((meal) => meal.foods),
   } satisfies EntryStart;
 }

@@ -1,38 +1,37 @@
-import { recordSchemas, type RecordKind, type RecordOf } from '../../domain/records/kinds';
-import { dropDraft, type DraftKey } from '../db/drafts';
-import { ChildGoneError, saveChange } from '../db/records';
+import type { Edit } from '../../domain/records/edit';
+import type { RecordKind, RecordOf } from '../../domain/records/kinds';
+import { ChildGoneError } from '../db/changes';
+import type { DraftKey } from '../db/drafts';
 import { t } from '../i18n/i18n';
 import { currentDiary } from '../services/currentDiary';
+import { saveEdit } from '../services/saveEdit';
 import { queriesRefreshed } from './store';
 
 export { randomUUID as newId } from 'expo-crypto';
 
-export interface Saved<Kind extends RecordKind> {
-  record: RecordOf[Kind];
-  /** Puts back what was there before, or deletes a record that was new. */
-  undo: () => Promise<unknown>;
-}
-
-/** Checks and stores the user's change, and drops the form's draft in the same transaction. */
-export async function saveRecord<Kind extends RecordKind>(
-  kind: Kind,
-  record: RecordOf[Kind],
-  draft?: DraftKey,
-): Promise<Saved<Kind>> {
-  const diary = currentDiary();
-  const checked = recordSchemas[kind].parse(record);
-  const { saved, before } = await diary.write(async (sql) => {
-    if (draft) await dropDraft(sql, draft);
-    return saveChange(sql, kind, checked, Date.now());
-  });
+/** Stores the user's edit in the diary on screen, and ends when the screens show it. */
+export async function saveRecord<Kind extends RecordKind>(kind: Kind, edit: Edit<RecordOf[Kind]>, draft?: DraftKey) {
+  const saved = await saveEdit({ diary: currentDiary(), now: Date.now }, kind, edit, draft);
   // The next screen must not open on what was there before, such as a sibling in place of a new child.
   await queriesRefreshed();
-  const undone = before ?? { ...saved, deleted: true };
-  return { record: saved, undo: () => diary.write((sql) => saveChange(sql, kind, undone, Date.now())) };
+  return saved;
 }
 
-export const deleteRecord = <Kind extends Exclude<RecordKind, 'children'>>(kind: Kind, record: RecordOf[Kind]) =>
-  saveRecord(kind, { ...record, deleted: true });
+export const addRecord = <Kind extends RecordKind>(kind: Kind, record: RecordOf[Kind]) =>
+  saveRecord(kind, { from: null, to: record });
+
+/** Changes these fields of the copy that the user was looking at. */
+export const changeRecord = <Kind extends RecordKind>(
+  kind: Kind,
+  from: RecordOf[Kind],
+  fields: Partial<RecordOf[Kind]>,
+) => saveRecord(kind, { from, to: { ...from, ...fields } });
+
+export const deleteRecord = <Kind extends Exclude<RecordKind, 'children'>>(
+  kind: Kind,
+  from: RecordOf[Kind],
+  draft?: DraftKey,
+) => saveRecord(kind, { from, to: { ...from, deleted: true } }, draft);
 
 export const saveFailureText = (error: unknown) =>
   t(error instanceof ChildGoneError ? 'common:childGone' : 'common:saveFailed');

@@ -11,7 +11,7 @@ import { makePdf } from '../services/documents/pdf';
 import { mailReport, type OutgoingMail } from '../services/reports/mailReport';
 import { reportDocument } from '../services/reports/reportDocument';
 import { liveQuery, readDiary } from './diaryApi';
-import { saveRecord } from './records';
+import { addRecord, deleteRecord } from './records';
 import { syncNow } from './sync';
 
 export type { TrackedReport } from '../db/reports';
@@ -32,10 +32,10 @@ async function figuresOf(report: Report) {
 
 export async function addReport(report: Report): Promise<void> {
   await figuresOf(report);
-  await saveRecord('reports', report);
+  await addRecord('reports', report);
 }
 
-export const removeReport = (report: Report) => saveRecord('reports', { ...report, deleted: true }, attemptKey(report));
+export const removeReport = (report: Report) => deleteRecord('reports', report, attemptKey(report));
 
 export interface ReportPdf extends OutgoingFile {
   entryCount: number;

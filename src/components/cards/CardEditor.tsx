@@ -8,6 +8,7 @@ import { CARD_LIMITS } from '../../../domain/records/card';
 import type { Child } from '../../../domain/records/child';
 import { useAction } from '../../hooks/useAction';
 import { useCardForm } from '../../hooks/useCardForm';
+import type { Saved } from '../../services/saveEdit';
 import type { CardSitting } from '../../store/cards';
 import type { AllergenPickerHandle } from '../allergens/AllergenPicker';
 import CardPreview from '../cardSheets/CardPreview';
@@ -27,7 +28,7 @@ interface CardEditorProps {
   title: string;
   child: Child;
   sitting: CardSitting;
-  onSaved: () => void;
+  onSaved: (saved: Saved<'cards'>) => void;
 }
 
 export default function CardEditor({ title, child, sitting, onSaved }: CardEditorProps) {
@@ -46,10 +47,10 @@ export default function CardEditor({ title, child, sitting, onSaved }: CardEdito
 
   const saving = useAction(async () => {
     if (!(await picker.current?.commit())) return;
-    const wrong = await save();
-    if (!wrong) onSaved();
-    else if (wrong === 'allergens') picker.current?.focus();
-    else form.setFocus(wrong);
+    const outcome = await save();
+    if (typeof outcome !== 'string') onSaved(outcome);
+    else if (outcome === 'allergens') picker.current?.focus();
+    else form.setFocus(outcome);
   });
 
   return (

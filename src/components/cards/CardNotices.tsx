@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import type { CardStanding } from '../../hooks/useCardStanding';
 import { cureText, markText } from '../../i18n/cardText';
 import { toastSaved } from '../../services/toast';
-import { saveRecord } from '../../store/records';
+import { changeRecord } from '../../store/records';
 import { useSettings } from '../../store/store';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
@@ -24,7 +24,7 @@ export default function CardNotices({ card, standing }: CardNoticesProps) {
   const navigation = useNavigation();
   const { units } = useSettings();
   const curing = useAction(async (cure: Partial<AllergyCard>) => {
-    toastSaved(t('cards:updated'), (await saveRecord('cards', { ...card, ...cure })).undo);
+    toastSaved(t('cards:updated'), await changeRecord('cards', card, cure));
   });
   const edit = () => navigation.navigate('CardEditor', { childId: card.childId, cardId: card.id });
 

@@ -39,7 +39,7 @@ export default function CardSharing({ card, child }: CardSharingProps) {
     navigation.dispatch(StackActions.replace('Card', { cardId: record.id }));
   });
   const deleting = useAction(async () => {
-    toastSaved(t('cards:deleted'), (await deleteRecord('cards', card)).undo);
+    toastSaved(t('cards:deleted'), await deleteRecord('cards', card));
     navigation.dispatch(StackActions.popTo('Cards'));
   });
 

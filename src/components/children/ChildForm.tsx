@@ -16,6 +16,7 @@ import { saveRecord } from '../../store/records';
 import AllergenPicker, { type AllergenPickerHandle } from '../allergens/AllergenPicker';
 import ProductPicker from '../content/ProductPicker';
 import PhotoField from '../photos/PhotoField';
+import UnsettledNotice from '../sync/UnsettledNotice';
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import ChipGroup from '../ui/ChipGroup';
@@ -36,14 +37,15 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
   const today = useCurrentDay();
   const scroller = useRef<ScrollView>(null);
   const picker = useRef<AllergenPickerHandle>(null);
-  // Only what was touched, so that a change that syncs in meanwhile is not written over.
-  const [changes, setChanges] = useState<Partial<Child>>({});
+  // An untouched form follows the diary. From the first touch it holds still, and Save joins it with what came since.
+  const [edit, setEdit] = useState<{ from: Child; to: Child }>();
   const [typedAllergen, setTypedAllergen] = useState('');
   const [tried, setTried] = useState(false);
-  const release = useLeaveGuard(Object.keys(changes).length > 0 || typedAllergen !== '');
+  const release = useLeaveGuard(edit !== undefined || typedAllergen !== '');
 
-  const values = { ...stored, ...changes };
-  const change = (more: Partial<Child>) => setChanges((earlier) => ({ ...earlier, ...more }));
+  const { from, to: values } = edit ?? { from: stored, to: stored };
+  const change = (more: Partial<Child>) =>
+    setEdit((earlier = { from, to: values }) => ({ ...earlier, to: { ...earlier.to, ...more } }));
   const problems = tried ? checkChild(values, today).problems : [];
   function errorAt(field: keyof Child) {
     const problem = problems.find(({ path }) => path.split('.')[0] === field);
@@ -59,8 +61,8 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
     setTried(true);
     if (!child)
       return found[0]?.path === 'formulaName' ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0 });
-    const { undo } = await saveRecord('children', child);
-    toastSaved(t('children:saved', { name: child.name }), isNew ? undefined : undo);
+    const saved = await saveRecord('children', { from: isNew ? null : from, to: child });
+    toastSaved(t('children:saved', { name: saved.record.name }), isNew ? undefined : saved);
     release();
     if (!isNew) return navigation.goBack();
     selectChild(child.id);
@@ -94,6 +96,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
         </>
       }
     >
+      <UnsettledNotice kind="children" id={stored.id} />
       <Panel>
         <TextField
           label={t('children:name')}

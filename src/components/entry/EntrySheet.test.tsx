@@ -21,7 +21,7 @@ import { renderApp } from '../../../test/renderApp';
 import { androidDialog } from '../../../test/standIns/androidPickers';
 import { phoneRegion } from '../../../test/standIns/expoLocalization';
 import { sqliteHooks } from '../../../test/standIns/expoSqlite';
-import { deleteRecord, saveRecord } from '../../store/records';
+import { changeRecord, deleteRecord } from '../../store/records';
 import { moveEntrySheet } from '../../store/entrySheet';
 import { changeSettings } from '../../store/store';
 
@@ -457,7 +457,7 @@ describe('saving', () => {
     const meal = anEvent(ada, 'meal', { startAt: on6th('12:20'), photoIds: [randomUUID()] });
     await start(on6th('12:00'), [meal]);
     await edit(meal);
-    await act(() => saveRecord('events', { ...meal, foods: ['Rice', 'Peas'] }));
+    await act(() => changeRecord('events', meal, { foods: ['Rice', 'Peas'] }));
     type('Note', 'From the phone with the slow clock');
     await save();
     expect(await newest()).toMatchObject({

@@ -29,10 +29,10 @@ export default function QuickLog({ child }: QuickLogProps) {
   const { name } = child;
 
   const onRepeatBottle = useOneTap(async () => {
-    if (bottle) toastSaved(t('forms:saved.repeatedBottle', { amount, name }), (await repeatBottle(child, bottle)).undo);
+    if (bottle) toastSaved(t('forms:saved.repeatedBottle', { amount, name }), await repeatBottle(child, bottle));
   });
   const onWetDiaper = useOneTap(async () =>
-    toastSaved(t('forms:saved.wetDiaper', { name }), (await logWetDiaper(child)).undo),
+    toastSaved(t('forms:saved.wetDiaper', { name }), await logWetDiaper(child)),
   );
 
   function sinceLast(type: EventType): string {

@@ -27,10 +27,10 @@ export default function RunningSleep({ sleep, childName, now }: RunningSleepProp
 
   const end = useOneTap(async () => {
     if (isOverdue(span, Date.now())) return openEntry({ childId: sleep.childId, event: sleep });
-    const { record, undo } = await endSleep(sleep);
-    const saved = spanOf(record);
-    const length = durationText((saved.end ?? saved.start) - saved.start);
-    toastSaved(t('forms:saved.ended', { length, name: childName }), undo);
+    const saved = await endSleep(sleep);
+    const ended = spanOf(saved.record);
+    const length = durationText((ended.end ?? ended.start) - ended.start);
+    toastSaved(t('forms:saved.ended', { length, name: childName }), saved);
   });
 
   return (

@@ -7,10 +7,12 @@ import type { Day } from '../../../domain/time/calendar';
 import { describeEvent, eventTimeText } from '../../i18n/describeEvent';
 import { useSettings } from '../../store/store';
 import { EVENT_ICONS } from '../../theme/eventLooks';
+import ErrorBoundary from '../shell/ErrorBoundary';
 import Icon from '../ui/Icon';
 import IconDisc from '../ui/IconDisc';
 import Tap from '../ui/Tap';
 import Txt from '../ui/Txt';
+import BrokenEntry from './BrokenEntry';
 
 interface EventRowProps {
   event: DiaryEvent;
@@ -59,4 +61,13 @@ function EventRow({ event, day, childName, onOpen }: EventRowProps) {
   );
 }
 
-export default memo(EventRow);
+function ContainedRow(props: EventRowProps) {
+  // A later copy of the entry may be one that can be drawn.
+  return (
+    <ErrorBoundary key={props.event.updatedAt} instead={() => <BrokenEntry event={props.event} />}>
+      <EventRow {...props} />
+    </ErrorBoundary>
+  );
+}
+
+export default memo(ContainedRow);

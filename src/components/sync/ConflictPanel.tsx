@@ -18,21 +18,31 @@ import ConflictSide from './ConflictSide';
 
 interface ConflictPanelProps {
   conflict: Conflict;
+  /** No choice is taken for now. */
+  paused: boolean;
 }
 
+const ORIGINS = ['here', 'both', 'elsewhere'];
+
 /** One record's copies side by side, with only what differs between them. */
-export default function ConflictPanel({ conflict }: ConflictPanelProps) {
+export default function ConflictPanel({ conflict, paused }: ConflictPanelProps) {
   const { t } = useTranslation();
   const settings = useSettings();
   const shown = conflict[0]!;
   const child = useChild(shown.childId);
   const title = recordTitle(shown.record, settings);
-  const sides = [...conflict].sort((a, b) => Number(b.fromHere) - Number(a.fromHere));
+  const sides = [...conflict].sort((a, b) => ORIGINS.indexOf(a.origin) - ORIGINS.indexOf(b.origin));
   const rows = differences(
     sides.map(({ record }) => record),
     settings,
   );
   const photosDiffer = new Set(sides.map(({ record }) => photoIdsOf(record).join())).size > 1;
+
+  function originText(side: Conflict[number]): string {
+    const origin = t(`sync:screen.origin.${side.origin}`);
+    const alike = sides.filter((each) => each.origin === side.origin);
+    return alike.length > 1 ? t('sync:screen.numbered', { origin, number: alike.indexOf(side) + 1 }) : origin;
+  }
 
   const mayLeaveOut = (names: string[]) =>
     names.length === 0 ||
@@ -44,7 +54,8 @@ export default function ConflictPanel({ conflict }: ConflictPanelProps) {
 
   const keep = useAction(async (side: Side) => {
     if (!(await mayLeaveOut(allergensLeftOut(side, conflict)))) return;
-    if (await keepCopy(conflict, side)) toastSaved(t('sync:screen.settled'));
+    const outcome = await keepCopy(conflict, side);
+    if (outcome) toastSaved(t('sync:screen.settled'), outcome);
     else toast(t('sync:screen.overtaken'), { failed: true });
   });
 
@@ -63,6 +74,8 @@ export default function ConflictPanel({ conflict }: ConflictPanelProps) {
             key={revisionOf(side)}
             side={side}
             what={title}
+            origin={originText(side)}
+            paused={paused}
             fields={rows.map(({ label, values }) => ({ label, value: values[index] }))}
             photoIds={photosDiffer ? photoIdsOf(side.record) : []}
             onKeep={() => keep.run(side)}

@@ -11,15 +11,17 @@ interface ConflictSideProps {
   side: Conflict[number];
   /** Which record it is a copy of, for the button's name. */
   what: string;
+  /** Where it was made, in words that no other side has. */
+  origin: string;
   fields: { label: string; value?: string }[];
   photoIds: string[];
+  paused: boolean;
   onKeep: () => void;
 }
 
-export default function ConflictSide({ side, what, fields, photoIds, onKeep }: ConflictSideProps) {
+export default function ConflictSide({ side, what, origin, fields, photoIds, paused, onKeep }: ConflictSideProps) {
   const { t } = useTranslation();
   const { deleted, updatedAt } = side.record;
-  const origin = t(side.fromHere ? 'sync:screen.here' : 'sync:screen.elsewhere');
   const action = t(deleted ? 'sync:screen.keepDeleted' : 'sync:screen.keep');
   return (
     <View className="grow basis-28 gap-3 rounded-entry bg-sheet p-3">
@@ -56,6 +58,7 @@ export default function ConflictSide({ side, what, fields, photoIds, onKeep }: C
         kind={deleted ? 'danger' : 'plain'}
         label={action}
         aria-label={t('sync:screen.choice', { action, what, origin })}
+        disabled={paused}
         onPress={onKeep}
       />
     </View>

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { isMismatch } from '../../services/sync/failure';
 import { useSyncTrouble } from '../../store/conflicts';
+import { useSyncStatus } from '../../store/sync';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 import HeldChildNotice from './HeldChildNotice';
 
-/** Says what sync needs the user to decide. Draws nothing otherwise: being offline is no news. */
-export default function SyncNotice() {
+function ToDecide() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const trouble = useSyncTrouble();
   if (!trouble) return null;
 
-  const { heldChildren, conflicts, allergenConflicts, refused } = trouble;
+  const { heldChildren, conflicts, allergenConflicts, refused, newer } = trouble;
   const message = [
     conflicts > 0 && t('sync:conflicts', { count: conflicts }),
     allergenConflicts > 0 && t('sync:bothAllergens'),
@@ -27,11 +28,24 @@ export default function SyncNotice() {
       {heldChildren.map((held) => (
         <HeldChildNotice key={held.child.id} held={held} />
       ))}
+      {newer > 0 && <Notice tone="caution" icon="update" message={t('sync:newer', { count: newer })} />}
       {message ? (
         <Notice tone="caution" icon="sync-alert" message={message}>
           <Button label={t('sync:review')} onPress={() => navigate('Conflicts')} />
         </Notice>
       ) : null}
+    </>
+  );
+}
+
+/** Says what sync needs the user to do. Draws nothing otherwise: being offline is no news. */
+export default function SyncNotice() {
+  const { t } = useTranslation();
+  const { failure } = useSyncStatus();
+  return (
+    <>
+      {isMismatch(failure) && <Notice tone="caution" icon="update" message={t(`sync:failure.${failure}`)} />}
+      <ToDecide />
     </>
   );
 }

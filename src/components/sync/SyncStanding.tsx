@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { agoText } from '../../i18n/dates';
-import { useSyncTrouble } from '../../store/conflicts';
+import { isMismatch } from '../../services/sync/failure';
+import { useSyncTrouble, useUnreadable } from '../../store/conflicts';
 import { syncEverything, useSyncBacklog, useSyncStatus } from '../../store/sync';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
@@ -28,6 +29,7 @@ export default function SyncStanding() {
   const { running, failure } = useSyncStatus();
   const { data: backlog } = useSyncBacklog();
   const trouble = useSyncTrouble();
+  const damaged = useUnreadable().data?.damaged;
   const sync = useAction(syncEverything);
 
   const waiting = BACKLOGS.flatMap((name) => (backlog?.[name] ? t(`sync:${name}`, { count: backlog[name] }) : []));
@@ -56,7 +58,8 @@ export default function SyncStanding() {
           ))}
         </View>
       </View>
-      {failure && <Txt tone="caution">{t(`sync:failure.${failure}`)}</Txt>}
+      {failure && !isMismatch(failure) && <Txt tone="caution">{t(`sync:failure.${failure}`)}</Txt>}
+      {damaged ? <Txt tone="caution">{t('sync:damaged', { count: damaged })}</Txt> : null}
       <ErrorText message={sync.error} />
       <Button label={t('sync:now')} icon="sync" busy={sync.busy} onPress={() => sync.run()} />
     </>

@@ -75,7 +75,7 @@ export default {
     noFormula: 'The profile no longer has a formula.',
     review: 'This card was due for review on {{date}}.',
     changed: 'Changed since it was last shared',
-    unsettled: 'This card was changed on two devices and is not settled. It shows the allergens of both copies.',
+    unsettled: 'This card has changes that clash and is not settled. It shows the allergens of both copies.',
   },
   cures: {
     missing_one: 'Add {{name}}',
@@ -90,7 +90,7 @@ export default {
     update: 'Update and share',
     asItIs: 'Share as it is',
     unsettledTitle: 'Settle this card first',
-    unsettledMessage: 'It was changed on two devices. Choose the copy to keep, then share it.',
+    unsettledMessage: 'It has changes that clash. Choose the copy to keep, then share it.',
   },
   show: {
     allergicTo: 'is allergic to',

@@ -60,6 +60,12 @@ export default {
     note: 'Note',
   },
   entry: 'Entry',
+  broken: {
+    message: 'This entry cannot be shown.',
+    deleteTitle: 'Delete this entry?',
+    deleteMessage: 'To keep what it holds, export the diary in Settings first.',
+    deleted: 'Entry deleted',
+  },
   gone: 'This entry is no longer in the diary.',
   deleted: '{{type}} deleted for {{name}}',
 } as const;

@@ -25,8 +25,20 @@ export default {
   failedPhotos_one: '{{count}} photo could not be uploaded, and will be tried again',
   failedPhotos_other: '{{count}} photos could not be uploaded, and will be tried again',
   review: 'Review',
-  conflicts_one: '{{count}} item was changed on two devices. Choose the copy to keep.',
-  conflicts_other: '{{count}} items were changed on two devices. Choose the copies to keep.',
+  conflicts_one: '{{count}} item has changes that clash. Choose the copy to keep.',
+  conflicts_other: '{{count}} items have changes that clash. Choose the copies to keep.',
+  clashed: 'This clashes with a change that was made meanwhile. Both are kept until you choose.',
+  unsettled: {
+    events: 'This entry is unsettled: it has changes that clash. Choose the copy to keep.',
+    children:
+      'This profile is unsettled: it has changes that clash. Until you choose, it shows the allergens of both copies.',
+  },
+  newer_one:
+    '{{count}} item on the server is of a sort that this app does not know, so it does not sync here. Update the app to get it.',
+  newer_other:
+    '{{count}} items on the server are of a sort that this app does not know, so they do not sync here. Update the app to get them.',
+  damaged_one: '{{count}} item on the server has a value that cannot be right, so it does not sync here.',
+  damaged_other: '{{count}} items on the server have values that cannot be right, so they do not sync here.',
   bothAllergens: 'Until then, profiles and cards show the allergens of both copies.',
   refused_one: 'The server did not accept {{count}} item. It is safe on this device.',
   refused_other: 'The server did not accept some items. They are safe on this device.',
@@ -44,13 +56,13 @@ export default {
   },
   screen: {
     title: 'Sync conflicts',
-    intro: 'These were changed on two devices. Keep one copy of each; the other is discarded.',
+    intro: 'These have changes that clash. Keep one copy of each; it then replaces the other on every device.',
     none: 'Nothing to settle',
     noneMessage: 'When something is changed on two devices at once, both copies appear here.',
     more_one: '{{count}} more will appear as you settle these.',
     more_other: '{{count}} more will appear as you settle these.',
-    here: 'This device',
-    elsewhere: 'Another device',
+    origin: { here: 'This device', elsewhere: 'Another device', both: 'Another device, with changes from here' },
+    numbered: '{{origin}}, copy {{number}}',
     changed: 'Changed {{moment}}',
     deleted: 'Deleted',
     keep: 'Keep this',
@@ -67,6 +79,7 @@ export default {
   },
   profile: 'Profile',
   report: 'Report',
+  exactly: '{{value}} ({{exact}})',
   moment: '{{day}}, {{time}}',
   field: {
     allergens: 'Allergens',

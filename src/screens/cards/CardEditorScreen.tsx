@@ -23,8 +23,9 @@ export default function CardEditorScreen({ route }: ScreenProps<'CardEditor'>) {
       title={t(cardId ? 'cards:editCard' : 'cards:newCard')}
       child={child}
       sitting={sitting}
-      onSaved={() => {
-        toastSaved(t('cards:saved'));
+      onSaved={({ record, clashed }) => {
+        // An untouched form does not bring back a card that was deleted meanwhile.
+        if (!record.deleted) toastSaved(t('cards:saved'), { clashed });
         navigation.dispatch(StackActions.popTo('Card', { cardId: sitting.identity.id }));
       }}
     />

@@ -5,7 +5,7 @@ import { aCard, aChild, anEvent } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { allCards, readCardUse, recordCardUse } from '../../db/cards';
 import { findDraft } from '../../db/drafts';
-import { saveRecord } from '../../store/records';
+import { changeRecord } from '../../store/records';
 
 async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
@@ -112,7 +112,7 @@ test('saving keeps an allergen that arrived while the editor was open', async ()
   const card = aCard(child);
   const diary = await renderApp(`cards/edit/${child.id}/${card.id}`, { children: [child], cards: [card] });
   await type('Title', 'School');
-  await act(() => saveRecord('cards', { ...card, allergens: ['Peanut', 'Sesame'] }));
+  await act(() => changeRecord('cards', card, { allergens: ['Peanut', 'Sesame'] }));
   await save();
   expect(await stored(diary)).toMatchObject([{ title: 'School', allergens: ['Peanut', 'Sesame'] }]);
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { DiaryEvent } from '../../../domain/records/event';
 import PhotoGallery from '../../components/photos/PhotoGallery';
+import UnsettledNotice from '../../components/sync/UnsettledNotice';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import ErrorText from '../../components/ui/ErrorText';
@@ -33,8 +34,8 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
   const title = t(event ? `events:type.${event.type}` : 'events:entry');
 
   const remove = useAction(async (doomed: DiaryEvent) => {
-    const { undo } = await deleteRecord('events', doomed);
-    toastSaved(t('events:deleted', { type: title, name: child?.name ?? '' }), undo);
+    const deleted = await deleteRecord('events', doomed);
+    toastSaved(t('events:deleted', { type: title, name: child?.name ?? '' }), deleted);
     navigation.goBack();
   });
 
@@ -72,6 +73,7 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
         {(found) =>
           found ? (
             <>
+              <UnsettledNotice kind="events" id={found.id} />
               <Panel>
                 {eventFields(found, settings).map(({ label, value }) => (
                   <View key={label} className="gap-1">

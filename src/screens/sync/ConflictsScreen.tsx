@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinLineages } from '../../../domain/sync/copies';
 import ConflictPanel from '../../components/sync/ConflictPanel';
 import RefusedRow from '../../components/sync/RefusedRow';
+import Contained from '../../components/ui/Contained';
 import EmptyState from '../../components/ui/EmptyState';
 import Loaded from '../../components/ui/Loaded';
 import Panel from '../../components/ui/Panel';
 import Screen from '../../components/ui/Screen';
 import Section from '../../components/ui/Section';
 import Txt from '../../components/ui/Txt';
+import { useJustChanged } from '../../hooks/useJustChanged';
 import { useToReview } from '../../store/conflicts';
 
 const MOST_SHOWN = 20;
@@ -15,6 +18,8 @@ const MOST_SHOWN = 20;
 export default function ConflictsScreen() {
   const { t } = useTranslation();
   const toReview = useToReview();
+  // When a conflict is settled, or one arrives, another's buttons come to stand under the finger.
+  const paused = useJustChanged(toReview.currentData?.conflicts.map(joinLineages).join());
   return (
     <Screen title={t('sync:screen.title')} width="form">
       <Loaded query={toReview}>
@@ -25,7 +30,9 @@ export default function ConflictsScreen() {
             )}
             {conflicts.length > 0 && <Txt tone="muted">{t('sync:screen.intro')}</Txt>}
             {conflicts.slice(0, MOST_SHOWN).map((conflict) => (
-              <ConflictPanel key={conflict[0]?.id} conflict={conflict} />
+              <Contained key={conflict[0]?.id}>
+                <ConflictPanel conflict={conflict} paused={paused} />
+              </Contained>
             ))}
             {conflicts.length > MOST_SHOWN && (
               <Txt tone="muted">{t('sync:screen.more', { count: conflicts.length - MOST_SHOWN })}</Txt>

@@ -1,11 +1,18 @@
 import fc from 'fast-check';
 
+import { resumed } from '../../../domain/cards/draft';
+import { cardOf, formOf } from '../../../domain/cards/form';
+import { checkEntry } from '../../../domain/entries/check';
+import { valuesOf } from '../../../domain/entries/values';
 import { PURGE_AFTER_MS } from '../../../domain/sync/copies';
 import { HOUR } from '../../../domain/time/calendar';
 import { purge } from '../../../server/sync/erase';
 import { backUpAccount, newDevice, syncInTurn } from '../../../test/devices';
+import { MARKED, newLedger } from '../../../test/ledger';
 import { aCard, aChild, anEvent } from '../../../test/records';
 import { startStandIn } from '../../../test/standIns/server';
+import { ChildGoneError } from '../../db/changes';
+import { findDraft, putDraft } from '../../db/drafts';
 import { selectRecords } from '../../db/records';
 import { listHeldChildren } from '../../db/syncConflicts';
 import { ApiError } from '../api/client';
@@ -14,59 +21,105 @@ let server;
 beforeAll(async () => (server = await startStandIn()));
 afterAll(() => server.close());
 
-// Every change writes a mark of its own into the record. What became of each mark is followed here, apart from sync.
-const MARKED_FIELD = { children: 'name', events: 'note', cards: 'title' };
-const markOf = (kind, record) => record[MARKED_FIELD[kind]];
 /** Ids are random, so the order of making is what a seed can repeat. */
 const listed = (device, kind) => device.diary.read((sql) => selectRecords(sql, kind, 'ORDER BY rowid'));
 const pick = (list, n) => list[n % list.length];
+const take = (list, n) => list.splice(n % list.length, 1)[0];
 
 async function newFamily(skews) {
   const { token, account } = await server.signIn();
   const devices = await Promise.all(skews.map((hours) => newDevice(server, token, { skewMs: hours * HOUR })));
-  const family = {
-    account,
-    devices,
-    /** By mark: the change, and the mark that it was written over. */
-    changes: new Map(),
-    /** Marks that a user saw and replaced, or discarded in a conflict. */
-    superseded: new Set(),
-    /** Marks that a user chose in a conflict. */
-    chosen: new Set(),
-    deletedChildren: new Set(),
-    backups: [],
-  };
-  for (const child of [aChild(), aChild()]) {
-    await write(family, devices[0], 'children', child, true);
-    await write(family, devices[0], 'events', anEvent(child, 'mood'), true);
-    await write(family, devices[0], 'cards', aCard(child), true);
+  // What each user has begun and can finish later: Save in an open form or a resumed draft, and a toast's Undo.
+  for (const device of devices) Object.assign(device, { forms: [], undos: [] });
+  const family = { account, devices, ledger: newLedger(), marks: 0, deletedChildren: new Set(), backups: [] };
+  for (const child of [aChild({ allergens: ['Milk'] }), aChild()]) {
+    await save(family, devices[0], 'children', null, child);
+    await save(family, devices[0], 'events', null, anEvent(child, 'meal', { startAt: '2026-01-01T00:00:00Z' }));
+    await save(family, devices[0], 'cards', null, aCard(child));
   }
+  devices[0].undos = [];
   await syncInTurn(...devices);
   return family;
 }
 
-async function write(family, device, kind, record, isNew, deleted = false) {
-  const mark = `mark ${family.changes.size}`;
-  const over = isNew ? null : markOf(kind, record);
-  family.superseded.add(over);
-  family.changes.set(mark, { kind, id: record.id, childId: record.childId ?? record.id, over, deleted });
-  await device.save(kind, { ...record, [MARKED_FIELD[kind]]: mark, deleted });
+const unlessChildGone = (error) => expect(error).toBeInstanceOf(ChildGoneError);
+
+/** `seen` is the edit as its user made it, where the app has since laid it over a later copy. */
+async function save({ ledger }, device, kind, from, to, { draftKey, seen = [from, to] } = {}) {
+  const before = await device.find(kind, to.id);
+  const wasSettled = (await device.row(kind, to.id))?.rival === null;
+  const saved = await device.saveEdit(kind, from, to, draftKey).catch(unlessChildGone);
+  if (!saved) return;
+  const noteUndone = ledger.edited(kind, ...seen);
+  if (saved.clashed) return;
+  if (before && wasSettled && saved.record.updatedAt !== before.updatedAt) ledger.builtOn(kind, before, saved.record);
+  device.undos.push(() => saved.undo().then(noteUndone, unlessChildGone));
 }
 
-async function choose(family, device, conflict, side) {
-  for (const each of conflict) if (each !== side) family.superseded.add(markOf(each.kind, each.record));
-  // Turning down a deletion turns down every deletion that it stands for, and choosing one is a deletion too.
-  for (const [mark, change] of family.changes) if (change.id === side.id && change.deleted) family.superseded.add(mark);
-  family.chosen.add(markOf(side.kind, side.record));
-  await device.keep(conflict, side);
+/** The record with a new mark in one of its single fields, one more in its list, or one less. */
+function changed(family, kind, record, n) {
+  const { single, list } = MARKED[kind];
+  const mark = `mark ${++family.marks}`;
+  const field = single[n % 4];
+  if (field) return { ...record, [field]: field === 'startAt' ? new Date(family.marks * HOUR).toISOString() : mark };
+  const items = record[list];
+  return { ...record, [list]: n % 4 === 3 && items.length > 1 ? items.slice(1) : [...items, mark] };
 }
 
-const changeOne = (kinds, deleted) => async (family, device, n) => {
+const onRecord = (kinds, act) => async (family, device, n) => {
   const kind = pick(kinds, n);
   const record = pick(await listed(device, kind), Math.floor(n / 3));
-  if (record) await write(family, device, kind, record, false, deleted);
+  if (record) await act(family, device, kind, record, Math.floor(n / 6));
 };
-const edit = changeOne(['events', 'cards', 'children']);
+const ALL_KINDS = ['events', 'cards', 'children'];
+
+const edit = onRecord(ALL_KINDS, (family, device, kind, record, n) =>
+  save(family, device, kind, record, changed(family, kind, record, n)),
+);
+
+const openForm = onRecord(ALL_KINDS, (family, device, kind, from, n) => {
+  const to = n === 5 && kind !== 'children' ? { ...from, deleted: true } : changed(family, kind, from, n);
+  device.forms.push(() => save(family, device, kind, from, to));
+});
+
+/** A form's draft as the app keeps it, and the edit that the app makes of it when it is resumed. */
+const DRAFTS = {
+  events: {
+    of: (from, to) => ({ ...valuesOf(from), fields: to }),
+    resume: (values, { id }) => [values.from, checkEntry(values, { id, now: Date.now() }).event],
+  },
+  cards: {
+    of: (from, to) => ({ start: formOf(from), values: formOf(to) }),
+    resume(draft, card) {
+      const { start, values } = resumed(draft, formOf(card), card, true);
+      return [cardOf(start, card), cardOf(values, card)];
+    },
+  },
+};
+
+const leaveDraft = onRecord(['events', 'cards'], async (family, device, kind, record, n) => {
+  const seen = [record, changed(family, kind, record, n)];
+  const draftKey = { childId: record.childId, slot: `draft ${family.marks}` };
+  await device.diary.write((sql) => putDraft(sql, draftKey, DRAFTS[kind].of(...seen), [], 0));
+  device.forms.push(async () => {
+    const [draft, current] = [
+      await device.diary.read((sql) => findDraft(sql, draftKey)),
+      await device.find(kind, record.id),
+    ];
+    if (!draft || !current) return;
+    const [from, to] = DRAFTS[kind].resume(draft.values, current);
+    // The editor does not save a card whose last allergen the two sides have removed between them.
+    if (to.allergens?.length !== 0) await save(family, device, kind, from, to, { draftKey, seen });
+  });
+});
+
+async function choose({ ledger }, device, conflict, side) {
+  const noteUndone = ledger.chose(conflict, side);
+  expect(await device.keep(conflict, side)).toBe(true);
+  device.undos.push(
+    async () => (await device.find('children', side.childId)) && device.undoKeep(conflict, side).then(noteUndone),
+  );
+}
 
 async function syncWith(device, onAnswer) {
   device.onAnswer = onAnswer;
@@ -76,13 +129,22 @@ async function syncWith(device, onAnswer) {
 
 /** Each is how often it happens, and what it does. */
 const STEPS = {
-  edit: [12, edit],
-  remove: [3, changeOne(['events', 'cards'], true)],
+  edit: [10, edit],
+  openForm: [6, openForm],
+  leaveDraft: [4, leaveDraft],
+  saveForm: [5, (_, device, n) => take(device.forms, n)?.()],
+  undo: [4, (_, device) => device.undos.splice(0).at(-1)?.()],
+  remove: [
+    3,
+    onRecord(['events', 'cards'], (family, device, kind, from) =>
+      save(family, device, kind, from, { ...from, deleted: true }),
+    ),
+  ],
   add: [
     2,
     async (family, device, n) => {
       const child = pick(await listed(device, 'children'), n);
-      if (child) await write(family, device, 'events', anEvent(child, 'diaper'), true);
+      if (child) await save(family, device, 'events', null, anEvent(child, 'meal'));
     },
   ],
   deleteChild: [
@@ -92,7 +154,7 @@ const STEPS = {
       if (child) await device.deleteChild(child).then(() => family.deletedChildren.add(child.id));
     },
   ],
-  sync: [12, (_, device) => device.sync()],
+  sync: [16, (_, device) => device.sync()],
   loseAnswer: [
     5,
     (_, device, n) => syncWith(device, async (url) => (n % 3 || url.includes('pull')) && Promise.reject()),
@@ -128,31 +190,14 @@ const RESTORE_STEPS = {
 
 const syncAll = ({ devices }) => syncInTurn(...devices, ...devices);
 
-async function expectNoChangeLost({ devices, changes, superseded, chosen, deletedChildren }) {
+async function expectNoChangeLost({ devices, ledger, deletedChildren }) {
   const conflicts = (await Promise.all(devices.map((device) => device.conflicts()))).flat();
-  const sides = conflicts.flat();
-
-  for (const [mark, { kind, id, childId, deleted }] of changes) {
-    if (deletedChildren.has(childId)) continue;
-    const record = await devices[0].find(kind, id);
-    const copies = [record, ...sides.filter((side) => side.id === id).map((side) => side.record)];
-    const stands = copies.some((copy) =>
-      deleted ? !copy || copy.deleted : copy && !copy.deleted && markOf(kind, copy) === mark,
-    );
-    if (!superseded.has(mark)) expect({ mark, stands }).toEqual({ mark, stands: true });
-    else if (!deleted && !chosen.has(mark) && copies.length === 1)
-      expect({ mark, stands }).toEqual({ mark, stands: false });
-  }
-
-  // No conflict is between a change and one that it was written over.
-  for (const conflict of conflicts) {
-    const marks = conflict.filter(({ record }) => !record.deleted).map(({ kind, record }) => markOf(kind, record));
-    for (const mark of marks) {
-      for (let over = changes.get(mark).over; over; over = changes.get(over).over) {
-        if (!chosen.has(over)) expect(marks).not.toContain(over);
-      }
-    }
-  }
+  const sidesOf = (id) => conflicts.flat().flatMap((side) => (side.id === id ? side.record : []));
+  await ledger.expectNothingLost(
+    async (kind, id) => [await devices[0].find(kind, id), ...sidesOf(id)],
+    deletedChildren,
+  );
+  conflicts.forEach(ledger.expectNoFalseConflict);
 }
 
 async function expectToConverge(family) {
@@ -182,6 +227,8 @@ function holdsFor(steps) {
       const family = await newFamily(clocks);
       for (const [step, who, n] of acts) await steps[step][1](family, family.devices[who], n);
       await syncAll(family);
+      for (const saveForm of family.devices.flatMap(({ forms }) => forms)) await saveForm();
+      await syncAll(family);
       await expectNoChangeLost(family);
       await expectToConverge(family);
     }),
@@ -192,7 +239,7 @@ function holdsFor(steps) {
 const LONG_RUN_MS = 30 * 60_000;
 
 test(
-  'three devices converge, and no change is lost, brought back or falsely in conflict',
+  'three devices converge, and no saved value is lost, brought back or falsely in conflict',
   () => holdsFor(STEPS),
   LONG_RUN_MS,
 );

@@ -89,7 +89,8 @@ test.each([
 
 test('undoing a deletion keeps the photo, and a purge on the device removes its file', async () => {
   await one.sync();
-  for (const deleted of [true, false]) await one.save('events', { ...event, deleted }).then(one.sync);
+  const { undo } = await one.saveEdit('events', event, { ...event, deleted: true });
+  await one.sync().then(undo).then(one.sync);
   await aMonthPasses();
   expect(await isOnServer(photoId)).toBe(true);
 

@@ -4,6 +4,7 @@ import { purge } from '../../../server/sync/erase';
 import { amendRecord } from '../../../server/sync/records';
 import { backUpAccount, newDevice, syncInTurn } from '../../../test/devices';
 import { aCard, aChild, anEvent } from '../../../test/records';
+import { aReport } from '../../../test/reports';
 import { startStandIn } from '../../../test/standIns/server';
 import { listChildren } from '../../db/children';
 import { findRival, listHeldChildren } from '../../db/syncConflicts';
@@ -86,7 +87,8 @@ test('a push whose answer was lost is no conflict, even once the other device ha
 });
 
 test('a refused record is listed with its cause, holds up no other, and goes once it is put right', async () => {
-  const bad = await one.save('events', { ...anEvent(child, 'bottle'), volumeMl: 5000 });
+  const bad = { ...anEvent(child, 'bottle'), volumeMl: 5000 };
+  await one.saveMany('events', [bad]);
   const good = await one.save('events', anEvent(child, 'diaper'));
   await syncInTurn(one, two);
   expect(await two.find('events', good.id)).toEqual(good);
@@ -105,9 +107,9 @@ describe('a conflict', () => {
     await two.edit('events', event, { note: 'Newer' });
     await syncInTurn(two, one);
     const [conflict] = await one.conflicts();
-    expect(conflict.map(({ record, fromHere }) => [record.note, fromHere])).toEqual([
-      ['Newer', false],
-      ['Older', true],
+    expect(conflict.map(({ record, origin }) => [record.note, origin])).toEqual([
+      ['Newer', 'elsewhere'],
+      ['Older', 'here'],
     ]);
     expect(await one.find('events', event.id)).toMatchObject({ note: 'Newer' });
     await one.keep(conflict, conflict[1]);
@@ -233,11 +235,10 @@ test('a restored server gets back what it lost, even when its counter has caught
 });
 
 test("the server's status of a report reaches every device, and a stale copy cannot undo it", async () => {
-  const fields = { childId: child.id, from: '2026-01-01', to: '2026-01-14', types: ['meal'], status: 'draft' };
-  const report = await one.save('reports', { id: aChild().id, deleted: false, createdAt: child.createdAt, ...fields });
+  const report = await one.save('reports', aReport(child));
   await syncInTurn(one, two);
   await amendRecord(server.services, account.id, 'reports', report.id, (stored) => ({ ...stored, status: 'sent' }));
-  await two.save('reports', report);
+  await two.saveMany('reports', [report]);
   await syncInTurn(two, one);
   for (const device of [one, two]) expect(await device.list('reports')).toMatchObject([{ status: 'sent' }]);
 });

@@ -1,0 +1,94 @@
+import { allergenKey } from '../allergens/catalogue';
+import { noteOn } from '../cards/form';
+import { fold } from '../fold';
+import type { AllergyCard, CardContact } from './card';
+import { joinList, pick, same, type Edits } from './joinValues';
+import type { AnyRecord } from './kinds';
+
+type Field = AnyRecord extends infer Each ? (Each extends unknown ? keyof Each : never) : never;
+type Fields = Partial<Record<Field, unknown>>;
+
+/** Fields that only make sense together, and so come from one side. */
+const TOGETHER: Field[][] = [
+  ['startAt', 'endAt', 'timeZone'],
+  ['kind', 'stool'],
+  ['productId', 'productName', 'isFormula'],
+  ['formulaProductId', 'formulaName'],
+  ['weightKg', 'weighedOn'],
+  ['allergens', 'allergenNotes'],
+];
+
+const mapped = <From, To>({ from, mine, theirs, prefer }: Edits<From>, read: (side: From) => To): Edits<To> => ({
+  from: read(from),
+  mine: read(mine),
+  theirs: read(theirs),
+  prefer,
+});
+
+const listOf = <Item>(edits: Edits<Fields>, field: Field) => mapped(edits, (side) => (side[field] ?? []) as Item[]);
+
+const words = (field: Field) => (edits: Edits<Fields>) => ({
+  [field]: joinList(listOf<string>(edits, field), [(word) => word]),
+});
+
+/** An allergen and its note are one item, so that taking it off never takes the other side's new note unasked. */
+function allergens(edits: Edits<Fields>): Fields {
+  const rows = joinList(
+    mapped(edits as Edits<AllergyCard>, (side) => side.allergens.map((name) => ({ name, note: noteOn(side, name) }))),
+    [({ name }) => allergenKey(name)],
+    (row) => ({
+      name: pick({ ...mapped(row, (side) => side?.name), prefer: 'theirs' })!,
+      note: pick(mapped(row, (side) => side?.note))!,
+    }),
+  );
+  return {
+    allergens: rows.map(({ name }) => name),
+    allergenNotes: rows.filter(({ note }) => note).map(({ name, note }) => ({ allergen: name, note })),
+  };
+}
+
+/** A contact has no id. It is the same one while its name or its number is. */
+const contacts = (edits: Edits<Fields>): Fields => ({
+  contacts: joinList(listOf<CardContact>(edits, 'contacts'), [({ name }) => fold(name), ({ phone }) => phone]),
+});
+
+/** How the items of a list that both sides changed are joined. */
+const LISTS: Partial<Record<Field, (edits: Edits<Fields>) => Fields>> = {
+  allergens,
+  contacts,
+  photoIds: words('photoIds'),
+  symptoms: words('symptoms'),
+  foods: words('foods'),
+};
+
+function joinFields(edits: Edits<Fields>): Fields {
+  const joined: Fields = {};
+  for (const field of Object.keys({ ...edits.from, ...edits.mine, ...edits.theirs }) as Field[]) {
+    if (field in joined) continue;
+    const group = TOGETHER.find((fields) => fields.includes(field)) ?? [field];
+    const part = mapped(edits, (side): Fields => Object.fromEntries(group.map((name) => [name, side[name]])));
+    const bothChanged = !same(part.from, part.mine) && !same(part.from, part.theirs);
+    Object.assign(joined, (bothChanged && LISTS[group[0]!]?.(part)) || pick(part));
+  }
+  return joined;
+}
+
+const unstamped = (record: AnyRecord) => ({ ...record, updatedAt: '' });
+
+/** Whether two copies say the same, whenever each was saved. */
+export const sameRecord = (one: AnyRecord, other: AnyRecord): boolean => same(unstamped(one), unstamped(other));
+
+export interface Joined<Record> {
+  /** Both sides' changes, with this side's value where both changed one thing. */
+  mine: Record;
+  /** The same with the other side's value there, or null where there is no such clash. */
+  rival: Record | null;
+}
+
+/** Joins two sets of changes to one record that is not deleted. The result may break a rule, such as a list's limit. */
+export function joinRecords<Record extends AnyRecord>(from: Record, mine: Record, theirs: Record): Joined<Record> {
+  const preferring = (prefer: 'mine' | 'theirs', { updatedAt }: Record) =>
+    ({ ...joinFields({ from, mine, theirs, prefer }), updatedAt }) as Record;
+  const [joined, rival] = [preferring('mine', mine), preferring('theirs', theirs)];
+  return { mine: joined, rival: sameRecord(joined, rival) ? null : rival };
+}
