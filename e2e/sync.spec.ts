@@ -3,37 +3,14 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { aCard, aChild, anEvent } from '../test/records';
-import { button, doubleTheText, expectAccessible, field, restoreDiary } from './support/app';
+import { button, doubleTheText, expectAccessible, field, restoreDiary, shown } from './support/app';
 import { expect, test } from './support/fixtures';
 import { choosePhotos, sidewaysPhoto, storedPhotos } from './support/photo';
 import { signIn } from './support/signIn';
+import { cutOff, launchAndSync, reconnect, twoPhones, UP_TO_DATE } from './support/twoPhones';
 
 // Most of these launch the app a dozen times, on two phones.
 test.slow();
-
-const UP_TO_DATE = 'Up to date';
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
-/** Launches the app, which syncs, and waits until Settings says how that ended. */
-async function launchAndSync(page, standing = UP_TO_DATE) {
-  await page.goto('/settings');
-  await expect(shown(page, standing)).toBeVisible();
-}
-
-/** The app stays open and loads its screens, but no call reaches the server. */
-const cutOff = (page) => page.route('**/api/**', (route) => route.abort());
-const reconnect = (page) => page.unroute('**/api/**');
-
-/** Two phones on one account, both with the records. */
-async function twoPhones({ page, newPhone, server }, records) {
-  await restoreDiary(page, records);
-  const email = await signIn(page, server);
-  await launchAndSync(page);
-  const other = await newPhone();
-  await signIn(other, server, email);
-  await launchAndSync(other);
-  return other;
-}
 
 async function deleteChild(page, child) {
   await page.goto(`/child/${child.id}`);

@@ -9,8 +9,8 @@ export const recordId = z.guid({ error: 'notAnId' }).toLowerCase();
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: 'notATime' })
   .overwrite((text) => new Date(text).toISOString())
-  // In every zone, and with a day's margin, the year then has four digits.
-  .refine((text) => text >= '0001' && text < '9999', { abort: true, error: 'yearOutOfRange' });
+  // In every zone, and on the days around it, the year then has four digits.
+  .refine((text) => text >= '0000-01-04' && text < '9999-12-29', { abort: true, error: 'yearOutOfRange' });
 
 export const calendarDate = z.iso.date({ error: 'notADate' });
 

@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 export const field = (within, name) => within.getByLabel(name, { exact: true }).filter({ visible: true });
+export const shown = (within, text) => within.getByText(text).filter({ visible: true });
 
 /** Adds a child through the editor, and ends on its Today. */
 export async function addChild(page, name, allergens = []) {

@@ -5,6 +5,8 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { resumed } from '../../domain/cards/draft';
+import { formOf } from '../../domain/cards/form';
 import { checkEntry } from '../../domain/entries/check';
 import { openSqlite } from '../../server/db/open';
 import { readEverything } from '../../src/db/backup';
@@ -14,7 +16,7 @@ import { eventsOnDays } from '../../src/db/events';
 import { listConflicts } from '../../src/db/syncConflicts';
 import { restore } from '../../src/services/backup/transfer';
 import { photoFiles } from '../../src/services/device/photoFiles';
-import { newDevice } from '../devices';
+import { newDevice, syncInTurn } from '../devices';
 import { databases } from '../standIns/expoSqlite';
 import { startStandIn } from '../standIns/server';
 
@@ -53,6 +55,58 @@ test('an app database of format 1 keeps its records, its conflict and its draft'
 
     const { values } = await findDraft(sql, { childId, slot: 'meal' });
     expect(checkEntry(values, { id: randomUUID(), now: Date.now() }).event).toMatchObject({ foods: ['Pear'] });
+  });
+});
+
+describe('an app database of format 1 with work under way', () => {
+  const [card] = records.cards;
+  const [mood, diaper, bottle] = ['mood', 'diaper', 'bottle'].map((type) => records.events.find((e) => e.type === type));
+  const draftOf = async (slot) => (await phone.diary.read((sql) => findDraft(sql, { childId, slot }))).values;
+  let server, token, phone;
+
+  // Rows as release 1.0.0 wrote them: an unsynced change, and drafts of edits, which did not name their start.
+  beforeEach(async () => {
+    const [name, database] = [randomUUID(), new Database(readFileSync(pathOf('app.db')))];
+    database
+      .prepare(
+        `UPDATE events SET data = json_set(data, '$.note', 'Not synced'), sync_state = 'local',
+           lineage = '000000000001 ' || lineage WHERE id = ?`,
+      )
+      .run(mood.id);
+    const draft = (slot, values) =>
+      database.prepare("INSERT INTO drafts VALUES (?, ?, ?, '[]', 0)").run(childId, slot, JSON.stringify(values));
+    draft(diaper.id, { fields: { ...diaper, note: 'Drafted' }, typed: {} });
+    draft(bottle.id, { fields: { ...bottle, note: 'Drafted', updatedAt: '2020-01-01T00:00:00.000Z' }, typed: {} });
+    draft(`card ${card.id}`, { start: formOf(card), values: { ...formOf(card), title: 'Drafted' } });
+    databases.set(`${name}.db`, database);
+
+    server = await startStandIn({}, copyOfServerDatabase());
+    ({ token } = await server.signIn('parent@example.com'));
+    phone = await newDevice(server, token, { name });
+  });
+  afterEach(() => server.close());
+
+  async function resumeEdit({ id }) {
+    const values = await draftOf(id);
+    return phone.saveEdit('events', values.from ?? null, checkEntry(values, { id, now: Date.now() }).event);
+  }
+
+  test('syncs its change to the upgraded server, and keeps its conflict', async () => {
+    const other = await newDevice(server, token);
+    await syncInTurn(phone, other);
+    expect(await other.find('events', mood.id)).toMatchObject({ note: 'Not synced' });
+    expect((await phone.conflicts()).flat().map(({ origin, record }) => [origin, record.note])).toEqual([
+      ['here', 'From this phone'],
+      ['elsewhere', 'From the other phone'],
+    ]);
+  });
+
+  test('joins its drafts with later changes, and asks about one whose start is gone', async () => {
+    await phone.edit('events', diaper, { kind: 'both', stool: 'mucus' });
+    expect(await resumeEdit(diaper)).toMatchObject({ clashed: false, record: { note: 'Drafted', stool: 'mucus' } });
+    expect(await resumeEdit(bottle)).toMatchObject({ clashed: true });
+    const current = formOf({ ...card, medication: 'Moved' });
+    expect(resumed(await draftOf(`card ${card.id}`), current, card, true).values).toEqual({ ...current, title: 'Drafted' });
   });
 });
 
