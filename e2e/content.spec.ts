@@ -1,5 +1,5 @@
 import { EDITOR, link, signInAsEditor } from './support/admin';
-import { addChild, button, doubleTheText, expectAccessible, field, restoreDiary } from './support/app';
+import { addChild, button, doubleTheText, expectAccessible, field, restoreDiary, shown } from './support/app';
 import { expect, test as base } from './support/fixtures';
 import { startServer } from './support/server';
 import { signIn } from './support/signIn';
@@ -22,7 +22,6 @@ const testFromEmpty = withServer({ EDITOR_EMAILS: EDITOR });
 
 const PICTURE = 'https://pictures.example.com/apple.png';
 
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const pharmacyRows = (page) => page.getByRole('listitem');
 const cutOff = (page) => page.route('**/api/**', (route) => route.abort());
 

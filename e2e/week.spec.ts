@@ -1,4 +1,4 @@
-import { addChild, button, field } from './support/app';
+import { addChild, button, field, shown } from './support/app';
 import { download, readPicture } from './support/cardFiles';
 import { choice, saveEntry } from './support/entries';
 import { expect, test } from './support/fixtures';
@@ -7,7 +7,6 @@ import { signIn } from './support/signIn';
 import { startSmtp } from './support/smtp';
 
 const entries = (page) => page.getByRole('group', { name: 'Today’s entries' }).getByRole('button');
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 /** Noon in UTC, that many days ago. */
 const daysAgo = (days, hour = 12) => new Date(Date.now() - days * 86_400_000).setUTCHours(hour, 0, 0, 0);
 
