@@ -17,6 +17,8 @@ const USUAL_FIELDS = {
   bottle: { volumeMl: 120, isFormula: true },
   mood: { value: 'happy' },
   growth: { weightKg: 5.44 },
+  medicine: { medicine: 'Antihistamine' },
+  breastfeed: { leftSeconds: 600, lastSide: 'left' },
 };
 
 export const anEvent = (child, type, fields = {}) =>

@@ -19,6 +19,8 @@ export interface EntryValues<Type extends EventType = EventType> {
   typed: Partial<Record<Measure, TypedAmount>>;
   /** A food that was typed and is not yet a chip. It is saved with the rest. */
   typedFood?: string;
+  /** Any other text that is typed and not yet a value, by the field that it is for. `checkEntry` reads it. */
+  texts?: Partial<Record<string, string>>;
   /** The copy of the event that an edit started from. */
   from?: DiaryEvent;
 }
@@ -53,9 +55,11 @@ export function newValues({ type, child, now, zone, lastBottle }: NewEntry): Ent
 }
 
 /** Whether closing the form would lose anything. */
-export function isEdited(initial: EntryValues, { fields, typed, typedFood }: EntryValues): boolean {
+export function isEdited(initial: EntryValues, { fields, typed, typedFood, texts }: EntryValues): boolean {
   const amountTouched = Object.entries(typed).some(
     ([measure, { text, ounces }]) => text || ounces || measure in initial.fields,
   );
-  return amountTouched || Boolean(typedFood) || !same(initial.fields, fields);
+  return (
+    amountTouched || Boolean(typedFood) || !same(initial.texts ?? {}, texts ?? {}) || !same(initial.fields, fields)
+  );
 }

@@ -1,8 +1,28 @@
 import { z } from 'zod';
 
-import { allergenList, calendarDate, instant, productId, productName, recordBase, recordId, text } from './fields';
+import { EVENT_TYPES } from './event';
+import {
+  allergenList,
+  calendarDate,
+  dose,
+  instant,
+  MEDICINE_LIMITS,
+  medicineName,
+  productId,
+  productName,
+  recordBase,
+  recordId,
+  text,
+} from './fields';
 
 export const SEXES = ['f', 'm', 'unspecified'] as const;
+
+const medicineSchema = z.object({
+  name: medicineName,
+  dose: dose.optional(),
+  keptAt: text(MEDICINE_LIMITS.keptAt).optional(),
+  expiresOn: calendarDate.optional(),
+});
 
 export const childSchema = z.object({
   ...recordBase,
@@ -15,6 +35,10 @@ export const childSchema = z.object({
   formulaName: productName.optional(),
   photoId: recordId.optional(),
   createdAt: instant,
+  medicines: z.array(medicineSchema).max(MEDICINE_LIMITS.count).optional(),
+  /** The types that Today offers. Until the user chooses, they follow from the profile's age. */
+  tiles: z.array(z.enum(EVENT_TYPES)).min(1).max(EVENT_TYPES.length).optional(),
 });
 
 export type Child = z.infer<typeof childSchema>;
+export type Medicine = z.infer<typeof medicineSchema>;

@@ -31,11 +31,17 @@ export const PRODUCT_NAME_LIMIT = 120;
 export const productId = text(64);
 export const productName = text(PRODUCT_NAME_LIMIT);
 
+export const MEDICINE_LIMITS = { count: 20, name: 60, dose: 80, keptAt: 80 } as const;
+export const medicineName = text(MEDICINE_LIMITS.name).min(1);
+/** In the user's own words. The app never reads a number out of it. */
+export const dose = text(MEDICINE_LIMITS.dose);
+
 export const MEASURE_RANGES = {
   weightKg: { min: 0.3, max: 150 },
   heightCm: { min: 20, max: 220 },
   headCm: { min: 20, max: 65 },
   volumeMl: { min: 0, max: 1000 },
+  secondVolumeMl: { min: 0, max: 1000 },
 } as const;
 
 export type Measure = keyof typeof MEASURE_RANGES;

@@ -2,6 +2,9 @@ import { allergenKey } from '../allergens/catalogue';
 import { noteOn } from '../cards/form';
 import { fold } from '../fold';
 import type { AllergyCard, CardContact } from './card';
+import type { Medicine } from './child';
+import type { EventOf } from './event';
+import { foodFields, foodsOf, suspectFields, suspectsOf } from './eventParts';
 import { joinList, pick, same, type Edits } from './joinValues';
 import type { AnyRecord } from './kinds';
 
@@ -10,9 +13,13 @@ type Fields = Partial<Record<Field, unknown>>;
 
 /** Fields that only make sense together, and so come from one side. */
 const TOGETHER: Field[][] = [
-  ['startAt', 'endAt', 'timeZone'],
-  ['kind', 'stool'],
+  ['startAt', 'endAt', 'timeZone', 'leftSeconds', 'rightSeconds', 'lastSide', 'timer', 'timerSince'],
+  ['kind', 'stool', 'moreStools'],
+  ['suspectedFood', 'moreSuspectedFoods'],
+  ['foods', 'foodDetails'],
+  ['medicine', 'dose'],
   ['productId', 'productName', 'isFormula'],
+  ['secondProductId', 'secondProductName', 'secondVolumeMl', 'secondIsFormula'],
   ['formulaProductId', 'formulaName'],
   ['weightKg', 'weighedOn'],
   ['allergens', 'allergenNotes'],
@@ -27,9 +34,9 @@ const mapped = <From, To>({ from, mine, theirs, prefer }: Edits<From>, read: (si
 
 const listOf = <Item>(edits: Edits<Fields>, field: Field) => mapped(edits, (side) => (side[field] ?? []) as Item[]);
 
-const words = (field: Field) => (edits: Edits<Fields>) => ({
-  [field]: joinList(listOf<string>(edits, field), [(word) => word]),
-});
+const joinWords = (edits: Edits<string[]>) => joinList(edits, [(word) => word]);
+
+const words = (field: Field) => (edits: Edits<Fields>) => ({ [field]: joinWords(listOf(edits, field)) });
 
 /** An allergen and its note are one item, so that taking it off never takes the other side's new note unasked. */
 function allergens(edits: Edits<Fields>): Fields {
@@ -58,7 +65,10 @@ const LISTS: Partial<Record<Field, (edits: Edits<Fields>) => Fields>> = {
   contacts,
   photoIds: words('photoIds'),
   symptoms: words('symptoms'),
-  foods: words('foods'),
+  ownSymptoms: words('ownSymptoms'),
+  suspectedFood: (edits) => suspectFields(joinWords(mapped(edits as Edits<EventOf<'symptom'>>, suspectsOf))),
+  foods: (edits) => foodFields(joinList(mapped(edits as Edits<EventOf<'meal'>>, foodsOf), [({ food }) => food])),
+  medicines: (edits) => ({ medicines: joinList(listOf<Medicine>(edits, 'medicines'), [({ name }) => fold(name)]) }),
 };
 
 function joinFields(edits: Edits<Fields>): Fields {

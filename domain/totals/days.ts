@@ -1,3 +1,4 @@
+import { traitsOf, type Totals } from '../eventTypes';
 import { SEVERITIES, type DiaryEvent, type EventOf, type EventType } from '../records/event';
 import { dayOf, daysBetween, daysTouched, shiftDay, type Day } from '../time/calendar';
 import { clockMinuteOf, sleepByDay, type SleepPiece } from './sleep';
@@ -8,14 +9,15 @@ export interface Moment {
   type: EventType;
   /** On the clock, from midnight. */
   minute: number;
+  /** The breastfeeding parent's meal, which is not counted as the child's. */
+  byParent?: boolean;
 }
 
-export interface DaySummary {
+export interface DaySummary extends Totals {
   day: Day;
   /** False when no entry touches the day. Its totals are then unknown, not zero. */
   logged: boolean;
   sleepMs: number;
-  formulaMl: number;
   sleeps: SleepPiece[];
   /** Each entry that started on the day. */
   moments: Moment[];
@@ -27,10 +29,12 @@ export interface DaySummary {
  */
 export const MARGIN_DAYS = 2;
 
+const NOTHING: Totals = { formulaMl: 0, otherMilkMl: 0, breastMs: 0 };
+
 /** One child's totals for each day from `from` to `to`. An entry counts toward its day in the zone it was logged in. */
 export function summariseDays(events: DiaryEvent[], from: Day, to: Day): DaySummary[] {
   const summaries = Array.from({ length: daysBetween(from, to) + 1 }, (_, index): DaySummary => {
-    return { day: shiftDay(from, index), logged: false, sleepMs: 0, formulaMl: 0, sleeps: [], moments: [] };
+    return { day: shiftDay(from, index), logged: false, sleepMs: 0, ...NOTHING, sleeps: [], moments: [] };
   });
   const byDay = new Map(summaries.map((summary) => [summary.day, summary]));
 
@@ -39,8 +43,10 @@ export function summariseDays(events: DiaryEvent[], from: Day, to: Day): DaySumm
     for (const summary of summaries) summary.logged ||= summary.day >= first && summary.day <= last;
     const summary = byDay.get(first);
     if (!summary) continue;
-    summary.moments.push({ type: event.type, minute: clockMinuteOf(Date.parse(event.startAt), event.timeZone) });
-    if (event.type === 'bottle' && event.isFormula) summary.formulaMl += event.volumeMl;
+    const minute = clockMinuteOf(Date.parse(event.startAt), event.timeZone);
+    summary.moments.push({ type: event.type, minute, ...('byParent' in event && { byParent: event.byParent }) });
+    const added = traitsOf(event.type)?.totals?.(event) ?? {};
+    for (const total of Object.keys(added) as (keyof Totals)[]) summary[total] += added[total] ?? 0;
   }
 
   for (const piece of sleepByDay(events)) {
@@ -53,7 +59,7 @@ export function summariseDays(events: DiaryEvent[], from: Day, to: Day): DaySumm
 }
 
 export const countOf = (summary: DaySummary, type: EventType): number =>
-  summary.moments.filter((moment) => moment.type === type).length;
+  summary.moments.filter((moment) => moment.type === type && !moment.byParent).length;
 
 export const startDayOf = (event: DiaryEvent): Day => dayOf(Date.parse(event.startAt), event.timeZone);
 

@@ -15,7 +15,7 @@ function quotedWords(folder) {
 
 /** Cuts the icon font and its table of names, 1.5 MB, down to the icons in use. Gives the new files by name. */
 module.exports = async function usedIcons(root) {
-  const words = quotedWords(path.join(root, 'src'));
+  const words = new Set(['src', 'domain'].flatMap((folder) => [...quotedWords(path.join(root, folder))]));
   const used = Object.entries(require(`${VENDOR}/glyphmaps/${GLYPHS}`)).filter(([name]) => words.has(name));
   const letters = String.fromCodePoint(...used.map(([, code]) => code));
   const font = await subsetFont(readFileSync(require.resolve(`${VENDOR}/Fonts/${FONT}`)), letters);

@@ -1,13 +1,7 @@
+import { traitsOf } from '../../domain/eventTypes';
 import { fold } from '../../domain/fold';
 import type { DiaryEvent } from '../../domain/records/event';
 import { daysTouched } from '../../domain/time/calendar';
-
-function searchableWords(event: DiaryEvent): (string | undefined)[] {
-  if (event.type === 'meal') return event.foods;
-  if (event.type === 'symptom') return [...event.symptoms, event.suspectedFood];
-  if (event.type === 'bottle') return [event.productName];
-  return event.type === 'diaper' ? [event.stool] : [];
-}
 
 /** What an event is found by, copied out of its JSON into columns of their own. */
 export function eventColumns(event: DiaryEvent) {
@@ -18,6 +12,6 @@ export function eventColumns(event: DiaryEvent) {
     end_ms: event.endAt ? Date.parse(event.endAt) : null,
     first_day: first,
     last_day: last,
-    search: fold([event.note, ...searchableWords(event)].join(' ')),
+    search: fold([event.note, ...(traitsOf(event.type)?.words(event) ?? [])].join(' ')),
   };
 }

@@ -20,6 +20,7 @@ export interface EntryForm<Type extends EventType = EventType> extends EntryValu
   set(fields: Partial<EntryFields<Type>>): void;
   typeAmount(measure: Measure, amount: TypedAmount): void;
   typeFood(text: string): void;
+  typeText(path: string, text: string): void;
   /** A half-typed date or time was dropped. The next Save stops to say so. */
   leftUnfinished(path: 'startAt' | 'endAt'): void;
   problem(path: string): EntryProblem | undefined;
@@ -61,6 +62,7 @@ export function useEntryForm(start: EntryStart) {
     leftUnfinished: (path) => setUnfinished({ path, told: false }),
     typeAmount: (measure, amount) => change(({ typed }) => ({ typed: { ...typed, [measure]: amount } })),
     typeFood: (typedFood) => change(() => ({ typedFood })),
+    typeText: (path, text) => change(({ texts }) => ({ texts: { ...texts, [path]: text } })),
     problem,
     error(path) {
       const found = problem(path);
@@ -100,7 +102,7 @@ export function useEntryForm(start: EntryStart) {
 
   async function resume() {
     if (edited && !(await confirmDiscard())) return;
-    change(() => ({ typedFood: undefined, from: undefined, ...draft.offered }));
+    change(() => ({ typedFood: undefined, texts: undefined, from: undefined, ...draft.offered }));
     draft.taken();
   }
 

@@ -61,6 +61,11 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
       fields: { weight, height, head, atVisit: yesOrNo(atVisit) },
     };
   },
+  medicine: ({ medicine, dose }) => ({ summary: [medicine, dose], fields: { medicine, dose } }),
+  breastfeed({ leftSeconds, rightSeconds }) {
+    const [left, right] = [leftSeconds, rightSeconds].map((seconds) => durationText(seconds * 1000));
+    return { figure: durationText((leftSeconds + rightSeconds) * 1000), summary: [], fields: { left, right } };
+  },
 };
 
 const wordingOf = (event: DiaryEvent, choice: UnitChoice) => WORDINGS[event.type](event as never, choice);

@@ -25,6 +25,8 @@ export const palette = {
   bottle: '#a0cafd',
   mood: '#ffc9a3',
   growth: '#8fdcdc',
+  medicine: '#d3e28f',
+  breastfeed: '#efb8f0',
 } as const;
 
 export type Tone = keyof typeof palette;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import { EVENT_TYPES, type EventType } from '../../../domain/records/event';
 import { openEntry } from '../../store/entrySheet';
-import { EVENT_ICONS } from '../../theme/eventLooks';
 import Tile from './parts/Tile';
 import TileGrid from './parts/TileGrid';
 
@@ -16,11 +16,11 @@ export default function TypeTiles({ childId, detailOf }: TypeTilesProps) {
   const { t } = useTranslation();
   return (
     <TileGrid label={t('forms:quick.group')}>
-      {EVENT_TYPES.map((type, index) => (
+      {EVENT_TYPES.map((type) => (
         <Tile
           key={type}
-          columns={index < 3 ? 3 : 4}
-          icon={EVENT_ICONS[type]}
+          columns={3}
+          icon={EVENT_TRAITS[type].icon}
           tone={type}
           label={t(`events:type.${type}`)}
           aria-label={t('forms:quick.log', { type: t(`forms:noun.${type}`) })}

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import type { DiaryEvent } from '../../../domain/records/event';
 import type { Day } from '../../../domain/time/calendar';
 import { describeEvent, eventTimeText } from '../../i18n/describeEvent';
 import { useSettings } from '../../store/store';
-import { EVENT_ICONS } from '../../theme/eventLooks';
 import ErrorBoundary from '../shell/ErrorBoundary';
 import Icon from '../ui/Icon';
 import IconDisc from '../ui/IconDisc';
@@ -35,7 +35,7 @@ function EventRow({ event, day, childName, onOpen }: EventRowProps) {
       onPress={() => onOpen(event.id)}
       className="flex-row items-center gap-3 rounded-entry border border-divider bg-card p-3 pr-4"
     >
-      <IconDisc icon={EVENT_ICONS[event.type]} tone={event.type} size={48} />
+      <IconDisc icon={EVENT_TRAITS[event.type].icon} tone={event.type} size={48} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Txt variant="title" className="shrink">

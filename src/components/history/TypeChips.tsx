@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import { EVENT_TYPES, type EventType } from '../../../domain/records/event';
-import { EVENT_ICONS } from '../../theme/eventLooks';
 import Chip from '../ui/Chip';
 import ChipGroup from '../ui/ChipGroup';
 
@@ -20,7 +20,7 @@ export default function TypeChips({ value, onChange, error }: TypeChipsProps) {
           key={type}
           role="checkbox"
           label={t(`events:type.${type}`)}
-          icon={EVENT_ICONS[type]}
+          icon={EVENT_TRAITS[type].icon}
           tone={type}
           chosen={value.includes(type)}
           onPress={() => onChange(EVENT_TYPES.filter((each) => value.includes(each) !== (each === type)))}

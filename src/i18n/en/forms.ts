@@ -10,6 +10,8 @@ export default {
     bottle: 'bottle',
     mood: 'mood',
     growth: 'growth',
+    medicine: 'medicine',
+    breastfeed: 'breastfeed',
   },
   note: 'Note',
   photos: 'Photos',
@@ -69,7 +71,13 @@ export default {
     endsNextDay: 'Ends next day',
     ends: 'Ends {{when}}',
   },
-  measure: { volumeMl: 'Amount', weightKg: 'Weight', heightCm: 'Height', headCm: 'Head circumference' },
+  measure: {
+    volumeMl: 'Amount',
+    secondVolumeMl: 'Second amount',
+    weightKg: 'Weight',
+    heightCm: 'Height',
+    headCm: 'Head circumference',
+  },
   diaper: { kind: 'What was in it', stool: 'Stool (optional)' },
   mood: { label: 'Mood' },
   bottle: {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import type { DiaryEvent } from '../../../domain/records/event';
 import PhotoGallery from '../../components/photos/PhotoGallery';
 import UnsettledNotice from '../../components/sync/UnsettledNotice';
@@ -22,7 +23,6 @@ import { openEntry } from '../../store/entrySheet';
 import { useEvent } from '../../store/events';
 import { deleteRecord } from '../../store/records';
 import { useSettings } from '../../store/store';
-import { EVENT_ICONS } from '../../theme/eventLooks';
 
 export default function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
       title={title}
       eyebrow={child?.name}
       width="form"
-      actions={event && <IconDisc icon={EVENT_ICONS[event.type]} tone={event.type} size={48} />}
+      actions={event && <IconDisc icon={EVENT_TRAITS[event.type].icon} tone={event.type} size={48} />}
       footer={
         event && (
           <>

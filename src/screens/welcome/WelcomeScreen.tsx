@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import { EVENT_TYPES } from '../../../domain/records/event';
 import SignInForm from '../../components/account/SignInForm';
 import Button from '../../components/ui/Button';
@@ -10,7 +11,6 @@ import Screen from '../../components/ui/Screen';
 import Txt from '../../components/ui/Txt';
 import { useContinueOffline } from '../../hooks/useContinueOffline';
 import { useSession } from '../../store/session';
-import { EVENT_ICONS } from '../../theme/eventLooks';
 import SignInScreen from './SignInScreen';
 
 export default function WelcomeScreen() {
@@ -34,9 +34,9 @@ export default function WelcomeScreen() {
       }
     >
       <View className="grow justify-center gap-3">
-        <View className="flex-row gap-1">
+        <View className="flex-row flex-wrap gap-1">
           {EVENT_TYPES.map((type) => (
-            <IconDisc key={type} icon={EVENT_ICONS[type]} tone={type} size={36} />
+            <IconDisc key={type} icon={EVENT_TRAITS[type].icon} tone={type} size={36} />
           ))}
         </View>
         <Txt variant="headline" heading={2}>

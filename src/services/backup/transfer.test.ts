@@ -38,13 +38,13 @@ test('export, then restore on an empty device, gives back every record and photo
   const empty = await openDiary(randomUUID());
   expect(leftOut).toBe(0);
   expect(await restore(empty, bytes, neverAsked)).toEqual({
-    added: 9,
+    added: 11,
     updated: 0,
     kept: 0,
     skipped: 0,
     missingPhotos: 0,
   });
-  expect(await restore(empty, bytes, neverAsked)).toMatchObject({ added: 0, kept: 9 });
+  expect(await restore(empty, bytes, neverAsked)).toMatchObject({ added: 0, kept: 11 });
   expect(await empty.read(readEverything)).toEqual(records);
   for (const id of photoIds) expect([...(await photoFiles.read(empty.name, id))]).toEqual([...jpeg(id)]);
 });
@@ -54,8 +54,8 @@ test('a deleted child is offered back, with its photos', async () => {
   const { bytes } = await backUp(diary);
   await diary.write((sql) => deleteChild(sql, child.id, Date.now()));
   expect(await restore(diary, bytes, async () => null)).toBeNull();
-  expect(await restore(diary, bytes, async () => false)).toMatchObject({ added: 0, skipped: 9 });
-  expect(await restore(diary, bytes, async (count) => count === 9)).toMatchObject({ added: 9 });
+  expect(await restore(diary, bytes, async () => false)).toMatchObject({ added: 0, skipped: 11 });
+  expect(await restore(diary, bytes, async (count) => count === 11)).toMatchObject({ added: 11 });
   const { children } = await diary.read(readEverything);
   expect([...(await photoFiles.read(diary.name, children[0].photoId))]).toEqual([...jpeg(child.photoId)]);
 });
@@ -92,7 +92,7 @@ test.each([
   [
     'a bad last record',
     () => json({ ...good, events: [...events, { ...events[4], volumeMl: 1001 }] }),
-    { reason: 'badRecord', list: 'events', position: 8, problem: { path: 'volumeMl', code: 'tooHigh', limit: 1000 } },
+    { reason: 'badRecord', list: 'events', position: 10, problem: { path: 'volumeMl', code: 'tooHigh', limit: 1000 } },
   ],
   ['a zip cut short', async () => (await zipOf({ 'diary.json': json(good) })).slice(0, 900), { reason: 'damaged' }],
   ['a zip with one digit changed', withOneDigitChanged, { reason: 'damaged' }],

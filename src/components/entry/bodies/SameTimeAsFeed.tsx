@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EVENT_TRAITS } from '../../../../domain/eventTypes';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import { shortWhenText } from '../../../i18n/entryText';
 import type { Feed } from '../../../store/entries';
-import { EVENT_ICONS } from '../../../theme/eventLooks';
 import Shortcut from '../parts/Shortcut';
 import { feedNames } from './feedNames';
 
@@ -26,7 +26,7 @@ export default function SameTimeAsFeed({ form, meal, bottle }: SameTimeAsFeedPro
       {offered.map((feed) => (
         <Shortcut
           key={feed.type}
-          icon={EVENT_ICONS[feed.type]}
+          icon={EVENT_TRAITS[feed.type].icon}
           tone={feed.type}
           label={t(`forms:symptom.sameAs.${feed.type}`)}
           detail={`${shortWhenText(Date.parse(feed.startAt), form.fields.timeZone, form.now)} · ${feedNames(feed).join(', ')}`}

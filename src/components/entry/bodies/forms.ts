@@ -3,9 +3,11 @@ import type { ComponentType } from 'react';
 import type { EventType } from '../../../../domain/records/event';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import BottleBody from './BottleBody';
+import BreastfeedBody from './BreastfeedBody';
 import DiaperBody from './DiaperBody';
 import GrowthBody from './GrowthBody';
 import MealBody from './MealBody';
+import MedicineBody from './MedicineBody';
 import MoodBody from './MoodBody';
 import SleepBody from './SleepBody';
 import SymptomBody from './SymptomBody';
@@ -24,6 +26,8 @@ const FORMS: { [Type in EventType]: FormKind<Type> } = {
   bottle: { Body: BottleBody, height: 860 },
   mood: { Body: MoodBody, height: 700 },
   growth: { Body: GrowthBody, height: 960 },
+  medicine: { Body: MedicineBody, height: 860 },
+  breastfeed: { Body: BreastfeedBody, height: 860 },
 };
 
 export const formOf = <Type extends EventType>(type: Type): FormKind<Type> => FORMS[type];

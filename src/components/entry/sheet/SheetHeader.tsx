@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EVENT_TRAITS } from '../../../../domain/eventTypes';
 import type { EventType } from '../../../../domain/records/event';
 import { moveFocusTo } from '../../../services/device/focus';
 import { useEntrySheet } from '../../../store/entrySheet';
-import { EVENT_ICONS } from '../../../theme/eventLooks';
 import IconButton from '../../ui/IconButton';
 import IconDisc from '../../ui/IconDisc';
 import Txt from '../../ui/Txt';
@@ -28,7 +28,7 @@ export default function SheetHeader({ title, childName, type, onClose }: SheetHe
 
   return (
     <View className="flex-row items-center gap-3 pb-2 pl-5 pr-3">
-      {type && <IconDisc icon={EVENT_ICONS[type]} tone={type} />}
+      {type && <IconDisc icon={EVENT_TRAITS[type].icon} tone={type} />}
       <View ref={heading} accessible role="heading" aria-level={1} tabIndex={-1} className="flex-1 web:outline-none">
         <Txt variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
