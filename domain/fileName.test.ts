@@ -7,6 +7,7 @@ test.each([
   ['Zoë Łucja 美咲 ليلى 🎈', 'Zoë Łucja 美咲 ليلى 🎈.pdf'],
   ['../../diary', 'diary.pdf'],
   ['100% #1?\n', '100 1.pdf'],
+  ['Ada [school] ^2', 'Ada school 2.pdf'],
   ['CON', 'CON_.pdf'],
   ['Connor', 'Connor.pdf'],
   ['???', '_.pdf'],

@@ -1,6 +1,6 @@
-/** Characters that some file system, URL or mail header refuses or reads as syntax. */
+/** Characters that some file system, URL or mail header refuses or reads as syntax. Android's URIs refuse `[]^|`. */
 const SEPARATORS = /[/\\:|\u0000-\u001f\u007f-\u009f]/g;
-const REFUSED = /["*?<>#%\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const REFUSED = /["*?<>#%[\]^\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;
 /** File systems allow 255 bytes. The rest is for the extension and a copy's "(2)". */

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { PHOTO_RULES, storedSize } from '../../../domain/photoSize';
+import { discardTemporary } from './outbox';
 
 /** Draws the picture again as an upright JPEG of the stored size, which leaves its location and other tags behind. */
 export async function toStoredJpeg(uri: string): Promise<Uint8Array> {
@@ -12,14 +13,8 @@ export async function toStoredJpeg(uri: string): Promise<Uint8Array> {
   const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_RULES.quality });
   [upright, resized, context].forEach((native) => native.release());
 
-  const file = new File(saved.uri);
-  const bytes = await file.bytes();
-  file.delete();
-  return bytes;
+  return new File(saved.uri).bytes().finally(() => discardTemporary(saved.uri));
 }
 
 /** Removes the copy that the camera or picker left in the app's cache, which still has its tags. */
-export function discardSource(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
+export const discardSource = discardTemporary;

@@ -1,4 +1,4 @@
-// Phones only: the cache folder that holds a file while another app reads it.
+// Phones only: files in the cache. The outbox is the folder that holds one while another app reads it.
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -14,11 +14,13 @@ export function stageFile(name: string, bytes: Uint8Array): File {
   return file;
 }
 
-/** Reads a library's temporary file and deletes it. */
-export async function takeBytes(file: File): Promise<Uint8Array> {
-  const bytes = await file.bytes();
-  file.delete();
-  return bytes;
+/** Deletes a file that a library left in the cache. */
+export function discardTemporary(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch {
+    // It has gone already, or lies outside the folder that Expo Go allows. The system clears caches in time.
+  }
 }
 
 /** For `catch`: Expo reports a dialog that the user closed as an error with a code. */

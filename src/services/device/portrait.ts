@@ -1,5 +1,6 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { discardTemporary } from './outbox';
 
 /**
  * The middle of a photo as a small, upright, square JPEG with no tags, in a `data:` URI: a print engine loads no local
@@ -16,6 +17,6 @@ export async function squarePortrait(uri: string, pixels: number): Promise<strin
     .renderAsync();
   const saved = await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true });
   [upright, square, context].forEach((native) => native.release());
-  new File(saved.uri).delete();
+  discardTemporary(saved.uri);
   return `data:image/jpeg;base64,${saved.base64}`;
 }

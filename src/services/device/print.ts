@@ -1,21 +1,28 @@
-import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { safeFileName } from '../../../domain/fileName';
 import { PAPER_MARGIN, PAPER_SIZES } from '../../../domain/paper';
+import { t } from '../../i18n/i18n';
 import { pageSource, type PaperDocument } from '../documents/paperDocument';
-import { ignoring, stageFile, takeBytes } from './outbox';
+import { fromBase64 } from './base64';
+import { discardTemporary, ignoring, stageFile } from './outbox';
 
 export async function renderPdf(document: PaperDocument): Promise<Uint8Array> {
-  const { uri } = await printToFileAsync({
-    html: pageSource(document),
-    ...PAPER_SIZES[document.paper],
-    // iOS reads these, and Android the page's own @page rule.
+  const { uri, base64, numberOfPages } = await printToFileAsync({
+    // Android takes its margins from the page's @page rule. iOS takes `margins`, and could add the rule's to them.
+    html: pageSource(document, { pageRule: Platform.OS !== 'ios' }),
     margins: { top: PAPER_MARGIN, right: PAPER_MARGIN, bottom: PAPER_MARGIN, left: PAPER_MARGIN },
+    ...PAPER_SIZES[document.paper],
     // Android would follow the system's font size.
     textZoom: 100,
+    // Expo Go on Android cannot read the file that is written.
+    base64: true,
   });
-  return takeBytes(new File(uri));
+  discardTemporary(uri);
+  // Both systems report success when their engine gave nothing.
+  if (!base64 || numberOfPages === 0) throw new Error(t('documents:emptyPdf'));
+  return fromBase64(base64);
 }
 
 /** Prints the PDF and not its HTML, since `printAsync` has no `textZoom`. */

@@ -4,7 +4,7 @@ import { html, type Html } from './html';
 /**
  * Something to print or to share as a PDF. Pages break between table rows and between blocks, heeding
  * `break-inside: avoid`, `break-after: avoid` and `break-before: page`, and a table's `thead` repeats.
- * Give column widths on the `th` or `col` elements, and pictures as `data:` URIs or inline SVG.
+ * Give column widths on the `th` or `col` elements, and pictures as inline SVG, or as `data:` URIs in the shape of their box.
  */
 export interface PaperDocument {
   title: string;
@@ -29,10 +29,10 @@ const BASE_CSS = `
 
 export const styleSheetOf = (document: PaperDocument): string => BASE_CSS + (document.css ?? '');
 
-/** The whole page. Its policy lets nothing load or run, whatever the body holds. */
-export function pageSource(document: PaperDocument): string {
+/** The whole page. Its policy lets nothing load or run, whatever the body holds. `pageRule` sets paper and margins. */
+export function pageSource(document: PaperDocument, { pageRule = true } = {}): string {
   const { width, height } = PAPER_SIZES[document.paper];
-  const rules = `@page { size: ${width}pt ${height}pt; margin: ${PAPER_MARGIN}pt; }${styleSheetOf(document)}`;
+  const page = pageRule ? `@page { size: ${width}pt ${height}pt; margin: ${PAPER_MARGIN}pt; }` : '';
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -43,7 +43,7 @@ export function pageSource(document: PaperDocument): string {
         />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${document.title}</title>
-        ${{ markup: `<style>${rules}</style>` }}
+        ${{ markup: `<style>${page}${styleSheetOf(document)}</style>` }}
       </head>
       <body>
         <div class="paper">${document.body}</div>
