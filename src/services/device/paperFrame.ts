@@ -3,6 +3,7 @@ import { toCanvas } from 'html-to-image';
 
 import { INKS } from '../../../domain/paper';
 import { pageSource, styleSheetOf, type PaperDocument } from '../documents/paperDocument';
+import { fromBase64 } from './base64';
 
 export const PIXELS_PER_POINT = 96 / 72;
 
@@ -30,17 +31,39 @@ export interface Band {
   height: number;
 }
 
-export const drawBand = (source: PaperDocument, paper: HTMLElement, band: Band, pixelRatio: number) =>
-  toCanvas(paper, {
+/** WebKit draws the copy of a page before that copy's pictures have loaded, so they are painted here instead. */
+async function paintPictures(canvas: HTMLCanvasElement, paper: HTMLElement, band: Band, pixelRatio: number) {
+  const pen = canvas.getContext('2d')!;
+  const origin = paper.getBoundingClientRect();
+  pen.imageSmoothingQuality = 'high';
+  pen.scale(pixelRatio, pixelRatio);
+  pen.translate(-origin.left, -origin.top - band.top);
+  for (const picture of Array.from(paper.querySelectorAll('img'))) {
+    await picture.decode();
+    const { left, top, width, height } = picture.getBoundingClientRect();
+    pen.save();
+    pen.beginPath();
+    pen.roundRect(left, top, width, height, parseFloat(getComputedStyle(picture).borderTopLeftRadius));
+    pen.clip();
+    pen.drawImage(picture, left, top, width, height);
+    pen.restore();
+  }
+}
+
+export async function drawBand(source: PaperDocument, paper: HTMLElement, band: Band, pixelRatio: number) {
+  const canvas = await toCanvas(paper, {
     pixelRatio,
     height: Math.ceil(band.height),
     backgroundColor: INKS.white,
     skipAutoScale: true,
     // Copying computed styles takes seconds on a long table, so the copy gets the style sheet itself.
     includeStyleProperties: [],
-    fontEmbedCSS: styleSheetOf(source),
+    fontEmbedCSS: `${styleSheetOf(source)} img { visibility: hidden; }`,
     style: { display: 'flow-root', width: `${paper.getBoundingClientRect().width}px`, marginTop: `${-band.top}px` },
   });
+  await paintPictures(canvas, paper, band, pixelRatio);
+  return canvas;
+}
 
 export function encodeCanvas(canvas: HTMLCanvasElement, type: string, quality?: number): Uint8Array {
   // toBlob waits for idle time, which can take a second.
@@ -48,6 +71,5 @@ export function encodeCanvas(canvas: HTMLCanvasElement, type: string, quality?: 
   // Safari limits the memory of all canvases together.
   canvas.width = 0;
   if (!base64) throw new Error('The picture is too large for this browser.');
-  const text = atob(base64);
-  return new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));
+  return fromBase64(base64);
 }
