@@ -26,8 +26,8 @@ export const readPicture = (picture) =>
     .split('\n')
     .filter((line) => /\w.*\w/.test(line));
 
-export const pagePicture = (pdf, page, dpi = 150) =>
-  run('pdftoppm', ['-png', '-gray', '-r', `${dpi}`, '-f', `${page}`, '-singlefile', '-'], pdf);
+export const pagePicture = (pdf, page, dpi = 150, { colour = false } = {}) =>
+  run('pdftoppm', ['-png', ...(colour ? [] : ['-gray']), '-r', `${dpi}`, '-f', `${page}`, '-singlefile', '-'], pdf);
 
 const ENTITIES = { lt: '<', gt: '>', amp: '&', quot: '"', apos: "'" };
 

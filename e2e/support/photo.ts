@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** What the picture's tags say of where it was taken, as text that a test can search any output for. */
 export const GPS_MARK = 'WGS-84 at home';
 
@@ -65,4 +67,36 @@ export async function storedPhotos(page) {
     return Promise.all(blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer())));
   });
   return files.map((bytes) => Buffer.from(bytes));
+}
+
+/** Where the test photo's blue and green halves, and the white disc between them, lie in a PNG. */
+const measurePhoto = (page, png) =>
+  page.evaluate(async (base64) => {
+    const picture = await createImageBitmap(new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]));
+    const pen = new OffscreenCanvas(picture.width, picture.height).getContext('2d');
+    pen.drawImage(picture, 0, 0);
+    const { data, width, height } = pen.getImageData(0, 0, picture.width, picture.height);
+    const extent = (matches, within = { left: 0, top: 0, right: width - 1, bottom: height - 1 }) => {
+      const box = { left: width, top: height, right: 0, bottom: 0 };
+      for (let y = within.top; y <= within.bottom; y++) {
+        for (let x = within.left; x <= within.right; x++) {
+          if (!matches(data.subarray((y * width + x) * 4, (y * width + x) * 4 + 3))) continue;
+          [box.left, box.right] = [Math.min(box.left, x), Math.max(box.right, x)];
+          [box.top, box.bottom] = [Math.min(box.top, y), y];
+        }
+      }
+      return box;
+    };
+    const near = (colour) => (pixel) => colour.every((value, index) => Math.abs(value - pixel[index]) < 12);
+    const [blue, green] = [extent(near([48, 112, 224])), extent(near([48, 160, 80]))];
+    const inside = { left: blue.left + 20, right: blue.right - 20, top: blue.top + 20, bottom: green.bottom - 20 };
+    return { blue, green, disc: extent(([red]) => red > 200, inside) };
+  }, png.toString('base64'));
+
+/** A card's PNG holds `sidewaysPhoto`, upright and undistorted. */
+export async function expectPhotoIn(page, png) {
+  const { blue, green, disc } = await measurePhoto(page, png);
+  expect(green.top - blue.top).toBeGreaterThan(100);
+  expect(Math.abs(green.left - blue.left)).toBeLessThan(5);
+  expect((disc.right - disc.left) / (disc.bottom - disc.top)).toBeCloseTo(1, 1);
 }

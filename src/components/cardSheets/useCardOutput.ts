@@ -4,9 +4,9 @@ import { pixelWidthOf } from '../../../domain/cardLayouts/imageSize';
 import { safeFileName } from '../../../domain/fileName';
 import { t } from '../../i18n/i18n';
 import { useAction } from '../../hooks/useAction';
-import { shareFile } from '../../services/device/share';
 import type { CardSheet } from '../../services/documents/cardSheet';
 import { loadPrinter, makePdf, printDocument } from '../../services/documents/pdf';
+import { shareFile } from '../../store/outgoingFiles';
 import { useImageMaker } from './useImageMaker';
 
 export type Output = 'image' | 'pdf' | 'print';

@@ -5,7 +5,7 @@ import type { Child } from '../../../domain/records/child';
 import { useAction } from '../../hooks/useAction';
 import { useReportPdf } from '../../hooks/useReportPdf';
 import { datesText, typesText } from '../../i18n/reportText';
-import { saveFile, shareFile } from '../../services/device/share';
+import { saveFile, shareFile } from '../../store/outgoingFiles';
 import type { TrackedReport } from '../../store/reports';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';

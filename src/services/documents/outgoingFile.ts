@@ -4,3 +4,6 @@ export interface OutgoingFile {
   mimeType: string;
   bytes: Uint8Array;
 }
+
+/** A browser opens its share sheet only within a moment of a tap, and making the file took longer. */
+export class TapNeededError extends Error {}
