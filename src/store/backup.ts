@@ -5,8 +5,8 @@ import { problemText } from '../i18n/problemText';
 import { currentRegion } from '../i18n/region';
 import { currentDiary } from '../services/currentDiary';
 import { pickFile } from '../services/device/pickFile';
-import { saveFile } from '../services/device/share';
 import { ask } from './dialog';
+import { saveFile } from './outgoingFiles';
 
 const transfer = () => import('../services/backup/transfer');
 
