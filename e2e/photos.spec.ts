@@ -106,6 +106,34 @@ test('the camera takes a photo, even when the shutter is pressed at once', async
   expect(width).toBeGreaterThan(300);
 });
 
+test('on a phone that runs one camera at a time, the other camera takes a photo', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await page.evaluate(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    window.tracks = [];
+    navigator.mediaDevices.getUserMedia = async () => {
+      if (window.tracks.some((track) => track.readyState === 'live')) throw new DOMException('', 'NotReadableError');
+      const stream = await open({ video: true });
+      window.tracks.push(...stream.getTracks());
+      return stream;
+    };
+  });
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Take this photo')).toBeEnabled();
+  await button(page, 'Switch camera').click();
+  await button(page, 'Take this photo').click();
+  await expect(button(page, 'View photo 1 of 1')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => window.tracks.some((track) => track.readyState === 'live'))).toBe(false);
+});
+
+test('a camera that another app holds is not said to be turned off', async ({ page }) => {
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('In use', 'NotReadableError'));
+  });
+  await button(page, 'Take photo').click();
+  await expect(page.getByRole('alert')).toHaveText(/could not be started/);
+});
+
 test('a denied camera explains itself, and the entry still saves', async ({ page, context }) => {
   await context.grantPermissions([]);
   await button(page, 'Take photo').click();

@@ -1,7 +1,7 @@
 import { CameraView, type CameraType } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { takePicture } from '../../services/device/camera';
@@ -29,6 +29,8 @@ export default function CameraCapture({ onDone }: CameraCaptureProps) {
   return (
     <FullScreen title={t('photos:camera')} onClose={() => onDone(null)}>
       <CameraView
+        // In a browser one view keeps its first camera running, and many phones then refuse the second.
+        key={Platform.OS === 'web' ? facing : undefined}
         ref={camera}
         facing={facing}
         onCameraReady={() => setReady(true)}

@@ -1,11 +1,17 @@
-import { Camera, CameraView } from 'expo-camera';
+import type { CameraView } from 'expo-camera';
 
 import type { PhotoSource } from '../photos/importPhoto';
 import type { CameraAccess } from './camera';
 
+/** Asks the browser itself, since expo-camera reports a camera that is in use as denied. */
 export async function askForCamera(): Promise<CameraAccess> {
-  if (!(await CameraView.isAvailableAsync())) return 'missing';
-  return (await Camera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';
+  try {
+    const stream = await navigator.mediaDevices.getUserMedia({ video: true });
+    stream.getTracks().forEach((track) => track.stop());
+    return 'granted';
+  } catch (error) {
+    return (error as DOMException).name === 'NotAllowedError' ? 'denied' : 'missing';
+  }
 }
 
 /** A browser's camera says that it is ready before it has a frame to give. */
