@@ -1,5 +1,7 @@
 import { ApiError } from '../api/client';
 
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '1.2.3' } } }));
+
 // The SDK starts an interval as it loads, which would keep Jest from ending.
 jest.spyOn(globalThis, 'setInterval').mockReturnValue(0);
 const { addBreadcrumb, close, getClient } = require('@sentry/react-native');
@@ -30,7 +32,8 @@ async function lastReport() {
 test('a failed sync is reported by its status and code, with no message, cause or breadcrumb', async () => {
   addBreadcrumb({ category: 'console', message: SECRET });
   report(Object.assign(new ApiError(500, 'serverFault', SECRET), { cause: new Error(SECRET) }), 'sync');
-  const { tags, exception } = await lastReport();
+  const { tags, exception, release } = await lastReport();
+  expect(release).toBe('1.2.3');
   expect(tags).toMatchObject({ source: 'sync', status: '500', code: 'serverFault' });
   expect(exception.values[0].type).toBe('ApiError');
   expect(exception.values[0].stacktrace.frames.length).toBeGreaterThan(0);
@@ -38,7 +41,12 @@ test('a failed sync is reported by its status and code, with no message, cause o
 
 test('an unhandled error is reported, and a note that looks like a stack is not', async () => {
   const [handle] = ErrorUtils.setGlobalHandler.mock.calls.at(-1);
-  await handle(new TypeError(`Bad note\n    at Imogen's nursery (hives:10:30)\n${SECRET}`), false);
+  const lines = [
+    "at Imogen's nursery (hives:10:30)",
+    'at hives (https://example.org/rash:10:30)',
+    'Imogen@nap/cot:1:30',
+  ];
+  await handle(new TypeError(['Bad note', ...lines, SECRET].join('\n    ')), false);
   expect(await lastReport()).toMatchObject({
     tags: { source: 'unhandled' },
     exception: { values: [{ type: 'TypeError' }] },

@@ -1,4 +1,5 @@
 import { captureException, init } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 import { ApiError } from '../api/client';
 import { withoutDiaryText } from './withoutDiaryText';
@@ -6,6 +7,8 @@ import { withoutDiaryText } from './withoutDiaryText';
 export function startSentry(dsn: string) {
   init({
     dsn,
+    // Sentry would ask its native half, which is turned off below.
+    release: Constants.expoConfig?.version,
     beforeSend: withoutDiaryText,
     // Breadcrumbs hold console text, addresses and the labels of what was pressed.
     maxBreadcrumbs: 0,

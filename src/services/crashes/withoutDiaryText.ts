@@ -1,16 +1,17 @@
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
-/** A message that runs over several lines can be mistaken for frames, but its lines name no script and column. */
+/** A message that runs over several lines can be mistaken for frames, but its lines seldom name a script. */
 const isCode = ({ filename = '', colno }: StackFrame) =>
   colno !== undefined && /\.(js|bundle|jsbundle)\b/.test(filename);
 
-const placeOf = ({ type, mechanism, stacktrace }: Exception): Exception => ({
+const placeOf = ({ type, value: message, mechanism, stacktrace }: Exception): Exception => ({
   type,
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
   stacktrace: {
     frames: stacktrace?.frames?.filter(isCode).map(({ filename, function: name, lineno, colno, in_app }) => ({
       filename,
-      function: name,
+      // On a phone Sentry gives every frame the bundle's file name, so such a line gets this far.
+      function: name && message?.includes(name) ? undefined : name,
       lineno,
       colno,
       in_app,
