@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import './standIns/androidPickers';
+import './standIns/native/install';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

@@ -23,6 +23,7 @@ export class File extends Entry {
     files.set(this.uri, Uint8Array.from(bytes));
   }
   async bytes() {
+    if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     return files.get(this.uri);
   }
   moveSync(destination) {
@@ -30,7 +31,7 @@ export class File extends Entry {
     this.delete();
   }
   delete() {
-    files.delete(this.uri);
+    if (!files.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
   }
 }
 

@@ -2,6 +2,16 @@
 export const keychain = new Map();
 
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 'afterFirstUnlockThisDeviceOnly';
-export const getItemAsync = async (key) => keychain.get(key)?.value ?? null;
-export const setItemAsync = async (key, value, options) => void keychain.set(key, { value, options });
-export const deleteItemAsync = async (key) => void keychain.delete(key);
+
+function checked(key) {
+  if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore.');
+  return key;
+}
+
+export const getItemAsync = async (key) => keychain.get(checked(key))?.value ?? null;
+export const deleteItemAsync = async (key) => void keychain.delete(checked(key));
+
+export async function setItemAsync(key, value, options) {
+  if (typeof value !== 'string') throw new Error('Invalid value provided to SecureStore.');
+  keychain.set(checked(key), { value, options });
+}

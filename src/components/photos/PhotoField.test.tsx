@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
+import { File } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
 import { useState } from 'react';
 
+import { PROJECT_CACHE, put } from '../../../test/standIns/native/disk';
 import '../../i18n/i18n';
 import { switchDiary } from '../../services/currentDiary';
 import { photoFiles } from '../../services/device/photoFiles';
@@ -22,35 +22,14 @@ jest.mock('expo-camera', () => ({
   },
 }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn(), getPendingResultAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-function cached(name, text) {
-  const file = new File(Paths.cache, name);
-  file.write(text);
-  return file;
-}
-
 /** A sideways HEIC as a picker reports it. Decoded, it is upright: 3000 wide and 4000 high. */
-const sideways = (name = `${randomUUID()}.heic`) => ({ uri: cached(name, 'GPS').uri, width: 4000, height: 3000 });
-
-/** The saved "picture" is text that tells how it was made. */
-function manipulate(uri) {
-  let size = { width: 3000, height: 4000 };
-  const context = {
-    release() {},
-    resize: (next) => ((size = next), context),
-    async renderAsync() {
-      if (uri.includes('broken')) throw new Error('Could not load the image');
-      const saveAsync = async ({ format }) => cached(randomUUID(), `${format} ${size.width}x${size.height}`);
-      return { ...size, saveAsync, release() {} };
-    },
-  };
-  return context;
-}
+const sideways = (content = 'heic 3000x4000 GPS') => ({
+  uri: put(`${PROJECT_CACHE}/ImagePicker/${randomUUID()}.heic`, content),
+  width: 4000,
+  height: 3000,
+});
 
 let diary;
 let held;
@@ -76,7 +55,6 @@ async function showField({ ids = [], max = 5, beforeLeave } = {}) {
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  ImageManipulator.manipulate.mockImplementation(manipulate);
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   diary = await switchDiary(randomUUID());
 });
@@ -150,7 +128,7 @@ test('a camera that does not start closes and says so', async () => {
 });
 
 test.each([
-  ['unreadable', () => sideways('broken.jpg'), /could not be read as a photo/],
+  ['unreadable', () => sideways('broken'), /could not be read as a photo/],
   ['enormous', () => ({ ...sideways(), width: 40_000, height: 40_000 }), /over 50 MB or 120 megapixels/],
 ])('an %s picture is refused, and the one beside it is kept', async (_kind, bad, reason) => {
   picking(bad(), sideways());

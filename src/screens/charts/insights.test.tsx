@@ -3,11 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aChild, anEvent } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { aReport } from '../../../test/reports';
-
-jest.mock('../../services/documents/pdf', () => ({
-  loadPrinter: async () => ({}),
-  makePdf: async () => new Uint8Array(),
-}));
+import { openFile } from '../../../test/standIns/native/madeFiles';
+import { phone, savedFiles } from '../../../test/standIns/native/phone';
 
 // The chart library leaves timers running.
 beforeEach(() =>
@@ -54,7 +51,7 @@ test('Growth plots pounds over age', async () => {
   expect(screen.getByText('Age in months')).toBeTruthy();
 });
 
-test('Reports shows its history, and makes a PDF without an account', async () => {
+test('Reports shows its history, and makes, saves and shares a PDF without an account', async () => {
   await renderApp('reports', {
     ...diary,
     reports: [aReport(child, { status: 'sending', sentTo: 'clinic@example.com' })],
@@ -63,4 +60,15 @@ test('Reports shows its history, and makes a PDF without an account', async () =
   fireEvent.press(screen.getByRole('button', { name: 'Generate PDF' }));
   expect(await screen.findByText(/^PDF ready, with 3 entries/)).toBeTruthy();
   expect(screen.getByText(/^E-mail needs an account/)).toBeTruthy();
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save to Files' })));
+  const [saved] = savedFiles();
+  expect(saved.name).toMatch(/2026.*\.pdf$/);
+  expect(openFile('pdf', saved.bytes)).toMatchObject({
+    margins: [36, 36, 36, 36],
+    text: expect.stringContaining('Café au lait'),
+  });
+  phone.shared = [];
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Share' })));
+  expect(phone.shared).toMatchObject([{ name: saved.name, mimeType: 'application/pdf', bytes: saved.bytes }]);
 });
