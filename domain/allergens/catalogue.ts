@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold, spellingKey } from '../fold';
 
 /**
  * Each allergen's label, which is also its stored value, with its other everyday names.
@@ -106,7 +106,7 @@ const BY_NAME = new Map(
 export const findAllergen = (text: string): CatalogueAllergen | undefined => BY_NAME.get(nameKey(text));
 
 /** Equal for two spellings of one allergen. */
-export const allergenKey = (text: string): string => findAllergen(text) ?? fold(text);
+export const allergenKey = (text: string): string => findAllergen(text) ?? spellingKey(text);
 
 export const sameAllergen = (one: string, other: string): boolean => allergenKey(one) === allergenKey(other);
 

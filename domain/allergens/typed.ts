@@ -1,3 +1,4 @@
+import { splitList } from '../splitList';
 import { findAllergen, nameKey, uniqueAllergens, type CatalogueAllergen } from './catalogue';
 
 /** Words that people use for more than one thing. The app asks which is meant, and never guesses. */
@@ -20,31 +21,13 @@ export const ambiguityOf = (text: string): Ambiguity | undefined =>
 
 export const meaningsOf = (word: Ambiguity): CatalogueAllergen[][] => AMBIGUOUS[word].meanings;
 
-/** Typed text on one line, with single spaces. */
-export const tidied = (text: string): string => text.replace(/[\s\u200b]+/g, ' ').trim();
-
-const SEPARATORS = ',;\n\r\t，；、،';
-const OPENERS = '([{（';
-const CLOSERS = ')]}）';
 const LIST_MARK = /^(?:[-–•*]\s|•|\d{1,2}[.)]\s)/;
-
-function splitOutsideBrackets(text: string): string[] {
-  const pieces = [''];
-  let depth = 0;
-  for (const character of text) {
-    if (OPENERS.includes(character)) depth += 1;
-    if (CLOSERS.includes(character)) depth = Math.max(0, depth - 1);
-    if (depth === 0 && SEPARATORS.includes(character)) pieces.push('');
-    else pieces[pieces.length - 1] += character;
-  }
-  return pieces;
-}
 
 /** The allergens in typed or pasted text: the catalogue's label where a whole piece names one, else the piece as typed. */
 export const typedAllergens = (text: string): string[] =>
   uniqueAllergens(
-    splitOutsideBrackets(text)
-      .map((piece) => tidied(piece).replace(LIST_MARK, '').trim())
+    splitList(text)
+      .map((piece) => piece.replace(LIST_MARK, '').trim())
       .filter((piece) => nameKey(piece) !== '')
       .map((piece) => findAllergen(piece) ?? piece),
   );

@@ -1,9 +1,9 @@
-import { fold } from '../fold';
+import { spellingKey } from '../fold';
 import { dialUri } from '../phone';
 import { CARD_LIMITS, type CardContact } from '../records/card';
 import { contactRow, isBlankContact, type ContactRow } from './form';
 
-const contactKey = ({ name, phone }: CardContact) => `${fold(name)} ${dialUri(phone)}`;
+const contactKey = ({ name, phone }: CardContact) => `${spellingKey(name)} ${dialUri(phone)}`;
 
 /** The contacts of the family's other cards that the form lacks, each once. */
 export function contactsToOffer(known: CardContact[], rows: ContactRow[]): CardContact[] {

@@ -1,5 +1,5 @@
 import { allergenKey, uniqueAllergens } from '../allergens/catalogue';
-import { fold } from '../fold';
+import { spellingKey } from '../fold';
 import type { AllergyCard } from '../records/card';
 import type { Child } from '../records/child';
 import { ALLERGEN_LIMITS } from '../records/fields';
@@ -37,7 +37,7 @@ export function marksOf(card: AllergyCard, { child, weight, today }: Present): M
   if (weight && card.weightKg && isNewerWeight(weight, { kg: card.weightKg, on: card.weighedOn ?? '' })) {
     marks.push({ kind: 'weight', latest: weight });
   }
-  if (card.formulaName && fold(card.formulaName) !== fold(child.formulaName ?? '')) {
+  if (card.formulaName && spellingKey(card.formulaName) !== spellingKey(child.formulaName ?? '')) {
     marks.push({ kind: 'formula', current: child.formulaName || undefined });
   }
   if (card.reviewOn && card.reviewOn < today) marks.push({ kind: 'review', due: card.reviewOn });

@@ -1,7 +1,8 @@
 import { aChild, anEvent } from '../../test/records';
+import { typedAllergens } from '../allergens/typed';
 import { HOUR } from '../time/calendar';
 import { checkEntry } from './check';
-import { distinctMeals, foodsIn, lastTaken, rankFoods, suggestFoods, withFoods } from './foods';
+import { distinctMeals, foodsIn, foodsSoFar, lastTaken, rankFoods, suggestFoods, withFoods } from './foods';
 import { likelyEnd, likelySpan, sleepsOverlap } from './times';
 import { isEdited, newValues, valuesOf } from './values';
 
@@ -112,7 +113,38 @@ test('sleeps that only touch do not overlap; a running one lasts until now, and 
 
 describe('foods', () => {
   test('commas part foods, but not a decimal one', () => {
-    expect(withFoods(['Purée'], foodsIn('puree, 1,5% milk;; 米、梨 ,'))).toEqual(['Purée', '1,5% milk', '米', '梨']);
+    expect(withFoods(['Purée'], foodsIn('PURE\u0301E, 1,5% milk;; 米、梨 ,'))).toEqual([
+      'Purée',
+      '1,5% milk',
+      '米',
+      '梨',
+    ]);
+  });
+
+  test.each([
+    ['dừa, dứa', ['dừa', 'dứa']],
+    ['pâte, pâté', ['pâte', 'pâté']],
+    ['Pancake (wheat, egg, milk), yoghurt', ['Pancake (wheat, egg, milk)', 'yoghurt']],
+    ['パン【小麦、卵】､りんご', ['パン【小麦、卵】', 'りんご']],
+    ['蛋糕（鸡蛋，牛奶）；苹果', ['蛋糕（鸡蛋，牛奶）', '苹果']],
+    ['أرز؛ خبز (قمح، سمسم)، تمر', ['أرز', 'خبز (قمح، سمسم)', 'تمر']],
+    ['ዳቦ፣ ወተት', ['ዳቦ', 'ወተት']],
+  ])('%s is split alike as foods and as allergens', (typed, pieces) => {
+    expect(withFoods([], foodsIn(typed))).toEqual(pieces);
+    expect(typedAllergens(typed)).toEqual(pieces);
+  });
+
+  test('marks are ignored in finding a food, and never in telling two apart', () => {
+    const ranked = rankFoods([['dừa'], ['dứa']]);
+    expect(suggestFoods(ranked, [], 'dua')).toEqual(['dừa', 'dứa']);
+    expect(suggestFoods(ranked, ['Dừa'], 'dua')).toEqual(['dứa']);
+    expect(distinctMeals([['dừa'], ['dứa']])).toHaveLength(2);
+    expect(lastTaken(ranked.map((food) => ({ food, atMs: 1 }))).map(({ earlier }) => earlier)).toEqual([0, 0]);
+  });
+
+  test('a separator finishes a food, so that a suggestion does not replace it', () => {
+    expect(foodsSoFar('egg,')).toEqual({ finished: ['egg'], begun: '' });
+    expect(foodsSoFar('rice, egg')).toEqual({ finished: ['rice'], begun: 'egg' });
   });
 
   test('a frequent food comes before one eaten once, and a recent one before an old one', () => {

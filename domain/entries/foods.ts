@@ -1,14 +1,19 @@
-import { fold } from '../fold';
+import { fold, sameSpelling, spellingKey } from '../fold';
+import { splitList } from '../splitList';
 
-/** The foods in typed text, between commas. A comma between digits is a decimal one, as in "1,5% milk". */
-export const foodsIn = (typed: string): string[] =>
-  (typed.match(/(\d,\d|[^,;\n،、，])+/g) ?? []).map((food) => food.trim());
+export const foodsIn = (typed: string): string[] => splitList(typed).filter(Boolean);
 
-/** A food is listed once, however it is spelt. */
+/** The foods that a separator has finished, and the start of the one being typed, which a suggestion replaces. */
+export function foodsSoFar(typed: string): { finished: string[]; begun: string } {
+  const pieces = splitList(typed);
+  return { finished: pieces.slice(0, -1).filter(Boolean), begun: pieces.at(-1) ?? '' };
+}
+
+/** A food is listed once, in its first spelling. */
 export const withFoods = (foods: string[], added: string[]): string[] =>
-  distinct([...foods, ...added.filter(Boolean)], fold);
+  distinct([...foods, ...added.filter(Boolean)], spellingKey);
 
-function distinct<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
+export function distinct<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
   const seen = new Set<string>();
   return items.filter((item) => !seen.has(keyOf(item)) && seen.add(keyOf(item)));
 }
@@ -21,8 +26,8 @@ export function rankFoods(meals: string[][]): string[] {
   const ranked = new Map<string, { food: string; score: number }>();
   meals.forEach((foods, age) => {
     for (const food of foods) {
-      const entry = ranked.get(fold(food)) ?? { food, score: 0 };
-      ranked.set(fold(food), { ...entry, score: entry.score + FADE ** age });
+      const entry = ranked.get(spellingKey(food)) ?? { food, score: 0 };
+      ranked.set(spellingKey(food), { ...entry, score: entry.score + FADE ** age });
     }
   });
   return [...ranked.values()].sort((a, b) => b.score - a.score).map(({ food }) => food);
@@ -30,15 +35,15 @@ export function rankFoods(meals: string[][]): string[] {
 
 /** The ranked foods that are not chosen yet and hold what is being typed. */
 export function suggestFoods(ranked: string[], chosen: string[], typed: string): string[] {
-  const taken = new Set(chosen.map(fold));
-  return ranked.filter((food) => !taken.has(fold(food)) && fold(food).includes(fold(typed)));
+  const taken = new Set(chosen.map(spellingKey));
+  return ranked.filter((food) => !taken.has(spellingKey(food)) && fold(food).includes(fold(typed)));
 }
 
 /** `meals` without empty ones, and without repeats of the same foods in any order. */
 export const distinctMeals = (meals: string[][]): string[][] =>
   distinct(
     meals.filter((foods) => foods.length > 0),
-    (foods) => foods.map(fold).sort().join('\n'),
+    (foods) => foods.map(spellingKey).sort().join('\n'),
   );
 
 export interface Taken {
@@ -48,7 +53,7 @@ export interface Taken {
 
 /** Each food of `taken` (newest first) once, at its latest time, with how often it came earlier. */
 export const lastTaken = (taken: Taken[]) =>
-  distinct(taken, ({ food }) => fold(food)).map((last) => ({
+  distinct(taken, ({ food }) => spellingKey(food)).map((last) => ({
     ...last,
-    earlier: taken.filter(({ food }) => fold(food) === fold(last.food)).length - 1,
+    earlier: taken.filter(({ food }) => sameSpelling(food, last.food)).length - 1,
   }));

@@ -1,6 +1,6 @@
 import { allergenKey } from '../allergens/catalogue';
 import { noteOn } from '../cards/form';
-import { fold } from '../fold';
+import { spellingKey } from '../fold';
 import type { AllergyCard, CardContact } from './card';
 import type { Medicine } from './child';
 import type { EventOf } from './event';
@@ -56,7 +56,7 @@ function allergens(edits: Edits<Fields>): Fields {
 
 /** A contact has no id. It is the same one while its name or its number is. */
 const contacts = (edits: Edits<Fields>): Fields => ({
-  contacts: joinList(listOf<CardContact>(edits, 'contacts'), [({ name }) => fold(name), ({ phone }) => phone]),
+  contacts: joinList(listOf<CardContact>(edits, 'contacts'), [({ name }) => spellingKey(name), ({ phone }) => phone]),
 });
 
 /** How the items of a list that both sides changed are joined. */
@@ -68,7 +68,9 @@ const LISTS: Partial<Record<Field, (edits: Edits<Fields>) => Fields>> = {
   ownSymptoms: words('ownSymptoms'),
   suspectedFood: (edits) => suspectFields(joinWords(mapped(edits as Edits<EventOf<'symptom'>>, suspectsOf))),
   foods: (edits) => foodFields(joinList(mapped(edits as Edits<EventOf<'meal'>>, foodsOf), [({ food }) => food])),
-  medicines: (edits) => ({ medicines: joinList(listOf<Medicine>(edits, 'medicines'), [({ name }) => fold(name)]) }),
+  medicines: (edits) => ({
+    medicines: joinList(listOf<Medicine>(edits, 'medicines'), [({ name }) => spellingKey(name)]),
+  }),
 };
 
 function joinFields(edits: Edits<Fields>): Fields {

@@ -1,5 +1,6 @@
-import { ambiguityOf, meaningsOf, tidied, typedAllergens, type Ambiguity } from '../../../domain/allergens/typed';
+import { ambiguityOf, meaningsOf, typedAllergens, type Ambiguity } from '../../../domain/allergens/typed';
 import { ALLERGEN_LIMITS } from '../../../domain/records/fields';
+import { tidied } from '../../../domain/splitList';
 import { t } from '../../i18n/i18n';
 import { ask } from '../../store/dialog';
 

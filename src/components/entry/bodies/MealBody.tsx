@@ -1,7 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { distinctMeals, foodsIn, rankFoods, suggestFoods, withFoods } from '../../../../domain/entries/foods';
+import {
+  distinctMeals,
+  foodsIn,
+  foodsSoFar,
+  rankFoods,
+  suggestFoods,
+  withFoods,
+} from '../../../../domain/entries/foods';
+import { EVENT_LIMITS } from '../../../../domain/records/event';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import Chip from '../../ui/Chip';
 import ChipGroup from '../../ui/ChipGroup';
@@ -24,11 +32,12 @@ export default function MealBody({ form }: MealBodyProps) {
   const ranked = useMemo(() => rankFoods(start.recentMeals), [start.recentMeals]);
   const meals = useMemo(() => distinctMeals(start.recentMeals).slice(0, MEALS_OFFERED), [start.recentMeals]);
   const typed = foodsIn(typedFood);
-  // A suggestion finishes the last food being typed, and keeps those before it.
-  const [earlier, last = ''] = [typed.slice(0, -1), typed.at(-1)];
+  const { finished: earlier, begun: last } = foodsSoFar(typedFood);
+  const tooLong = typed.some((food) => food.length > EVENT_LIMITS.food);
   const suggestions = suggestFoods(ranked, withFoods(foods, earlier), last).slice(0, FOODS_OFFERED);
 
   function add(added: string[]) {
+    if (added.some((food) => food.length > EVENT_LIMITS.food)) return;
     form.set({ foods: withFoods(foods, added) });
     form.typeFood('');
   }
@@ -56,7 +65,7 @@ export default function MealBody({ form }: MealBodyProps) {
           label={t('forms:meal.food')}
           placeholder={t('forms:meal.placeholder')}
           value={typedFood}
-          error={form.error('foods')}
+          error={tooLong ? t('rules:tooLong', { limit: EVENT_LIMITS.food }) : form.error('foods')}
           onChangeText={form.typeFood}
           onSubmitEditing={() => add(typed)}
           blurOnSubmit={false}

@@ -1,0 +1,24 @@
+/** Latin, Chinese and Japanese, Arabic, Ethiopic, Myanmar, Armenian and Mongolian commas and semicolons, and line ends. */
+const SEPARATORS = ',;，；、､﹐﹑﹔،؛፣፤၊՝᠂\n\r\t\u2028\u2029';
+const OPENERS = '([{（［｛【〔〖〈《「『｢﹙﴿༼';
+const CLOSERS = ')]}）］｝】〕〗〉》」』｣﹚﴾༽';
+
+/**
+ * The pieces of a typed list, empty ones too. Nothing is split inside brackets, nor at a decimal comma, as in
+ * "1,5% milk".
+ */
+export function splitList(text: string): string[] {
+  const pieces = [''];
+  let depth = 0;
+  text.split('').forEach((character, at) => {
+    if (OPENERS.includes(character)) depth += 1;
+    if (CLOSERS.includes(character)) depth = Math.max(0, depth - 1);
+    const isDecimal = /^\d,\d$/.test(text.slice(Math.max(0, at - 1), at + 2));
+    if (depth === 0 && SEPARATORS.includes(character) && !isDecimal) pieces.push('');
+    else pieces[pieces.length - 1] += character;
+  });
+  return pieces.map(tidied);
+}
+
+/** Typed text on one line, with single spaces. */
+export const tidied = (text: string): string => text.replace(/[\s\u200b]+/g, ' ').trim();
