@@ -8,6 +8,9 @@ import type { Services } from '../services';
 /** Short of the 15 s after which the app gives up, so that it hears why. */
 export const MAIL_DEADLINE_MS = 12_000;
 
+/** An attachment adds the time that it takes at 2 Mbit/s, a fraction of what the app allows for sending it here. */
+const ATTACHED_BYTES_A_MS = 250;
+
 export interface Mail {
   to: string | string[];
   replyTo?: string;
@@ -27,7 +30,7 @@ const isRefusedRecipient = (error: unknown) => {
 export async function sendMail(
   { config, log }: Pick<Services, 'config' | 'log'>,
   { to, replyTo, subject, text, pdf }: Mail,
-  deadlineMs = MAIL_DEADLINE_MS,
+  deadlineMs = MAIL_DEADLINE_MS + (pdf?.bytes.length ?? 0) / ATTACHED_BYTES_A_MS,
 ): Promise<void> {
   if (!config.smtpUrl) throw new Refusal(503, 'mailNotSetUp', 'This server has no mail service.');
 

@@ -23,7 +23,7 @@ const calls = jest.fn(async (url, { body }) => {
   if (!url.includes('/auth/')) throw new TypeError('Network request failed');
   const { code, credential } = JSON.parse(body ?? '{}');
   const answer = code || credential ? GRANT : url.endsWith('/passkey') ? CHALLENGE : { delivery: 'mail' };
-  return { ok: true, status: 200, json: async () => answer };
+  return { ok: true, status: 200, headers: new Headers(), json: async () => answer };
 });
 
 async function press(name) {

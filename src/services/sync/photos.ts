@@ -1,4 +1,5 @@
 import { photoAnswer } from '../../../domain/api/sync';
+import { travelMs } from '../../../domain/api/timeLimits';
 import { forgetPhotos } from '../../db/orphanPhotos';
 import { photosInUse, setUploadState, type PhotoInUse } from '../../db/syncPhotos';
 import { ApiError } from '../api/client';
@@ -14,7 +15,7 @@ async function upload({ diary, api }: Device, { id, ownerId }: PhotoInUse): Prom
   form.append('ownerId', ownerId);
   form.append('file', formFile(`${id}.jpg`, 'image/jpeg', bytes));
   try {
-    const { remoteUrl } = await api.post('/photos', photoAnswer, form);
+    const { remoteUrl } = await api.post('/photos', photoAnswer, form, { extraMs: travelMs(bytes.length) });
     await diary.write((sql) => setUploadState(sql, id, 'uploaded', remoteUrl));
   } catch (error) {
     await diary.write((sql) => setUploadState(sql, id, 'failed'));
