@@ -10,6 +10,8 @@ import { securityHeaders } from './headers';
 import { apiRoutes } from './openapi';
 import { associationRoutes, authRoutes } from './routes/auth';
 import { contentRoutes, publicPages } from './routes/content';
+import { deviceRoutes } from './routes/devices';
+import { liveRoutes } from './routes/live';
 import { photoRoutes } from './routes/photos';
 import { reportRoutes } from './routes/reports';
 import { syncRoutes } from './routes/sync';
@@ -26,7 +28,8 @@ const logRequest = createMiddleware<AppEnv>(async (c, next) => {
 
 function createApi() {
   const api = apiRoutes();
-  for (const routes of [authRoutes, syncRoutes, photoRoutes, contentRoutes, reportRoutes]) api.route('/', routes);
+  const groups = [authRoutes, deviceRoutes, syncRoutes, liveRoutes, photoRoutes, contentRoutes, reportRoutes];
+  for (const routes of groups) api.route('/', routes);
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
   api.doc31('/openapi.json', {
     openapi: '3.1.0',

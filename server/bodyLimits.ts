@@ -13,6 +13,8 @@ const LARGER_LIMITS: [path: RegExp, bytes: number][] = [
   [/^\/api\/reports\//, 20 * MB],
 ];
 
+export const LARGEST_BODY = Math.max(...LARGER_LIMITS.map(([, bytes]) => bytes));
+
 export const limitBody = createMiddleware((c, next) => {
   const maxSize = LARGER_LIMITS.find(([path]) => path.test(c.req.path))?.[1] ?? USUAL_LIMIT;
   const onError = () => {

@@ -30,5 +30,8 @@ export const jsonBody = <Schema extends z.ZodType>(schema: Schema) => ({ ...json
 /** Spread into a route's `responses`. */
 export const errorResponses = { '4XX': json(errorBodySchema, 'Refused'), '5XX': json(errorBodySchema, 'Failed') };
 
+/** The `responses` of a route that has nothing to say. */
+export const emptyResponses = { 204: { description: 'Done' }, ...errorResponses };
+
 /** A private route's `security`. */
 export const bearer = [{ bearer: [] }];

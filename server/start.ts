@@ -3,27 +3,35 @@ import { createServer } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
 
+import { TIMEOUT_MS, travelMs } from '../domain/api/timeLimits';
 import { createApp } from './app';
+import { LARGEST_BODY } from './bodyLimits';
 import type { Config } from './config';
 import { loadSamples } from './content/samples';
 import { openDatabase } from './db/open';
 import { createLog } from './log';
-import { createServices } from './services';
 import { startSweeps } from './sweeps';
+import { createWaitingRoom } from './sync/waitingRoom';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+const SILENCE_LIMIT_MS = 120_000;
 
 /** Migrates and listens. Gives a way to stop, which lets the requests under way finish. */
 export async function startServer(config: Config): Promise<() => Promise<void>> {
   const log = createLog(config);
-  const db = await openDatabase(config, log);
-  const services = createServices(config, db, log);
+  const waiting = createWaitingRoom();
+  const db = await openDatabase(config, log, waiting);
+  const services = { config, db, log, now: Date.now, waiting };
   if (config.sampleContent) await loadSamples(services);
-  const server = createServer(getRequestListener(createApp(services).fetch));
+  // Node's own five minutes would cut off a long report on a slow link. A connection that falls silent goes far sooner.
+  const requestTimeout = TIMEOUT_MS + travelMs(LARGEST_BODY);
+  const server = createServer({ requestTimeout }, getRequestListener(createApp(services).fetch));
+  server.setTimeout(SILENCE_LIMIT_MS);
   await once(server.listen(config.port, config.host), 'listening');
   const stopSweeps = startSweeps(services);
 
   return async () => {
+    waiting.close();
     const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
     const closeAll = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await once(server.close(), 'close');

@@ -32,7 +32,8 @@ export const creationOptions = z.object({
   }),
 });
 
-const credential = { id: bytes, rawId: bytes, type };
+export const credentialId = bytes;
+const credential = { id: credentialId, rawId: bytes, type };
 
 export const passkeyProof = z.object({
   ...credential,

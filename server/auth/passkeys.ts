@@ -11,6 +11,7 @@ import { MINUTE } from '../../domain/time/calendar';
 import type { Config } from '../config';
 import { Refusal } from '../errors';
 import type { Services } from '../services';
+import type { Session } from './sessions';
 
 const CHALLENGE_MS = 5 * MINUTE;
 const SIGN_IN = 'signIn';
@@ -70,16 +71,17 @@ export async function startAdding(services: Services, account: Account) {
   return options;
 }
 
-export async function finishAdding(services: Services, account: Account, made: NewPasskey): Promise<void> {
+export async function finishAdding(services: Services, { account, device }: Session, made: NewPasskey): Promise<void> {
   const result = await verifyRegistrationResponse({
     response: { ...made, clientExtensionResults: {} },
     ...expectations(services, account.id),
   }).catch(() => null);
   if (!result?.verified) throw refused();
   const { id, publicKey, counter } = result.registrationInfo.credential;
+  const public_key = Buffer.from(publicKey).toString('base64url');
   const added = await services.db
     .insertInto('passkeys')
-    .values({ id, account_id: account.id, public_key: Buffer.from(publicKey).toString('base64url'), counter })
+    .values({ id, account_id: account.id, public_key, counter, name: device.name, created_ms: services.now() })
     .onConflict((clash) => clash.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -116,7 +118,7 @@ export async function finishSigningIn(services: Services, proof: PasskeyProof): 
   if (!result?.verified) throw refused();
   await db
     .updateTable('passkeys')
-    .set({ counter: result.authenticationInfo.newCounter })
+    .set({ counter: result.authenticationInfo.newCounter, used_ms: services.now() })
     .where('id', '=', id)
     .execute();
   return email;

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Account, Grant } from '../../domain/api/auth';
+import { USE_NOTED_EVERY_MS } from '../../domain/api/devices';
 import { HOUR } from '../../domain/time/calendar';
+import { announce } from '../db/notices';
 import type { Services } from '../services';
 import { hashOf, newSecret } from './secrets';
 
@@ -11,6 +13,11 @@ const DAY = 24 * HOUR;
 export const IDLE_LIMIT_MS = 180 * DAY;
 
 type Store = Pick<Services, 'db' | 'now'>;
+
+export interface Session {
+  account: Account;
+  device: { id: string; name: string | null };
+}
 
 /** Signs in an address whose owner has been proved. Its first sign-in makes its account. */
 export async function grantSession({ db, now }: Store, email: string): Promise<Grant> {
@@ -24,35 +31,41 @@ export async function grantSession({ db, now }: Store, email: string): Promise<G
       .executeTakeFirstOrThrow();
     await inside
       .insertInto('sessions')
-      .values({ token_hash: hashOf(token), account_id: account.id, used_ms: now() })
+      .values({
+        id: randomUUID(),
+        token_hash: hashOf(token),
+        account_id: account.id,
+        created_ms: now(),
+        used_ms: now(),
+      })
       .execute();
     return { token, account };
   });
 }
 
-export async function accountOf({ db, now }: Store, token: string): Promise<Account | null> {
-  const tokenHash = hashOf(token);
+/** Counts as a use of the token. `newName` is what its device now calls itself. */
+export async function sessionOf({ db, now }: Store, token: string, newName?: string): Promise<Session | null> {
   const found = await db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
-    .select(['accounts.id', 'accounts.email', 'sessions.used_ms'])
-    .where('token_hash', '=', tokenHash)
+    .select(['sessions.id', 'token_hash', 'account_id', 'email', 'name', 'used_ms'])
+    .where('token_hash', '=', hashOf(token))
     .where('used_ms', '>', now() - IDLE_LIMIT_MS)
     .executeTakeFirst();
   if (!found) return null;
-  // Noted once a day, so that a read stays a read.
-  if (found.used_ms < now() - DAY) {
-    await db.updateTable('sessions').set({ used_ms: now() }).where('token_hash', '=', tokenHash).execute();
+  const name = newName ?? found.name;
+  if (name !== found.name || found.used_ms < now() - USE_NOTED_EVERY_MS) {
+    await db.updateTable('sessions').set({ name, used_ms: now() }).where('token_hash', '=', found.token_hash).execute();
   }
-  return { id: found.id, email: found.email };
+  return { account: { id: found.account_id, email: found.email }, device: { id: found.id, name } };
 }
 
-export const revokeSession = ({ db }: Store, token: string) =>
-  db.deleteFrom('sessions').where('token_hash', '=', hashOf(token)).execute();
-
 /** Every table that holds an account's data cascades from its row. */
-export const deleteAccount = ({ db }: Store, { id, email }: Account) =>
+export const deleteAccount = ({ db }: Store, { id, email }: Account, byDevice?: string) =>
   db.transaction().execute(async (inside) => {
+    const devices = await inside.selectFrom('sessions').select('id').where('account_id', '=', id).execute();
     await inside.deleteFrom('sign_in_codes').where('email', '=', email).execute();
     await inside.deleteFrom('accounts').where('id', '=', id).execute();
+    // The device that asked hears by its answer. A 401 before that would send it to Sign in.
+    for (const device of devices) if (device.id !== byDevice) await announce(inside, device.id);
   });

@@ -4,6 +4,7 @@ import type { ColumnTypes, CreateTables, Db } from './schema';
 import { createAccountTables } from './tables/accounts';
 import { createAuthTables } from './tables/auth';
 import { createContentTables } from './tables/content';
+import { describeDevices } from './tables/devices';
 import { createRateLimitTables } from './tables/rateLimits';
 import { createReportTables } from './tables/reports';
 import { createSyncTables } from './tables/sync';
@@ -18,6 +19,7 @@ const FORMATS: Record<string, CreateTables[]> = {
     createContentTables,
     createReportTables,
   ],
+  '002': [describeDevices],
 };
 
 /** Brings the database to the newest format. One with a format that is not known here is refused. */

@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from '../config';
 import { migrate } from './migrate';
+import { listenToPostgres, listenToSqlite, type Hearer } from './notices';
 import type { Db, Tables } from './schema';
 
 const STATEMENTS_KEPT = 200;
@@ -26,13 +27,14 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
   };
 }
 
-export async function openSqlite(file: string): Promise<Db> {
+export async function openSqlite(file: string, hearer?: Hearer): Promise<Db> {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   // With WAL's usual setting, a power cut can lose commits that were already acknowledged.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  listenToSqlite(database, hearer);
   // Kysely migrates in a transaction on PostgreSQL, but not on SQLite.
   database.exec('BEGIN IMMEDIATE');
   const db = await migrate(
@@ -43,19 +45,27 @@ export async function openSqlite(file: string): Promise<Db> {
   return db;
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Db> {
+export async function openPostgres(connectionString: string, log: Logger, hearer: Hearer): Promise<Db> {
   const { default: pg } = await import('pg');
   // Times and counters are bigint columns, all well within a number's exact range.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const settings = { connectionString, connectionTimeoutMillis: 10_000 };
+  const pool = new pg.Pool(settings);
   // A lost connection is replaced. Unheard, its error would end the process.
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return migrate(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), { bytes: 'bytea' });
+  const listening = { ...settings, query_timeout: 5000, application_name: 'diary-notices' };
+  const stopListening = listenToPostgres(() => new pg.Client(listening), hearer, log);
+  const end = () => stopListening().then(() => pool.end());
+  const dialect = new PostgresDialect({ pool: { connect: () => pool.connect(), end } });
+  return migrate(new Kysely<Tables>({ dialect }), { bytes: 'bytea' }).catch(async (error: unknown) => {
+    await end();
+    throw error;
+  });
 }
 
-export function openDatabase({ databaseUrl, dataDir }: Config, log: Logger): Promise<Db> {
-  if (databaseUrl) return openPostgres(databaseUrl, log);
+export function openDatabase({ databaseUrl, dataDir }: Config, log: Logger, hearer: Hearer): Promise<Db> {
+  if (databaseUrl) return openPostgres(databaseUrl, log, hearer);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return openSqlite(join(dataDir, 'server.db'));
+  return openSqlite(join(dataDir, 'server.db'), hearer);
 }

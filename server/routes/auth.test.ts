@@ -131,6 +131,10 @@ describe('tokens', () => {
     ['GET', '/api/account/passkeys'],
     ['POST', '/api/account/passkeys'],
     ['DELETE', '/api/account'],
+    ['GET', '/api/account/devices'],
+    ['DELETE', '/api/account/devices/1'],
+    ['DELETE', '/api/account/passkeys/1'],
+    ['GET', '/api/sync/wait'],
   ])('%s %s needs one', async (method, path) => {
     for (const token of [undefined, 'made-up']) {
       expect(await errorOf(await server.request(path, { method, token }))).toEqual([401, 'signedOut']);

@@ -5,20 +5,18 @@ import { codeSent, emailRequest, grantSchema } from '../../domain/api/auth';
 import { creationOptions, newPasskey, passkeyCount, passkeyProof, signInOptions } from '../../domain/api/passkeys';
 import { HOUR } from '../../domain/time/calendar';
 import { redeemCode, sendCode } from '../auth/codes';
+import { removeDevice } from '../auth/devices';
 import { finishAdding, finishSigningIn, passkeysOf, startAdding, startSigningIn } from '../auth/passkeys';
-import { requireAccount } from '../auth/requireAccount';
-import { deleteAccount, grantSession, revokeSession } from '../auth/sessions';
+import { signedIn } from '../auth/requireAccount';
+import { deleteAccount, grantSession } from '../auth/sessions';
 import { Refusal } from '../errors';
-import { apiRoutes, bearer, errorResponses, json, jsonBody } from '../openapi';
+import { apiRoutes, emptyResponses, errorResponses, json, jsonBody } from '../openapi';
 import { clientAddress, spend, type RateLimit } from '../rateLimit';
 
 export { associationRoutes } from '../auth/associations';
 
 const SIGN_IN_CALLS: RateLimit = { name: 'signInCalls', max: 1000, windowMs: HOUR };
 const PASSKEY_CHANGES: RateLimit = { name: 'passkeyChanges', max: 100, windowMs: HOUR };
-
-const signedIn = { security: bearer, middleware: requireAccount };
-const done = { 204: { description: 'Done' }, ...errorResponses };
 
 /** Under /api. */
 export const authRoutes = apiRoutes();
@@ -57,9 +55,15 @@ authRoutes.openapi(
 );
 
 authRoutes.openapi(
-  createRoute({ method: 'delete', path: '/auth/session', summary: 'Revoke this token', ...signedIn, responses: done }),
+  createRoute({
+    method: 'delete',
+    path: '/auth/session',
+    summary: 'Revoke this token',
+    ...signedIn,
+    responses: emptyResponses,
+  }),
   async (c) => {
-    await revokeSession(c.var, c.var.token);
+    await removeDevice(c.var, c.var.account.id, c.var.device.id);
     return c.body(null, 204);
   },
 );
@@ -86,10 +90,10 @@ authRoutes.openapi(
   }),
   async (c) => {
     const { credential } = c.req.valid('json');
-    const { account } = c.var;
+    const { account, device } = c.var;
     await spend(c.var, PASSKEY_CHANGES, account.id);
     if (!credential) return c.json(creationOptions.parse(await startAdding(c.var, account)), 200);
-    await finishAdding(c.var, account, credential);
+    await finishAdding(c.var, { account, device }, credential);
     return c.json({ passkeys: (await passkeysOf(c.var, account)).length }, 200);
   },
 );
@@ -100,10 +104,10 @@ authRoutes.openapi(
     path: '/account',
     summary: 'Erase the account and all it holds',
     ...signedIn,
-    responses: done,
+    responses: emptyResponses,
   }),
   async (c) => {
-    await deleteAccount(c.var, c.var.account);
+    await deleteAccount(c.var, c.var.account, c.var.device.id);
     return c.body(null, 204);
   },
 );

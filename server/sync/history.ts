@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { UNKNOWN_CURSOR } from '../../domain/api/sync';
+import { announce } from '../db/notices';
 import type { Db } from '../db/schema';
 import { Refusal } from '../errors';
 
@@ -39,6 +40,12 @@ export async function latestCommit(db: Db, accountId: string): Promise<Commit> {
   return (await head.executeTakeFirst()) ?? NO_COMMIT;
 }
 
+/** Whether a pull would move the cursor, or refuse it. */
+export async function isBehind(db: Db, accountId: string, cursor: string | undefined): Promise<boolean> {
+  const commit = await latestCommit(db, accountId);
+  return (cursor || cursorOf(0, NO_COMMIT)) !== cursorOf(commit.counter, commit);
+}
+
 /** Locks the account until the transaction ends. The `count` versions up to the commit's counter are the caller's. */
 export async function openCommit(inside: Db, accountId: string, count: number): Promise<Commit> {
   const nonce = randomBytes(8).toString('hex');
@@ -51,5 +58,6 @@ export async function openCommit(inside: Db, accountId: string, count: number): 
     .returning('counter')
     .executeTakeFirstOrThrow();
   await inside.insertInto('sync_commits').values({ account_id: accountId, counter, nonce }).execute();
+  await announce(inside, accountId);
   return { counter, nonce };
 }

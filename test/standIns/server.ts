@@ -11,11 +11,11 @@ import { grantSession } from '../../server/auth/sessions';
 import { readConfig } from '../../server/config';
 import { openPostgres, openSqlite } from '../../server/db/open';
 import { createLog } from '../../server/log';
-import { createServices } from '../../server/services';
+import { createWaitingRoom } from '../../server/sync/waitingRoom';
 import { newPostgresDatabase, POSTGRES_URL } from './database';
 
 /** `env` holds the server's environment variables. `file` is a SQLite database to start from. */
-export async function startStandIn(env = {}, file) {
+export async function startStandIn(env = {}, file, { holdMs } = {}) {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address();
@@ -26,14 +26,15 @@ export async function startStandIn(env = {}, file) {
   const log = createLog(config, { write: (line) => logLines.push(line) });
   const ownDatabase = POSTGRES_URL && !file && !config.databaseUrl ? await newPostgresDatabase() : null;
   const databaseUrl = config.databaseUrl ?? ownDatabase?.url;
-  const db = await (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(file ?? ':memory:'));
+  const waiting = createWaitingRoom(holdMs);
+  const db = await (databaseUrl ? openPostgres(databaseUrl, log, waiting) : openSqlite(file ?? ':memory:', waiting));
 
   /**
    * `failWith`: a status (500, 429, 401) to answer with. `delayMs`: a wait before each answer. `loseAnswers`: do the
    * work, then hang up. `only`: a pattern for the paths that these three apply to. `aheadMs`: moves the clock.
    */
   const switches = { failWith: null, delayMs: 0, loseAnswers: false, only: /./, aheadMs: 0 };
-  const services = createServices(config, db, log, () => Date.now() + switches.aheadMs);
+  const services = { config, db, log, now: () => Date.now() + switches.aheadMs, waiting };
   const app = createApp(services);
 
   async function answer(request, bindings) {
@@ -63,6 +64,7 @@ export async function startStandIn(env = {}, file) {
   const signIn = (email = `${randomUUID()}@example.org`) => grantSession(services, email);
 
   async function close() {
+    waiting.close();
     server.close();
     server.closeAllConnections();
     await db.destroy();

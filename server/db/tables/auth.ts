@@ -1,10 +1,15 @@
 import type { CreateTables } from '../schema';
 import { notNull, ownedByAccount } from './accounts';
 
+interface Described {
+  name: string | null;
+  created_ms: number | null;
+}
+
 export interface AuthTables {
   sign_in_codes: { hash: string; salt: string; email: string; purpose: string; attempts: number; expires_ms: number };
-  sessions: { token_hash: string; account_id: string; used_ms: number };
-  passkeys: { id: string; account_id: string; public_key: string; counter: number };
+  sessions: Described & { id: string; token_hash: string; account_id: string; used_ms: number };
+  passkeys: Described & { id: string; account_id: string; public_key: string; counter: number; used_ms: number | null };
   /** `purpose` is the account that is adding a passkey, or the word for signing in. */
   passkey_challenges: { challenge: string; purpose: string; expires_ms: number };
 }
