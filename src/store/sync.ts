@@ -5,11 +5,12 @@ import { readFact } from '../db/facts';
 import { offerRefusedAgain } from '../db/syncOutbox';
 import { photosInUse } from '../db/syncPhotos';
 import { countRows, inState } from '../db/syncRows';
+import { t } from '../i18n/i18n';
 import { currentDiary } from '../services/currentDiary';
 import type { Session } from '../services/currentSession';
-import { keepInSync, type SyncProgress } from '../services/sync/keepInSync';
+import { keepInSync, type Syncing, type SyncProgress } from '../services/sync/keepInSync';
 import { SYNCED_AT } from '../services/sync/records';
-import type { Scheduler } from '../services/sync/scheduler';
+import { toast } from '../services/toast';
 import { liveQuery } from './diaryApi';
 import { addSlice, store } from './store';
 
@@ -21,22 +22,41 @@ const slice = createSlice({
   reducers: { progressed: (state, { payload }: PayloadAction<Partial<SyncProgress>>) => ({ ...state, ...payload }) },
 });
 
-export const useSyncStatus = addSlice(slice).useValue;
+const status = addSlice(slice);
+
+export const useSyncStatus = status.useValue;
 
 const show = (progress: Partial<SyncProgress>) => void store.dispatch(slice.actions.progressed(progress));
 
-let scheduler: Scheduler | null = null;
+let syncing: Syncing | null = null;
+let inFront = false;
+
+export const wakeSync = () => syncing?.wake(inFront);
 
 export function syncSession(session: Session | null): void {
-  scheduler?.stop();
+  syncing?.stop();
   show(AT_REST);
-  scheduler = session && keepInSync(session, show);
+  syncing = session && keepInSync(session, show);
+  wakeSync();
 }
 
-export const wakeSync = () => scheduler?.wake();
+/** Only an app that is on show listens for other devices' changes. */
+export function setInFront(now: boolean): void {
+  inFront = now;
+  if (inFront) wakeSync();
+  else syncing?.rest();
+}
 
 /** Gives whether the records got through, which they cannot when signed out. Photos follow. Never rejects. */
-export const syncNow = async (): Promise<boolean> => (await scheduler?.request()) ?? false;
+export const syncNow = async (): Promise<boolean> => (await syncing?.request()) ?? false;
+
+/** For a screen that shows no sync status of its own. */
+export async function syncOrSayWhy(): Promise<void> {
+  if (await syncNow()) return;
+  const { failure } = status.get();
+  const why = failure ? t(`sync:failure.${failure}`) : t('sync:expired');
+  toast(t('today:refreshFailed', { why }), { failed: true });
+}
 
 /** The user's own request, which also offers the server what it refused before. */
 export async function syncEverything(): Promise<void> {

@@ -5,6 +5,7 @@ import charts from './charts';
 import children from './children';
 import common from './common';
 import content from './content';
+import devices from './devices';
 import documents from './documents';
 import events from './events';
 import forms from './forms';
@@ -29,6 +30,7 @@ export default {
   children,
   common,
   content,
+  devices,
   documents,
   events,
   forms,

@@ -5,4 +5,5 @@ export default {
   card: 'Card',
   entries: 'Today’s entries',
   empty: 'Nothing logged for {{name}} today. Tap a tile to add the first entry.',
+  refreshFailed: 'Not refreshed. {{why}}',
 } as const;

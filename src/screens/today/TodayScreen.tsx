@@ -8,10 +8,14 @@ import DayEntries from '../../components/events/DayEntries';
 import SyncNotice from '../../components/sync/SyncNotice';
 import Button from '../../components/ui/Button';
 import Loaded from '../../components/ui/Loaded';
+import PullToRefresh from '../../components/ui/PullToRefresh';
 import Screen from '../../components/ui/Screen';
+import { useAction } from '../../hooks/useAction';
 import { useCurrentDay } from '../../hooks/useNow';
 import { dayText } from '../../i18n/dates';
 import { useChildren, useSelectedChild } from '../../store/children';
+import { useSession } from '../../store/session';
+import { syncOrSayWhy } from '../../store/sync';
 
 export default function TodayScreen() {
   const { t } = useTranslation();
@@ -19,10 +23,15 @@ export default function TodayScreen() {
   const children = useChildren();
   const child = useSelectedChild();
   const today = useCurrentDay();
+  const { account } = useSession();
+  const refresh = useAction(syncOrSayWhy);
+  const refreshControl = account ? (
+    <PullToRefresh refreshing={refresh.busy} onRefresh={() => refresh.run()} />
+  ) : undefined;
 
   if (!child) {
     return (
-      <Screen eyebrow={dayText(today, 'long')} title={t('common:today')}>
+      <Screen eyebrow={dayText(today, 'long')} title={t('common:today')} refreshControl={refreshControl}>
         <SyncNotice />
         <Loaded query={children}>{() => <NoChildren />}</Loaded>
       </Screen>
@@ -33,6 +42,7 @@ export default function TodayScreen() {
       eyebrow={dayText(today, 'long')}
       title={child.name}
       heading={<ChildSwitcher child={child} />}
+      refreshControl={refreshControl}
       actions={
         <Button
           icon="card-account-details-outline"

@@ -3,6 +3,7 @@ import { changesToPush } from '../../db/syncOutbox';
 import { reportError } from '../crashes/reportError';
 import type { Session } from '../currentSession';
 import { failureOf, type SyncFailure } from './failure';
+import { listen } from './listen';
 import { syncPhotos } from './photos';
 import { syncRecords } from './records';
 import { createScheduler, type Scheduler } from './scheduler';
@@ -13,13 +14,22 @@ export interface SyncProgress {
   failure: SyncFailure | null;
 }
 
-/** Syncs a session's diary now and after each change, until it is stopped. */
-export function keepInSync({ diary, api }: Session, show: (progress: Partial<SyncProgress>) => void): Scheduler {
+export interface Syncing extends Pick<Scheduler, 'request' | 'stop'> {
+  /** For a launch, a resume or a change of network: syncs and, with the app `inFront`, listens to the server afresh. */
+  wake(inFront: boolean): void;
+  /** For the background: stops listening. Changes made here still sync. */
+  rest(): void;
+}
+
+/** Syncs a session's diary when woken, after each change and when the server has news, until it is stopped. */
+export function keepInSync({ diary, api }: Session, show: (progress: Partial<SyncProgress>) => void): Syncing {
   const device = { diary, api, now: Date.now };
   let failure: SyncFailure | null = null;
+  let exchange = Promise.resolve();
+  let listening: AbortController | undefined;
   const scheduler = createScheduler({
     hasChanges: async () => (await diary.read((sql) => changesToPush(sql, 1))).length > 0,
-    records: () => syncRecords(device),
+    records: () => (exchange = syncRecords(device)),
     photos: (giveWay) => syncPhotos(device, giveWay),
     started: () => show({ running: true }),
     ended(error) {
@@ -31,11 +41,21 @@ export function keepInSync({ diary, api }: Session, show: (progress: Partial<Syn
     },
   });
   const unwatch = diary.watch((tables) => RECORD_KINDS.some((kind) => tables.includes(kind)) && scheduler.changed());
-  void scheduler.request();
+  const listener = { atRest: () => exchange.catch(() => undefined), prompt: scheduler.prompted };
+  const rest = () => listening?.abort();
   return {
-    ...scheduler,
+    request: scheduler.request,
+    wake(inFront) {
+      scheduler.wake();
+      rest();
+      if (!inFront) return;
+      listening = new AbortController();
+      void listen(device, listener, listening.signal);
+    },
+    rest,
     stop() {
       unwatch();
+      rest();
       scheduler.stop();
     },
   };

@@ -9,7 +9,7 @@ beforeEach(() => {
     hasChanges: jest.fn(async () => true),
     records: jest.fn(async () => {}),
     photos: jest.fn(async () => {}),
-    started() {},
+    started: jest.fn(),
     ended: jest.fn(),
   };
   scheduler = createScheduler(work);
@@ -73,6 +73,31 @@ test('a failed photo is retried too', async () => {
   expect(work.ended.mock.calls).toEqual([[new ApiError(0, 'timeout')], []]);
 });
 
+test('photos that keep failing hold up no record, and are tried no sooner for it', async () => {
+  const error = new ApiError(0, 'timeout');
+  work.photos.mockRejectedValue(error);
+  await scheduler.request();
+  await pass(100);
+  scheduler.changed();
+  await pass(100);
+  scheduler.prompted();
+  await pass(100);
+  expect([work.records.mock.calls.length, work.photos.mock.calls.length]).toEqual([3, 1]);
+  expect(work.ended).toHaveBeenLastCalledWith(error);
+  await pass(2000);
+  expect(work.photos).toHaveBeenCalledTimes(2);
+});
+
+test('a sync that the server prompted is shown only when it is long', async () => {
+  work.records.mockImplementationOnce(takes(200)).mockImplementationOnce(takes(2000));
+  scheduler.prompted();
+  await pass(MINUTE);
+  expect(work.started).not.toHaveBeenCalled();
+  scheduler.prompted();
+  await pass(1000);
+  expect(work.started).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['cuts a backoff short', new ApiError(0, 'unreachable'), 2],
   ['leaves a wait that the server asked for', new ApiError(429, 'tooOften', '', MINUTE), 1],
@@ -84,6 +109,14 @@ test.each([
   expect(work.records).toHaveBeenCalledTimes(callsAtOnce);
   await pass(MINUTE);
   expect(work.records).toHaveBeenCalledTimes(2);
+});
+
+test('a prompt leaves a wait that the server asked for', async () => {
+  work.records.mockRejectedValueOnce(new ApiError(429, 'tooOften', '', MINUTE));
+  await scheduler.request();
+  scheduler.prompted();
+  await pass(MINUTE - 1);
+  expect(work.records).toHaveBeenCalledTimes(1);
 });
 
 test('once stopped it answers its callers, and neither retries nor reports', async () => {

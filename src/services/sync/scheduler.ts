@@ -1,8 +1,9 @@
-import { MINUTE } from '../../../domain/time/calendar';
-import { ApiError } from '../api/client';
+import { askedWaitMs, backoffMs } from './backoff';
 
-const AFTER_CHANGE_MS = 300;
-const BACKOFF = { firstMs: 2000, mostMs: 5 * MINUTE };
+const AFTER_CHANGE_MS = 50;
+
+/** A sync that the server prompted is shown only if it takes this long, so that the status does not flicker. */
+const QUIET_MS = 500;
 
 export interface SyncWork {
   hasChanges(): Promise<boolean>;
@@ -18,71 +19,95 @@ export interface Scheduler {
   request(): Promise<boolean>;
   /** For a resume or a reconnect: cuts a backoff short, unless the server asked for the wait. */
   wake(): void;
-  /** For a write to the diary: syncs shortly, unless a retry is due anyway. */
+  /** For a write to the diary: syncs shortly, unless records are waiting for a retry. */
   changed(): void;
+  /** For the server's word that there is something to pull. */
+  prompted(): void;
   stop(): void;
 }
 
-/** Doubles with each failure. The random part keeps phones from returning to a server all at once. */
-const backoffMs = (failures: number) =>
-  Math.min(BACKOFF.mostMs, BACKOFF.firstMs * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
+interface Caller {
+  cause: 'request' | 'change' | 'prompt';
+  answer: (synced: boolean) => void;
+}
+
+/** The last failure, until a sync works. */
+interface Setback {
+  part: 'records' | 'photos';
+  error: unknown;
+}
 
 /** Runs one sync at a time. */
 export function createScheduler(work: SyncWork): Scheduler {
-  const waiting: ((synced: boolean) => void)[] = [];
+  const waiting: Caller[] = [];
   let running = false;
   let stopped = false;
   let failures = 0;
-  let askedToWait = false;
+  let setback: Setback | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let settling: ReturnType<typeof setTimeout> | undefined;
 
-  async function attempt(callers: typeof waiting): Promise<void> {
-    clearTimeout(retry);
-    retry = undefined;
-    askedToWait = false;
-    work.started();
+  async function attempt(callers: Caller[]): Promise<void> {
+    // Photos that fail keep to their backoff, and hold up no record meanwhile.
+    const recordsOnly = setback?.part === 'photos' && callers.every(({ cause }) => cause !== 'request');
+    const quiet = callers.every(({ cause }) => cause === 'prompt');
+    const showing = quiet ? setTimeout(() => stopped || work.started(), QUIET_MS) : void work.started();
+    let part: Setback['part'] = 'records';
+    if (!recordsOnly) {
+      clearTimeout(retry);
+      setback = undefined;
+    }
     try {
       await work.records();
-      callers.splice(0).forEach((answer) => answer(true));
-      await work.photos(() => stopped || waiting.length > 0);
-      failures = 0;
-      if (!stopped) work.ended();
+      callers.forEach(({ answer }) => answer(true));
+      if (!recordsOnly) {
+        part = 'photos';
+        await work.photos(() => stopped || waiting.length > 0);
+        failures = 0;
+      }
     } catch (error) {
-      callers.forEach((answer) => answer(false));
-      if (stopped) return;
-      const asked = error instanceof ApiError ? (error.retryAfterMs ?? 0) : 0;
-      askedToWait = asked > 0;
-      retry = setTimeout(request, Math.max(asked, backoffMs(++failures)));
-      work.ended(error);
+      callers.forEach(({ answer }) => answer(false));
+      setback = { part, error };
+      clearTimeout(retry);
+      if (!stopped) retry = setTimeout(request, Math.max(askedWaitMs(error), backoffMs(++failures)));
     }
+    clearTimeout(showing);
+    if (stopped) return;
+    if (setback) work.ended(setback.error);
+    else work.ended();
   }
 
   async function drain(): Promise<void> {
     running = true;
     while (waiting.length > 0 && !stopped) await attempt(waiting.splice(0));
-    waiting.splice(0).forEach((answer) => answer(false));
+    waiting.splice(0).forEach(({ answer }) => answer(false));
     running = false;
   }
 
-  function request(): Promise<boolean> {
-    return new Promise((resolve) => {
-      waiting.push(resolve);
+  function enqueue(cause: Caller['cause']): Promise<boolean> {
+    return new Promise((answer) => {
+      waiting.push({ cause, answer });
       if (!running) void drain();
     });
   }
 
+  const request = () => enqueue('request');
+  const askedToWait = () => askedWaitMs(setback?.error) > 0;
+
   async function syncChanges(): Promise<void> {
     // Sync's own writes come this way too. A diary that cannot be read fails in the sync, where that is shown.
-    if (!retry && (await work.hasChanges().catch(() => true))) await request();
+    if (setback?.part !== 'records' && (await work.hasChanges().catch(() => true))) await enqueue('change');
   }
 
   return {
     request,
-    wake: () => void (askedToWait || request()),
+    wake: () => void (askedToWait() || request()),
     changed() {
       clearTimeout(settling);
       settling = setTimeout(syncChanges, AFTER_CHANGE_MS);
+    },
+    prompted() {
+      if (setback?.part === 'photos' || !askedToWait()) void enqueue('prompt');
     },
     stop() {
       stopped = true;
