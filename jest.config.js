@@ -32,6 +32,7 @@ module.exports = {
       displayName: 'node',
       moduleNameMapper: {
         ...shared.moduleNameMapper,
+        '^expo-constants$': '<rootDir>/test/standIns/expoConstants.ts',
         '^expo-file-system$': '<rootDir>/test/standIns/expoFileSystem.ts',
       },
       testMatch: ['**/*.test.ts'],

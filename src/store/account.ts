@@ -5,6 +5,7 @@ import { loadAccounts, rememberCurrent, rememberHeld } from '../services/account
 import { ApiError, createApi } from '../services/api/client';
 import { currentDiary, OFFLINE_DIARY, switchDiary } from '../services/currentDiary';
 import { currentSession, setSession, type Session } from '../services/currentSession';
+import { deviceName } from '../services/device/deviceName';
 import { serverUrl } from '../services/device/serverUrl';
 import { dropToken, keepToken, loadToken } from '../services/device/token';
 import { showSession } from './session';
@@ -26,7 +27,7 @@ function startSession(account: Account, token: string): void {
     // A token that cannot be dropped is only refused again.
     dropToken().catch(() => undefined);
   };
-  const api = createApi({ baseUrl: serverUrl, token, onUnauthorized });
+  const api = createApi({ baseUrl: serverUrl, token, deviceName: deviceName(), onUnauthorized });
   const session: Session = { account, api, diary: currentDiary() };
   showSession({ status: 'signedIn', account });
   setSession(session);
