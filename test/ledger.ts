@@ -26,6 +26,8 @@ export function newLedger() {
   /** Marks that a user chose in a conflict or brought back by Undo, which may so stand again. */
   const wanted = new Set();
   const writtenOver = new Map();
+  /** Copies that a user asked to choose between again. They stay until the next choice, whatever is built on them. */
+  const askedBack = new Set();
 
   function replace(marks) {
     replacements.add(marks);
@@ -50,12 +52,12 @@ export function newLedger() {
     chose(conflict, { kind, record }) {
       const kept = marksOf(kind, record);
       for (const mark of kept) wanted.add(mark);
-      return replace(
-        without(
-          conflict.flatMap((side) => marksOf(kind, side.record)),
-          kept,
-        ),
-      );
+      const shown = conflict.flatMap((side) => marksOf(kind, side.record));
+      const forget = replace(without(shown, kept));
+      return () => {
+        forget();
+        for (const side of conflict) askedBack.add(versionOf(kind, side.record));
+      };
     },
 
     /** `copiesOf` gives a record as the synced diary has it, then its sides in every device's conflicts. */
@@ -76,7 +78,7 @@ export function newLedger() {
       const versions = conflict.map(({ kind, record }) => versionOf(kind, record));
       for (const version of versions) {
         for (let over = writtenOver.get(version); over; over = writtenOver.get(over)) {
-          expect(versions).not.toContain(over);
+          if (!askedBack.has(over)) expect(versions).not.toContain(over);
         }
       }
     },
