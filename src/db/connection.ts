@@ -1,6 +1,7 @@
 import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 
 import type { RecordKind } from '../../domain/records/kinds';
+import { takeTurns } from '../../domain/turns';
 import { migrate } from './migrations/migrate';
 
 export type Table = RecordKind | 'photos' | 'drafts' | 'facts' | 'unreadable';
@@ -38,12 +39,7 @@ export async function openDiary(name: string): Promise<Diary> {
   const reader: Reader = { all: (query, params = []) => database.getAllAsync(query, params) };
 
   // A connection has one transaction at a time: any statement that overlapped it would become part of it.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = takeTurns();
 
   async function transact<Result>(work: (sql: Writer) => Promise<Result>): Promise<Result> {
     const changed = new Set<Table>();
