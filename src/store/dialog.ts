@@ -5,8 +5,8 @@ export interface Question<Value> {
   title: string;
   message?: string;
   choices: { label: string; value: Value; kind?: 'main' | 'plain' | 'quiet' | 'danger' }[];
-  /** The words on the way out, if not "Cancel". */
-  cancel?: string;
+  /** The words on the way out, if not "Cancel". With false, the choices are the only buttons. */
+  cancel?: string | false;
 }
 
 type OpenQuestion = Question<unknown> & { answer: (value: unknown) => void };

@@ -28,7 +28,9 @@ export default function DialogHost() {
               {question.choices.map(({ label, kind, value }, index) => (
                 <Button key={index} label={label} kind={kind} onPress={() => question.answer(value)} />
               ))}
-              <Button label={question.cancel ?? t('common:cancel')} kind="quiet" onPress={dismiss} />
+              {question.cancel !== false && (
+                <Button label={question.cancel ?? t('common:cancel')} kind="quiet" onPress={dismiss} />
+              )}
             </View>
           </ScrollView>
         </View>
