@@ -1,16 +1,34 @@
 import { z } from 'zod';
 
 import { recordId } from '../records/fields';
-import { photoIdsOf, RECORD_KINDS, recordSchemas, type RecordKind, type RecordOf } from '../records/kinds';
+import {
+  childIdOf,
+  photoIdsOf,
+  RECORD_KINDS,
+  recordSchemas,
+  type AnyRecord,
+  type RecordKind,
+  type RecordOf,
+} from '../records/kinds';
 import { problemsOf, type Problem } from '../records/problems';
+import type { Side } from '../sync/conflicts';
+import { REVISION_BYTES, revisionOf } from '../sync/copies';
 
-export const DIARY_FORMAT = 1;
+export const DIARY_FORMAT = 2;
 
 const MEGABYTE = 1_000_000;
 export const BACKUP_LIMITS = { archiveBytes: 500 * MEGABYTE, diaryBytes: 100 * MEGABYTE } as const;
 
 export type DiaryRecords = { [Kind in RecordKind]: RecordOf[Kind][] };
-type ListName = RecordKind | 'photos';
+
+export interface DiaryFile extends DiaryRecords {
+  /** Every side of each listed record that is in conflict. */
+  conflicts: Side[];
+  /** What the diary held and this release cannot restore, as it was stored. */
+  setAside: { kind: string; record?: unknown }[];
+}
+
+type ListName = keyof DiaryFile | 'photos';
 
 export type Refusal =
   | { reason: 'notJson' | 'notADiary' | 'newer' | 'damaged' | 'noDiaryInside' }
@@ -33,6 +51,11 @@ export function checkSize(bytes: number, limit: number): void {
 const OWNER_FIELDS = { children: 'childId', events: 'eventId', cards: 'cardId' } as const;
 const owner = recordId.optional();
 const photoSchema = z.object({ id: recordId, eventId: owner, childId: owner, cardId: owner });
+const sideSchema = z.looseObject({
+  kind: z.enum(RECORD_KINDS),
+  revision: z.string().regex(new RegExp(`^[0-9a-f]{${2 * REVISION_BYTES}}$`)),
+});
+const asideSchema = z.looseObject({ kind: z.string() });
 const list = z.array(z.unknown()).nullish();
 const envelope = z.object({
   format: z.int().min(1),
@@ -42,6 +65,7 @@ const envelope = z.object({
   reports: list,
   photos: list,
 });
+const laterLists = z.object({ conflicts: list, setAside: list });
 
 const SPELLED_TIME = /^(\d{4}-\d\d-\d\d)[ T](\d\d:\d\d)(:[\d.]+)?(?:(Z)|([+-]\d\d):?(\d\d)?)$/;
 
@@ -61,12 +85,38 @@ function tidied(record: unknown): unknown {
   );
 }
 
-function checkList<Item>(name: ListName, schema: z.ZodType<Item>, items: unknown[] | null | undefined): Item[] {
-  return (items ?? []).map((item, index) => {
-    const { data, error } = schema.safeParse(tidied(item));
-    if (!error) return data;
-    const problem = problemsOf(error)[0] ?? { path: '', code: 'invalid' };
-    throw new BackupRefused({ reason: 'badRecord', list: name, position: index + 1, problem });
+function checkItem<Item>(name: ListName, schema: z.ZodType<Item>, item: unknown, index: number): Item {
+  const { data, error } = schema.safeParse(tidied(item));
+  if (!error) return data;
+  const problem = problemsOf(error)[0] ?? { path: '', code: 'invalid' };
+  throw new BackupRefused({ reason: 'badRecord', list: name, position: index + 1, problem });
+}
+
+const checkList = <Item>(name: ListName, schema: z.ZodType<Item>, items: unknown[] | null | undefined): Item[] =>
+  (items ?? []).map((item, index) => checkItem(name, schema, item, index));
+
+const checkSides = (items: unknown[] | null | undefined): Side[] =>
+  checkList('conflicts', sideSchema, items).map(({ kind, revision, ...side }, index) => {
+    const record = checkItem<AnyRecord>('conflicts', recordSchemas[kind], side.record, index);
+    return { kind, id: record.id, childId: childIdOf(record), lineage: revision, record };
+  });
+
+/** The record as Restore reads it, unless it breaks a rule or belongs to none of `childIds`. */
+export function restorable(kind: RecordKind, stored: unknown, childIds: Set<string>): AnyRecord | undefined {
+  const record = recordSchemas[kind].safeParse(tidied(stored)).data;
+  return record && (kind === 'children' || childIds.has(childIdOf(record))) ? record : undefined;
+}
+
+/** Moves into the lists what an earlier release set aside and this one can read. Gives the rest. */
+function takeUp(records: DiaryRecords, setAside: DiaryFile['setAside']): DiaryFile['setAside'] {
+  const childIds = new Set(records.children.map(({ id }) => id));
+  return setAside.filter((item) => {
+    const kind = RECORD_KINDS.find((known) => known === item.kind);
+    const record = kind && restorable(kind, item.record, childIds);
+    if (!kind || !record) return true;
+    (records[kind] as AnyRecord[]).push(record);
+    if (kind === 'children') childIds.add(record.id);
+    return false;
   });
 }
 
@@ -79,19 +129,21 @@ function parseJson(bytes: Uint8Array): unknown {
 }
 
 /** Checks all of a `diary.json`, and gives its records. */
-export function readDiaryFile(bytes: Uint8Array): DiaryRecords {
+export function readDiaryFile(bytes: Uint8Array): DiaryFile {
   checkSize(bytes.length, BACKUP_LIMITS.diaryBytes);
   const json = parseJson(bytes);
   const format = envelope.pick({ format: true }).safeParse(json).data?.format ?? 0;
   if (format > DIARY_FORMAT) throw new BackupRefused({ reason: 'newer' });
   const file = envelope.safeParse(json).data;
-  if (!file) throw new BackupRefused({ reason: 'notADiary' });
+  const later = laterLists.safeParse(format > 1 ? json : {}).data;
+  if (!file || !later) throw new BackupRefused({ reason: 'notADiary' });
 
   const records = Object.fromEntries(
     RECORD_KINDS.map((kind) => [kind, checkList<unknown>(kind, recordSchemas[kind], file[kind])]),
   ) as DiaryRecords;
   attachPhotos(records, checkList('photos', photoSchema, file.photos));
-  return records;
+  const setAside = takeUp(records, checkList('setAside', asideSchema, later.setAside));
+  return { ...records, conflicts: checkSides(later.conflicts), setAside };
 }
 
 /** A photo may name its owner without the owner naming it. */
@@ -111,9 +163,21 @@ function attachPhotos(records: DiaryRecords, photos: z.infer<typeof photoSchema>
 
 export const photoPath = (id: string) => `photos/${id}.jpg`;
 
-export function writeDiaryFile(records: DiaryRecords): string {
+const photoNamer = z.object({ photoId: recordId.optional().catch(undefined), photoIds: z.array(recordId).catch([]) });
+
+/** The photos that anything in the file names, those of children and cards first. */
+export function photosNamedIn({ children, cards, events, conflicts, setAside }: DiaryFile): Set<string> {
+  const apart = [...conflicts, ...setAside].flatMap(({ record }) => {
+    const { photoId, photoIds = [] } = photoNamer.safeParse(record).data ?? {};
+    return photoId ?? photoIds;
+  });
+  return new Set([...[...children, ...cards, ...events].flatMap(photoIdsOf), ...apart]);
+}
+
+export function writeDiaryFile({ conflicts: sides, setAside, ...records }: DiaryFile): string {
   const photos = (['children', 'events', 'cards'] as const).flatMap((kind) =>
     records[kind].flatMap((record) => photoIdsOf(record).map((id) => ({ id, [OWNER_FIELDS[kind]]: record.id }))),
   );
-  return JSON.stringify({ format: DIARY_FORMAT, ...records, photos });
+  const conflicts = sides.map((side) => ({ kind: side.kind, revision: revisionOf(side), record: side.record }));
+  return JSON.stringify({ format: DIARY_FORMAT, ...records, photos, conflicts, setAside });
 }

@@ -5,7 +5,7 @@ import { aCard, aChild, anEvent } from '../../test/records';
 import { RECORD_KINDS } from '../records/kinds';
 import { planMerge } from './merge';
 
-const file = (records) => ({ children: [], events: [], cards: [], reports: [], ...records });
+const file = (records) => ({ children: [], events: [], cards: [], reports: [], conflicts: [], ...records });
 
 function holding(...diaries) {
   const entry = ({ id, updatedAt, deleted }) => [id, { updatedMs: Date.parse(updatedAt), deleted }];
@@ -52,6 +52,18 @@ test('a deleted child comes back only on request, under new ids, with its entrie
     records.children[0].id,
   ]);
   expect([...photos]).toEqual([[records.events[0].photoIds[0], event.photoIds[0]]]);
+});
+
+test('a medicine that comes back is still tied to its reaction', () => {
+  const reaction = anEvent(child, 'symptom');
+  const backup = file({
+    children: [child],
+    events: [reaction, anEvent(child, 'medicine', { reactionId: reaction.id })],
+  });
+  for (const here of [{ children: [gone(child)] }, { children: [child], events: backup.events.map(gone) }]) {
+    const [symptom, medicine] = planMerge(backup, holding(here), true).records.events;
+    expect(medicine.reactionId).toBe(symptom.id);
+  }
 });
 
 test('an entry whose child is nowhere is refused by its position', () => {

@@ -1,11 +1,14 @@
-import { photoIdsOf, RECORD_KINDS, type AnyRecord, type RecordKind } from '../records/kinds';
-import { BackupRefused, type DiaryRecords } from './diaryFile';
+import { childIdOf, photoIdsOf, RECORD_KINDS, type AnyRecord, type RecordKind } from '../records/kinds';
+import type { Side } from '../sync/conflicts';
+import { BackupRefused, type DiaryFile, type DiaryRecords } from './diaryFile';
 
 /** What the diary holds already, deleted records too, by id. */
 export type Holdings = Record<RecordKind, Map<string, { updatedMs: number; deleted: boolean }>>;
 
 export interface Merge {
   records: DiaryRecords;
+  /** The sides of the file's conflicts. They replace nothing by age, but join what the diary holds. */
+  sides: Side[];
   /** For each photo that the file's live records name: its id in the file, by its id in the diary. */
   photos: Map<string, string>;
   counts: { added: number; updated: number; kept: number; skipped: number };
@@ -28,25 +31,31 @@ function stepsToLiveId(held: Holdings[RecordKind], id: string, from: number): nu
   return steps;
 }
 
-function renamed(record: AnyRecord, steps: number, childSteps: number): AnyRecord {
+function renamed(record: AnyRecord, steps: number, childSteps: number, held: Holdings): AnyRecord {
   if (steps === 0) return record;
   const copy = { ...record, id: laterId(record.id, steps) };
   if ('childId' in copy) copy.childId = laterId(copy.childId, childSteps);
   if ('photoIds' in copy) copy.photoIds = copy.photoIds.map((id) => laterId(id, steps));
   if ('photoId' in copy && copy.photoId) copy.photoId = laterId(copy.photoId, steps);
+  if ('reactionId' in copy && copy.reactionId) {
+    copy.reactionId = laterId(copy.reactionId, stepsToLiveId(held.events, copy.reactionId, childSteps));
+  }
   return copy;
 }
 
 /** What restoring `file` would store: by id, the newest `updatedAt` wins. It never deletes. */
-export function planMerge(file: DiaryRecords, holdings: Holdings, bringBack: boolean): Merge {
+export function planMerge(file: DiaryFile, holdings: Holdings, bringBack: boolean): Merge {
   const merge: Merge = {
     records: { children: [], events: [], cards: [], reports: [] },
+    sides: [],
     photos: new Map(),
     counts: { added: 0, updated: 0, kept: 0, skipped: 0 },
     deletedSince: 0,
   };
   const fileChildren = new Set(file.children.map(({ id }) => id));
   const liveChildren = new Set([...holdings.children].filter(([, { deleted }]) => !deleted).map(([id]) => id));
+  const sidesById = new Map<string, Side[]>();
+  for (const side of file.conflicts) sidesById.set(side.id, [...(sidesById.get(side.id) ?? []), side]);
 
   for (const kind of RECORD_KINDS) {
     const chosen = new Map<string, AnyRecord>();
@@ -57,15 +66,24 @@ export function planMerge(file: DiaryRecords, holdings: Holdings, bringBack: boo
       }
       const childSteps = childId ? stepsToLiveId(holdings.children, childId, 0) : 0;
       const steps = stepsToLiveId(holdings[kind], original.id, childSteps);
-      const record = renamed(original, steps, childSteps);
+      const rename = (each: AnyRecord) => renamed(each, steps, childSteps, holdings);
+      const record = rename(original);
       const held = holdings[kind].get(record.id);
       const wasDeleted = steps > 0 && !held && !original.deleted;
       if (wasDeleted) merge.deletedSince++;
 
       const orphan = 'childId' in record && !liveChildren.has(record.childId);
       if (original.deleted || orphan || (wasDeleted && !bringBack)) return void merge.counts.skipped++;
-      const sources = photoIdsOf(original);
-      photoIdsOf(record).forEach((id, position) => merge.photos.set(id, sources[position] ?? id));
+      // A deletion is no longer in question once the user has brought its record back.
+      const sides = (sidesById.get(original.id) ?? []).filter(
+        (side) => side.kind === kind && !(side.record.deleted && (steps > 0 || kind === 'children')),
+      );
+      for (const each of [original, ...sides.map((side) => side.record)]) {
+        const sources = photoIdsOf(each);
+        photoIdsOf(rename(each)).forEach((id, at) => merge.photos.set(id, sources[at] ?? id));
+      }
+      const ids = { id: record.id, childId: childIdOf(record) };
+      merge.sides.push(...sides.map((side) => ({ ...side, ...ids, record: rename(side.record) })));
       if (held && held.updatedMs >= Date.parse(record.updatedAt)) return void merge.counts.kept++;
 
       const twin = chosen.get(record.id);
@@ -73,6 +91,7 @@ export function planMerge(file: DiaryRecords, holdings: Holdings, bringBack: boo
       if (!twin || twin.updatedAt < record.updatedAt) chosen.set(record.id, record);
       if (kind === 'children') liveChildren.add(record.id);
     });
+    for (const side of merge.sides) chosen.delete(side.id);
     merge.records[kind] = [...chosen.values()] as never;
   }
   return merge;

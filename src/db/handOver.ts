@@ -1,45 +1,73 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { RECORD_KINDS, childIdOf, type AnyRecord, type RecordKind } from '../../domain/records/kinds';
+import { RECORD_KINDS, type RecordKind } from '../../domain/records/kinds';
+import { afterAdopting, sidesToCarry } from '../../domain/sync/adopt';
+import type { Holding } from '../../domain/sync/conflicts';
+import type { Copy } from '../../domain/sync/copies';
 import type { Diary, Reader, Writer } from './connection';
-import { putRecords, selectRecords } from './records';
+import { notePhotos } from './photos';
+import { NOT_AN_ATTEMPT } from './reports';
 import { photosInUse } from './syncPhotos';
-import { countRows } from './syncRows';
+import { countRows, IN_LIST, ofEachKind, putHoldings, selectHoldings } from './syncRows';
 
 // Moving one diary's contents into another, and what would be lost with a diary.
 
-/** The changes and photos that have not reached the server. */
-export async function countUnsynced(sql: Reader): Promise<number> {
-  const photos = (await photosInUse(sql)).filter(({ state }) => state !== 'uploaded');
-  return (await countRows(sql, RECORD_KINDS, "sync_state != 'synced'")) + photos.length;
+/** What the server does not have. `photoFiles` are the photos that the device has. */
+export async function countOnlyHere(sql: Reader, photoFiles: Set<string>) {
+  const photos = (await photosInUse(sql)).filter(({ id, state }) => state !== 'uploaded' && photoFiles.has(id));
+  const [drafts] = await sql.all<{ total: number }>(`SELECT count(*) AS total FROM drafts WHERE ${NOT_AN_ATTEMPT}`);
+  return {
+    changes: (await countRows(sql, RECORD_KINDS, "sync_state != 'synced'")) + photos.length,
+    drafts: drafts?.total ?? 0,
+  };
 }
+
+/** A record that is not deleted, or whose deletion is one side of a conflict. */
+export const STILL_WANTED = '(deleted = 0 OR rival IS NOT NULL)';
 
 const PAGE = 2000;
 
-/** The records that are not deleted, in the order that they lie in the file, which is the quickest to read. */
-export async function eachPage(diary: Diary, kind: RecordKind, take: (records: AnyRecord[]) => Promise<void>) {
+/** Every side of the records that are still wanted, in the order that they lie in the file, the quickest to read. */
+export async function eachPage(diary: Diary, kind: RecordKind, take: (copies: Copy[]) => Promise<unknown>) {
   const [end] = await diary.read((sql) => sql.all<{ last: number | null }>(`SELECT max(rowid) AS last FROM ${kind}`));
   for (let after = 0; after < (end?.last ?? 0); after += PAGE) {
-    await take(
-      await diary.read((sql) => selectRecords(sql, kind, 'AND rowid > ? AND rowid <= ?', [after, after + PAGE])),
+    const page = await diary.read((sql) =>
+      selectHoldings(sql, kind, `${STILL_WANTED} AND rowid > ? AND rowid <= ?`, [after, after + PAGE]),
     );
+    await take(page.flatMap(sidesToCarry));
   }
 }
 
-/** Stores, as waiting for sync, each record that is new here or later than the copy here. Safe to repeat. */
-export async function adoptRecords(sql: Writer, kind: RecordKind, records: AnyRecord[]): Promise<void> {
-  const rows = records.map((record) => [record.id, childIdOf(record), Date.parse(record.updatedAt)]);
-  const wanted = await sql.all<{ place: number }>(
-    `SELECT offered.key AS place FROM json_each(?) AS offered
-     WHERE NOT EXISTS (SELECT 1 FROM children WHERE id = offered.value ->> 1 AND deleted = 1)
-       AND NOT EXISTS (SELECT 1 FROM ${kind} WHERE id = offered.value ->> 0 AND updated_ms >= offered.value ->> 2)`,
-    [JSON.stringify(rows)],
-  );
-  await putRecords(
+async function adoptOfKind(sql: Writer, kind: RecordKind, copies: Copy[]): Promise<Holding[]> {
+  if (copies.length === 0) return [];
+  const gone = await sql.all<{ id: string }>('SELECT id FROM children WHERE deleted = 1');
+  const before = await selectHoldings(sql, kind, `id ${IN_LIST}`, [JSON.stringify(copies.map(({ id }) => id))]);
+  const held = new Map(before.map((holding) => [holding.shown.id, holding]));
+  const wanted = copies.filter(({ childId }) => !gone.some(({ id }) => id === childId));
+  for (const copy of wanted) held.set(copy.id, afterAdopting(held.get(copy.id), copy));
+
+  const unchanged = new Set(before);
+  const changed = [...held.values()].filter((holding) => !unchanged.has(holding));
+  await putHoldings(sql, kind, changed);
+  await notePhotos(
     sql,
     kind,
-    wanted.map(({ place }) => records[place]!),
+    wanted.flatMap(({ record }) => record ?? []),
+    'pending',
   );
+  return changed;
+}
+
+/** Joins copies from elsewhere with those here, as sync would. Safe to repeat. Gives how many conflicts that left. */
+export async function adoptCopies(sql: Writer, copies: Copy[]): Promise<number> {
+  const changed = await ofEachKind(RECORD_KINDS, (kind) =>
+    adoptOfKind(
+      sql,
+      kind,
+      copies.filter((copy) => copy.kind === kind),
+    ),
+  );
+  return changed.filter(({ rivals }) => rivals).length;
 }
 
 export type DraftRow = [childId: string, slot: string, data: string, photoIds: string, updatedMs: number];

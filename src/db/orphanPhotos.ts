@@ -2,7 +2,7 @@ import { RECORD_KINDS } from '../../domain/records/kinds';
 import type { Reader, Writer } from './connection';
 
 const DELETED_CHILDREN = 'SELECT id FROM children WHERE deleted = 1';
-const HAS_PHOTOS = `(instr(data, '"photoId":"') OR instr(data, '"photoIds":["'))`;
+export const HAS_PHOTOS = `(instr(data, '"photoId":"') OR instr(data, '"photoIds":["'))`;
 
 /** Every text, photo ids among them, in both copies of the records that match. */
 const textsOfRecords = (where: string) =>

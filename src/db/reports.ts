@@ -12,6 +12,9 @@ export interface TrackedReport {
 /** An attempt is kept as a draft: it stays on this phone, and goes when its child does. */
 export const attemptKey = ({ childId, id }: Report): DraftKey => ({ childId, slot: `report ${id}` });
 
+/** The drafts that are half-filled forms. */
+export const NOT_AN_ATTEMPT = "slot NOT LIKE 'report %'";
+
 export async function noteAttempt(
   sql: Writer,
   id: string,

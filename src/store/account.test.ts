@@ -2,20 +2,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'node:crypto';
 
 import { passkeyCount } from '../../domain/api/passkeys';
+import { RESTORED } from '../../domain/sync/copies';
 import { grantSession } from '../../server/auth/sessions';
 import { aCard, aChild, anEvent } from '../../test/records';
 import { databases, sqliteHooks } from '../../test/standIns/expoSqlite';
 import { startStandIn } from '../../test/standIns/server';
 import { findDraft, putDraft } from '../db/drafts';
-import { putRecords, selectRecords } from '../db/records';
+import { newLineage, putRecords, selectRecords } from '../db/records';
+import { attemptKey } from '../db/reports';
+import { listConflicts } from '../db/syncConflicts';
+import { putHoldings } from '../db/syncRows';
 import { currentDiary, OFFLINE_DIARY, switchDiary } from '../services/currentDiary';
 import { currentSession } from '../services/currentSession';
 
 let server;
 const ask = jest.fn();
+jest.doMock('../services/toast', () => ({ toast() {} }));
+jest.doMock('../services/account/calls', () => ({}));
 jest.doMock('expo-secure-store', () => require('../../test/standIns/secureStore'));
 jest.doMock('./dialog', () => ({ ask }));
-jest.doMock('./sync', () => ({}));
+jest.doMock('./sync', () => ({ syncNow }));
+jest.doMock('../services/device/formFile', () => require('../services/device/formFile.web'));
 jest.doMock('../services/device/serverUrl', () => ({
   get serverUrl() {
     return server.url;
@@ -25,9 +32,26 @@ jest.doMock('../services/device/serverUrl', () => ({
 const { files } = require('../../test/standIns/expoFileSystem');
 const { keychain } = require('../../test/standIns/secureStore');
 const { photoFiles } = require('../services/device/photoFiles');
-const { deleteAccount, DeviceFullError, resumeAccount, signOut, unsyncedCount } = require('./account');
+const { revokeSpentTokens } = require('../services/account/spentTokens');
+const { syncPhotos } = require('../services/sync/photos');
+const { syncRecords } = require('../services/sync/records');
+const { deleteAccount, DeviceFullError, onlyOnThisDevice, resumeAccount, signOut } = require('./account');
+const { confirmSignOut } = require('./accountActions');
+const { otherDiaryText } = require('./accountText');
+const { bringAlong, eraseOther, listOtherDiaries } = require('./otherDiaries');
 const { sessionState } = require('./session');
 const { signIn } = require('./signIn');
+
+async function syncNow() {
+  const device = currentSession() && { ...currentSession(), now: Date.now };
+  if (!device) return false;
+  return syncRecords(device)
+    .then(() => syncPhotos(device))
+    .then(
+      () => true,
+      () => false,
+    );
+}
 
 beforeEach(async () => {
   server = await startStandIn();
@@ -36,12 +60,26 @@ beforeEach(async () => {
   ask.mockReset();
   await resumeAccount();
 });
-afterEach(() => server.close());
+afterEach(async () => {
+  server.switches.failWith = null;
+  await revokeSpentTokens();
+  await server.close();
+});
 
 const enter = async (name = 'a') => signIn(await grantSession(server.services, `${name}@example.com`));
 const put = (kind, records) => currentDiary().write((sql) => putRecords(sql, kind, records));
-const markSynced = () =>
-  currentDiary().write((sql) => sql.change('children', "UPDATE children SET sync_state = 'synced'"));
+const unsyncedCount = async () => (await onlyOnThisDevice()).changes;
+const others = () => listOtherDiaries(sessionState().account);
+const tokensOnServer = async () => (await server.db.selectFrom('sessions').selectAll().execute()).length;
+const hasFile = ({ name }) => databases.has(`${name}.db`);
+
+async function signOutUnsynced() {
+  Object.assign(server.switches, { failWith: 503, only: /sync/ });
+  await signOut();
+  server.switches.failWith = null;
+  await revokeSpentTokens();
+}
+
 const list = (kind) => currentDiary().read((sql) => selectRecords(sql, kind));
 const callServer = () => currentSession().api.get('/account/passkeys', passkeyCount);
 const choose = (label) => ask.mockImplementation(({ choices }) => choices.find((each) => each.label === label).value);
@@ -72,17 +110,63 @@ describe('an offline diary', () => {
     expect((await diary.read((sql) => findDraft(sql, draftKey))).values).toEqual({ note: 'half' });
     expect((await photoFiles.list(diary.name)).sort()).toEqual([photoId, draftPhotoId].sort());
 
-    await signOut();
+    await signOutUnsynced();
     expect(await list('children')).toEqual([]);
     expect(await photoFiles.list(OFFLINE_DIARY)).toEqual([]);
   });
 
   test('stays out of the account unless the user agrees, and is there after signing out', async () => {
-    ask.mockResolvedValue(null);
+    choose('Leave it');
     await enter();
     expect(await list('children')).toEqual([]);
     await signOut();
     expect(await list('children')).toEqual([child]);
+  });
+
+  test('is asked about again after a tap beside the dialog', async () => {
+    choose('Bring it along');
+    ask.mockResolvedValueOnce(null).mockResolvedValueOnce(null);
+    await enter();
+    expect([ask.mock.calls.length, await list('children')]).toEqual([3, [child]]);
+  });
+
+  test('that was left is offered later, and can then be brought along', async () => {
+    choose('Leave it');
+    await enter();
+    const [left] = await others();
+    expect(otherDiaryText(left)).toMatch(/diary for Ada that belongs to no account/);
+    await bringAlong(left.name);
+    expect([await list('children'), await others()]).toEqual([[child], []]);
+  });
+
+  test('keeps every side of its conflicts, even behind a deletion', async () => {
+    const [[card], [event]] = [await list('cards'), await list('events')];
+    const side = (kind, record, lineage = newLineage()) => ({
+      kind,
+      id: record.id,
+      childId: child.id,
+      lineage,
+      record,
+    });
+    const inConflict = (shown, other) => [{ shown, rivals: { others: [other], received: [] }, synced: false }];
+    const later = { updatedAt: '2026-02-01T00:00:00.000Z' };
+    await currentDiary().write(async (sql) => {
+      const restored = side('cards', card, `${newLineage()} ${RESTORED}`);
+      await putHoldings(sql, 'cards', inConflict(side('cards', { ...card, ...later, allergens: ['Egg'] }), restored));
+      await putHoldings(
+        sql,
+        'events',
+        inConflict(side('events', { ...event, ...later, deleted: true }), side('events', event)),
+      );
+    });
+    choose('Bring it along');
+    await enter();
+    await syncNow();
+    const conflicts = await currentDiary().read(listConflicts);
+    expect(conflicts.map((sides) => sides.map(({ record }) => record.allergens ?? record.deleted))).toEqual([
+      [['Egg'], ['Peanut']],
+      [true, false],
+    ]);
   });
 
   test('is left whole by a move that fails, and the next move doubles nothing', async () => {
@@ -100,10 +184,10 @@ describe('an offline diary', () => {
   });
 
   test("does not bring back a child that the account's diary has deleted", async () => {
-    ask.mockResolvedValue(null);
+    choose('Leave it');
     await enter();
     await put('children', [{ ...child, deleted: true }]);
-    await signOut();
+    await signOutUnsynced();
     choose('Bring it along');
     await enter();
     expect([await list('children'), await list('events')]).toEqual([[], []]);
@@ -149,7 +233,7 @@ test('unsynced records wait for their own account, unseen by another', async () 
   const child = aChild();
   await enter('a');
   await put('children', [child]);
-  await signOut();
+  await signOutUnsynced();
   expect(await list('children')).toEqual([]);
   await enter('b');
   expect([await list('children'), await unsyncedCount()]).toEqual([[], 0]);
@@ -159,26 +243,82 @@ test('unsynced records wait for their own account, unseen by another', async () 
   expect(await list('children')).toEqual([child]);
 });
 
-test.each([
-  ['leaves the device when the server confirms', null, false],
-  ['stays when the server cannot confirm', 503, true],
-])('at sign-out a synced diary %s', async (_, failWith, stays) => {
-  await enter();
-  await put('children', [aChild()]);
-  await markSynced();
-  const file = `${currentDiary().name}.db`;
-  server.switches.failWith = failWith;
-  await signOut();
-  expect([databases.has(file), keychain.size, sessionState().status]).toEqual([stays, 0, 'signedOut']);
+describe('at sign-out a synced diary', () => {
+  const child = aChild();
+  let diary;
+
+  beforeEach(async () => {
+    await enter();
+    diary = currentDiary();
+    await put('children', [child]);
+    await syncNow();
+  });
+
+  test('leaves the device, though a report was e-mailed from it', async () => {
+    const key = attemptKey({ childId: child.id, id: randomUUID() });
+    await diary.write((sql) => putDraft(sql, key, { status: 'sent' }, [], 1));
+    await signOut();
+    expect([hasFile(diary), await others(), keychain.size, await tokensOnServer()]).toEqual([false, [], 0, 0]);
+  });
+
+  test('stays for a draft, which is said before and after, with a way to erase it', async () => {
+    await diary.write((sql) => putDraft(sql, { childId: child.id, slot: 'meal' }, {}, [], 1));
+    choose('Sign out');
+    await confirmSignOut();
+    const [[{ message, choices }]] = ask.mock.calls;
+    expect([message, choices[1].label]).toEqual([
+      expect.stringMatching(/^1 unfinished form/),
+      expect.stringMatching(/^Erase/),
+    ]);
+
+    const [stayed] = await others();
+    expect(otherDiaryText(stayed)).toMatch(/a@example.com is still on this device.*1 unfinished form/);
+    await eraseOther(stayed.name);
+    expect([hasFile(diary), await others()]).toEqual([false, []]);
+  });
+
+  test('stays when the server cannot be reached, and the token is revoked once it can', async () => {
+    server.switches.failWith = 503;
+    await signOut();
+    await revokeSpentTokens();
+    expect([hasFile(diary), await tokensOnServer()]).toEqual([true, 1]);
+    expect((await others()).map(otherDiaryText)).toEqual([expect.stringContaining('could not confirm')]);
+
+    server.switches.failWith = null;
+    await resumeAccount();
+    expect(sessionState().status).toBe('signedOut');
+    await enter('b');
+    await revokeSpentTokens();
+    expect([await tokensOnServer(), [...keychain.keys()]]).toEqual([1, ['session-token']]);
+    await callServer();
+  });
+
+  test('is first sent again to a server that has lost it', async () => {
+    for (const table of ['records', 'sync_commits', 'sync_heads']) await server.db.deleteFrom(table).execute();
+    await signOut();
+    await enter();
+    await syncNow();
+    expect(await list('children')).toEqual([child]);
+  });
+
+  test('counts a photo that sync had given up on, and that has since turned up', async () => {
+    const photoId = randomUUID();
+    await put('events', [anEvent(child, 'diaper', { photoIds: [photoId] })]);
+    await syncNow();
+    await photoFiles.write(diary.name, photoId, Uint8Array.of(0xff, 0xd8, 0xff));
+    await signOutUnsynced();
+    expect(await others()).toMatchObject([{ onlyHere: { changes: 1 } }]);
+  });
 });
 
 test('a fifth account is refused while four others have unsynced diaries here', async () => {
   for (const name of 'abcd') {
     await enter(name);
     await put('children', [aChild()]);
-    await signOut();
+    await signOutUnsynced();
   }
   await expect(enter('e')).rejects.toThrow(DeviceFullError);
+  expect(await tokensOnServer()).toBe(0);
   await enter('a');
   await signOut({ erase: true });
   await enter('e');
@@ -205,7 +345,7 @@ test.each([
 ])('when the server has lost the account, "%s" settles the diary that is left', async (label, kept) => {
   await enter();
   await put('children', [aChild()]);
-  await markSynced();
+  await syncNow();
   const file = `${currentDiary().name}.db`;
   await server.db.deleteFrom('accounts').execute();
   await expect(callServer()).rejects.toMatchObject({ status: 401 });

@@ -1,15 +1,18 @@
 import type { Account, Grant } from '../../domain/api/auth';
-import { countUnsynced, listDraftRows } from '../db/handOver';
-import { copyDiary, diaryOf, eraseDiary } from '../services/account/diaries';
+import { takeTurns } from '../../domain/turns';
+import { copyDiary, countOnlyHereIn, diaryOf, eraseDiary } from '../services/account/diaries';
 import { loadAccounts, rememberCurrent, rememberHeld } from '../services/account/remembered';
+import { revokeSpentTokens, spendToken } from '../services/account/spentTokens';
 import { ApiError, createApi } from '../services/api/client';
 import { currentDiary, OFFLINE_DIARY, switchDiary } from '../services/currentDiary';
 import { currentSession, setSession, type Session } from '../services/currentSession';
 import { deviceName } from '../services/device/deviceName';
 import { serverUrl } from '../services/device/serverUrl';
-import { dropToken, keepToken, loadToken } from '../services/device/token';
+import { keepToken, loadToken } from '../services/device/token';
+import { offerFoundPhotos } from '../services/photos/offer';
 import { showSession } from './session';
 import { changeSettings } from './store';
+import { syncNow } from './sync';
 
 // Which account the device is in. The token is dropped before the account changes and kept after, so that a crash
 // never leaves one account's token beside another's diary.
@@ -18,6 +21,13 @@ import { changeSettings } from './store';
 export const DIARIES_PER_DEVICE = 4;
 
 export class DeviceFullError extends Error {}
+
+/** Whatever opens, moves or erases a diary that is not on screen takes its turn here. */
+export const inTurn = takeTurns();
+
+// A keychain that cannot be read must not keep anyone from their diary.
+const currentToken = () => loadToken('session-token').catch(() => null);
+const dropToken = () => keepToken('session-token', null);
 
 function startSession(account: Account, token: string): void {
   const onUnauthorized = () => {
@@ -29,23 +39,25 @@ function startSession(account: Account, token: string): void {
   };
   const api = createApi({ baseUrl: serverUrl, token, deviceName: deviceName(), onUnauthorized });
   const session: Session = { account, api, diary: currentDiary() };
+  // Sign-out looks for them too, so a failure here loses nothing.
+  offerFoundPhotos(session.diary).catch(() => undefined);
   showSession({ status: 'signedIn', account });
   setSession(session);
 }
 
 /** Opens the diary that was last in use. Needs no network. */
 export async function resumeAccount(): Promise<void> {
-  const { current: account } = await loadAccounts();
+  const [{ current: account }, token] = await Promise.all([loadAccounts(), currentToken()]);
   await switchDiary(account ? diaryOf(account.id) : OFFLINE_DIARY);
-  // A keychain that cannot be read must not keep anyone from their diary.
-  const token = account && (await loadToken().catch(() => null));
   if (account && token) return startSession(account, token);
   setSession(null);
   showSession(account ? { status: 'expired', account } : { status: 'signedOut', account });
 }
 
 /** Opens the account's diary, and moves the diaries named in `bring` into it. A failure leaves them as they were. */
-export async function enterAccount({ account, token }: Grant, bring: string[]): Promise<void> {
+export const enterAccount = (grant: Grant, bring: string[]) => inTurn(() => moveIn(grant, bring));
+
+async function moveIn({ account, token }: Grant, bring: string[]): Promise<void> {
   const others = (await loadAccounts()).held.filter(({ id }) => id !== account.id);
   if (others.length >= DIARIES_PER_DEVICE) throw new DeviceFullError();
   setSession(null);
@@ -55,7 +67,7 @@ export async function enterAccount({ account, token }: Grant, bring: string[]): 
     for (const name of bring) await copyDiary(name, diary);
     await dropToken();
     await rememberCurrent(account);
-    await keepToken(token);
+    await keepToken('session-token', token);
   } catch (error) {
     await resumeAccount();
     throw error;
@@ -75,18 +87,20 @@ async function leaveAccount(erase: boolean): Promise<void> {
   if (erase && name !== OFFLINE_DIARY) await eraseDiary(name);
 }
 
-export const unsyncedCount = () => currentDiary().read(countUnsynced);
+export const onlyOnThisDevice = () => countOnlyHereIn(currentDiary().name);
 
 /** The diary leaves the device if the server has all of it, or with `erase`. Otherwise it waits there for its account. */
 export async function signOut({ erase = false } = {}): Promise<void> {
-  const session = currentSession();
-  setSession(null);
-  const revoked = await session?.api.delete('/auth/session').then(
-    () => true,
-    () => false,
-  );
-  const onlyHere = (await unsyncedCount()) + (await currentDiary().read(listDraftRows)).length;
-  await leaveAccount(erase || (revoked === true && onlyHere === 0));
+  // Only a sync shows that the server still has what it once took.
+  const synced = !erase && (await syncNow());
+  await inTurn(async () => {
+    const left = synced && (await onlyOnThisDevice());
+    const token = await currentToken();
+    if (token) await spendToken(token);
+    await leaveAccount(erase || (left && left.changes + left.drafts === 0));
+  });
+  const revoking = revokeSpentTokens();
+  if (synced) await revoking;
 }
 
 /** The calls of the account that is signed in. */
@@ -98,5 +112,5 @@ export function accountApi() {
 
 export async function deleteAccount(): Promise<void> {
   await accountApi().delete('/account');
-  await leaveAccount(true);
+  await inTurn(() => leaveAccount(true));
 }

@@ -1,7 +1,9 @@
 import { t } from '../i18n/i18n';
 import { NoPasskeyError } from '../services/account/calls';
+import type { OnlyHere } from '../services/account/diaries';
 import { ApiError } from '../services/api/client';
 import { DeviceFullError, DIARIES_PER_DEVICE } from './account';
+import type { OtherDiary } from './otherDiaries';
 
 const EXPLAINED = [
   'unreachable',
@@ -24,4 +26,17 @@ export function accountFailureText(error: unknown): string {
     return t('account:failed.tooOften', { count: Math.ceil((error.retryAfterMs ?? 1) / 60_000) });
   }
   return t(`account:failed.${EXPLAINED.find((code) => code === error.code) ?? 'server'}`);
+}
+
+/** No text at all when the server has everything. */
+export const onlyHereText = ({ changes, drafts }: OnlyHere): string =>
+  [changes > 0 && t('account:unsynced', { count: changes }), drafts > 0 && t('account:drafts', { count: drafts })]
+    .filter(Boolean)
+    .join(' ');
+
+/** What a diary that is not on screen is, and why it is on the device. */
+export function otherDiaryText(diary: OtherDiary): string {
+  if (diary.kind !== 'hidden') return t(`account:other.${diary.kind}`, { names: diary.names });
+  const why = onlyHereText(diary.onlyHere) || t('account:other.unconfirmed');
+  return t('account:other.hidden', { email: diary.email, why });
 }

@@ -7,6 +7,7 @@ import { currentDiary } from '../services/currentDiary';
 import { pickFile } from '../services/device/pickFile';
 import { ask } from './dialog';
 import { saveFile } from './outgoingFiles';
+import { syncNow } from './sync';
 
 const transfer = () => import('../services/backup/transfer');
 
@@ -15,10 +16,14 @@ const sentences = (...parts: (string | false)[]) => parts.filter(Boolean).join('
 /** Saves the whole diary as a zip where the user chooses. Gives what to tell the user, or null when cancelled. */
 export async function exportDiary(): Promise<string | null> {
   const diary = currentDiary();
-  const { bytes, leftOut } = await (await transfer()).backUp(diary);
+  const { bytes, leftOut, setAside } = await (await transfer()).backUp(diary);
   const name = `food-allergy-diary-${dayOf(Date.now(), currentRegion().zone)}.zip`;
   if (!(await saveFile({ name, mimeType: 'application/zip', bytes }))) return null;
-  return sentences(t('settings:exported', { name }), leftOut > 0 && t('settings:photosLeftOut', { count: leftOut }));
+  return sentences(
+    t('settings:exported', { name }),
+    leftOut > 0 && t('settings:photosLeftOut', { count: leftOut }),
+    setAside > 0 && t('settings:setAside', { count: setAside }),
+  );
 }
 
 const offerDeleted = (count: number) =>
@@ -39,10 +44,14 @@ export async function restoreDiary(): Promise<string | null> {
   checkSize(file.size, BACKUP_LIMITS.archiveBytes);
   const restored = await (await transfer()).restore(diary, new Uint8Array(await file.arrayBuffer()), offerDeleted);
   if (!restored) return null;
-  const { missingPhotos, ...counts } = restored;
+  // A restore that brought only photos has changed no record, which is what starts a sync.
+  void syncNow();
+  const { missingPhotos, conflicts, setAside, ...counts } = restored;
   return sentences(
     t('settings:restored', counts),
     missingPhotos > 0 && t('settings:photosMissing', { count: missingPhotos }),
+    conflicts > 0 && t('settings:conflictsRestored', { count: conflicts }),
+    setAside > 0 && t('settings:leftAside', { count: setAside }),
   );
 }
 

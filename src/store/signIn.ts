@@ -1,57 +1,59 @@
 import type { Account, Grant } from '../../domain/api/auth';
 import { listChildren } from '../db/children';
 import { t } from '../i18n/i18n';
-import { childrenIn, diaryOf, eraseDiary } from '../services/account/diaries';
-import { loadAccounts } from '../services/account/remembered';
-import { currentDiary, OFFLINE_DIARY } from '../services/currentDiary';
+import { revokeSpentTokens, spendToken } from '../services/account/spentTokens';
+import { currentDiary } from '../services/currentDiary';
+import { currentSession } from '../services/currentSession';
 import { enterAccount } from './account';
+import { otherDiaryText } from './accountText';
 import { ask } from './dialog';
+import { eraseOther, listOtherDiaries, type OtherDiary } from './otherDiaries';
 import { sessionState } from './session';
 import { syncNow } from './sync';
 
-const namesIn = async (diary: string) => (await childrenIn(diary)).map(({ name }) => name).join(', ');
-
-async function wantsOfflineDiary({ email }: Account): Promise<boolean> {
-  const names = await namesIn(OFFLINE_DIARY);
-  if (!names) return false;
-  const answer = await ask({
-    title: t('account:bring.title'),
-    message: t('account:bring.message', { names, email }),
-    choices: [{ label: t('account:bring.yes'), value: true, kind: 'main' }],
-    cancel: t('account:bring.no'),
-  });
-  return answer === true;
-}
-
-/** For a diary whose account the server no longer has: it was deleted elsewhere, or the server lost it. */
-async function fateOfEarlierDiary(diary: string, { email }: Account) {
-  const names = await namesIn(diary);
-  if (!names) return 'erase';
-  return ask({
-    title: t('account:bring.title'),
-    message: t('account:bring.earlier', { names, email }),
-    choices: [
-      { label: t('account:bring.yes'), value: 'bring', kind: 'main' },
-      { label: t('account:bring.erase'), value: 'erase', kind: 'danger' },
-    ],
-    cancel: t('account:bring.no'),
-  });
-}
-
-/** Enters the account, with those of the device's diaries that the user agrees to bring. */
-export async function signIn(grant: Grant): Promise<void> {
-  const { account } = grant;
-  const bring: string[] = [];
-  const erase: string[] = [];
-  for (const { id, email } of (await loadAccounts()).held) {
-    if (email !== account.email || id === account.id) continue;
-    const fate = await fateOfEarlierDiary(diaryOf(id), account);
-    if (fate) (fate === 'bring' ? bring : erase).push(diaryOf(id));
+/** A tap beside the dialog is no answer. */
+async function askFate(diary: OtherDiary, { email }: Account) {
+  const bring = { label: t('account:bring.yes'), value: 'bring', kind: 'main' } as const;
+  const erase = { label: t('account:bring.erase'), value: 'erase', kind: 'danger' } as const;
+  const leave = { label: t('account:bring.no'), value: 'leave', kind: 'quiet' } as const;
+  for (;;) {
+    const fate = await ask<'bring' | 'erase' | 'leave'>({
+      title: t('account:bring.title'),
+      message: `${otherDiaryText(diary)} ${t('account:bring.means', { email })} ${t('account:bring.later')}`,
+      choices: diary.kind === 'earlier' ? [bring, erase, leave] : [bring, leave],
+      cancel: false,
+    });
+    if (fate) return fate;
   }
+}
+
+async function decideFates(account: Account) {
+  const fates: Record<'bring' | 'erase' | 'leave', string[]> = { bring: [], erase: [], leave: [] };
   const returning = sessionState().account?.email === account.email;
-  if (!returning && (await wantsOfflineDiary(account))) bring.push(OFFLINE_DIARY);
-  await enterAccount(grant, bring);
-  for (const diary of erase) await eraseDiary(diary);
+  for (const diary of await listOtherDiaries(account)) {
+    if (diary.kind === 'hidden' || (diary.kind === 'offline' && returning)) continue;
+    fates[diary.names ? await askFate(diary, account) : 'erase'].push(diary.name);
+  }
+  return fates;
+}
+
+/**
+ * Enters the account, with those of the device's diaries that the user agrees to bring. `sameRecords` tells whether
+ * what was on screen before is there still.
+ */
+export async function signIn(grant: Grant): Promise<{ sameRecords: boolean }> {
+  const before = currentDiary().name;
+  try {
+    const { bring, erase } = await decideFates(grant.account);
+    await enterAccount(grant, bring);
+    for (const name of erase) await eraseOther(name);
+    return { sameRecords: before === currentDiary().name || bring.includes(before) };
+  } catch (error) {
+    if (currentSession()?.account.id !== grant.account.id) {
+      await spendToken(grant.token).then(revokeSpentTokens, () => undefined);
+    }
+    throw error;
+  }
 }
 
 /** True once a first sync has answered and brought no child. A long one is not waited for after its first child. */

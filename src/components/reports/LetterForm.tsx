@@ -10,7 +10,7 @@ import TextField from '../ui/TextField';
 
 interface LetterFormProps {
   initial: Letter;
-  /** Absent until there is a PDF to attach. */
+  /** Absent until there is a PDF to attach, and a session to send it in. */
   onSend?: (letter: Letter) => void;
 }
 

@@ -26,7 +26,8 @@ const STATUS_POLL_MS = 5000;
 export default function ReportMail({ report, attempt, pdf }: ReportMailProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const signedIn = useSession().status === 'signedIn';
+  const session = useSession();
+  const signedIn = session.status === 'signedIn';
   const state = mailStateOf(report, attempt, useNow());
   const { status, failure = 'interrupted', unsent } = state;
   const [editing, setEditing] = useState(false);
@@ -74,8 +75,12 @@ export default function ReportMail({ report, attempt, pdf }: ReportMailProps) {
           <Button label={t('reports:mail.signIn')} onPress={() => navigation.navigate('SignIn')} />
         </Notice>
       )}
-      {open && signedIn && (status === 'draft' || editing) && (
-        <LetterForm initial={letter ?? { to: state.sentTo ?? '', message: '' }} onSend={pdf && sendNew} />
+      {/* A letter that is being written outlasts the end of a session. */}
+      {open && session.account && (status === 'draft' || editing) && (
+        <LetterForm
+          initial={letter ?? { to: state.sentTo ?? '', message: '' }}
+          onSend={pdf && signedIn ? sendNew : undefined}
+        />
       )}
       <ErrorText message={send.error} />
     </Section>

@@ -11,9 +11,14 @@ export default {
   restore: 'Restore',
   exported: 'Exported as {{name}}.',
   exportFailed: 'The diary could not be exported. Check that the device has free space, then try again.',
-  photosLeftOut_one: '{{count}} photo is not in it: it has not arrived on this device, or the zip reached 500 MB.',
+  photosLeftOut_one:
+    '{{count}} photo is not in it: it has not arrived on this device or is damaged, or the zip reached 500 MB.',
   photosLeftOut_other:
-    '{{count}} photos are not in it: they have not arrived on this device, or the zip reached 500 MB.',
+    '{{count}} photos are not in it: they have not arrived on this device or are damaged, or the zip reached 500 MB.',
+  setAside_one:
+    'This release cannot read {{count, number}} record. It is kept as it is in diary.json, under “setAside”, and is not in the spreadsheet.',
+  setAside_other:
+    'This release cannot read {{count, number}} records. They are kept as they are in diary.json, under “setAside”, and are not in the spreadsheet.',
   deletedSince_one: 'Bring back {{count, number}} deleted record?',
   deletedSince_other: 'Bring back {{count, number}} deleted records?',
   deletedSinceHint: 'The file holds profiles, entries, cards or reports that have since been deleted from this diary.',
@@ -23,6 +28,10 @@ export default {
     'Restored: {{added, number}} added, {{updated, number}} updated, {{kept, number}} kept, {{skipped, number}} skipped.',
   photosMissing_one: '{{count}} photo was not in the file.',
   photosMissing_other: '{{count}} photos were not in the file.',
+  conflictsRestored_one: '{{count, number}} record has more than one copy, for you to choose between.',
+  conflictsRestored_other: '{{count, number}} records have more than one copy, for you to choose between.',
+  leftAside_one: '{{count, number}} record that this release cannot read was left in the file.',
+  leftAside_other: '{{count, number}} records that this release cannot read were left in the file.',
   unchanged: 'Nothing was changed.',
   refused: {
     notJson:

@@ -61,13 +61,7 @@ export default function CoverageScreen() {
             <Button label={t('content:coverage.signIn')} onPress={() => navigation.navigate('SignIn')} />
           </Notice>
         )}
-        {account && (
-          <CoverageRequestForm
-            key={account.id}
-            accountId={account.id}
-            onSent={() => scroller.current?.scrollTo({ y: 0 })}
-          />
-        )}
+        {account && <CoverageRequestForm accountId={account.id} onSent={() => scroller.current?.scrollTo({ y: 0 })} />}
       </Section>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import AccountSection from '../../components/account/AccountSection';
+import OtherDiaries from '../../components/account/OtherDiaries';
 import BackupSection from '../../components/settings/BackupSection';
 import SyncSection from '../../components/sync/SyncSection';
 import Panel from '../../components/ui/Panel';
@@ -35,6 +36,7 @@ export default function SettingsScreen() {
         </Panel>
       </Section>
       <AccountSection />
+      <OtherDiaries />
       <SyncSection />
       <BackupSection />
       <Txt variant="caption" tone="faint" className="px-1">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import { EVENT_TYPES } from '../../../domain/records/event';
+import OtherDiaries from '../../components/account/OtherDiaries';
 import SignInForm from '../../components/account/SignInForm';
 import Button from '../../components/ui/Button';
 import IconDisc from '../../components/ui/IconDisc';
@@ -33,6 +34,7 @@ export default function WelcomeScreen() {
         </>
       }
     >
+      <OtherDiaries />
       <View className="grow justify-center gap-3">
         <View className="flex-row flex-wrap gap-1">
           {EVENT_TYPES.map((type) => (

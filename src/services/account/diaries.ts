@@ -1,9 +1,10 @@
 import { RECORD_KINDS } from '../../../domain/records/kinds';
 import { listChildren } from '../../db/children';
 import { openDiary, type Diary } from '../../db/connection';
-import { adoptDrafts, adoptRecords, deleteDiaryFile, eachPage, listDraftRows } from '../../db/handOver';
+import { adoptCopies, adoptDrafts, countOnlyHere, deleteDiaryFile, eachPage, listDraftRows } from '../../db/handOver';
 import { currentDiary } from '../currentDiary';
 import { photoFiles } from '../device/photoFiles';
+import { expectPhotos, offerFoundPhotos } from '../photos/offer';
 import { forgetHeld } from './remembered';
 
 export const diaryOf = (accountId: string) => `account-${accountId}`;
@@ -19,18 +20,31 @@ async function withDiary<Result>(name: string, work: (diary: Diary) => Promise<R
   }
 }
 
-export const childrenIn = (name: string) => withDiary(name, (diary) => diary.read(listChildren));
+/** The names of a diary's children, which is no text at all for an empty diary. */
+export const namesIn = (name: string) =>
+  withDiary(name, async (diary) => (await diary.read(listChildren)).map((child) => child.name).join(', '));
+
+export type OnlyHere = Awaited<ReturnType<typeof countOnlyHere>>;
+
+/** What erasing the diary would lose. */
+export const countOnlyHereIn = (name: string): Promise<OnlyHere> =>
+  withDiary(name, async (diary) => {
+    await offerFoundPhotos(diary);
+    const stored = new Set(await photoFiles.list(name));
+    return diary.read((sql) => countOnlyHere(sql, stored));
+  });
 
 async function copyContents(from: Diary, to: Diary): Promise<void> {
-  // One transaction: a commit for each page would rewrite the indexes, and refresh the screens, each time.
-  await to.write(async (sql) => {
-    for (const kind of RECORD_KINDS) await eachPage(from, kind, (page) => adoptRecords(sql, kind, page));
-    await adoptDrafts(sql, await from.read(listDraftRows));
-  });
-  for (const id of await photoFiles.list(from.name)) {
+  // Files go first, so that a sync never looks for a photo that is yet to be copied.
+  for (const id of await expectPhotos(to, await photoFiles.list(from.name))) {
     const bytes = await photoFiles.read(from.name, id);
     if (bytes) await photoFiles.write(to.name, id, bytes);
   }
+  // One transaction: a commit for each page would rewrite the indexes, and refresh the screens, each time.
+  await to.write(async (sql) => {
+    for (const kind of RECORD_KINDS) await eachPage(from, kind, (page) => adoptCopies(sql, page));
+    await adoptDrafts(sql, await from.read(listDraftRows));
+  });
 }
 
 /** Copies records, drafts and photos. A copy that was cut short can be made again without doubling anything. */

@@ -1,6 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { Account } from '../../../domain/api/auth';
+import { keepText, loadText } from '../device/lastingText';
 
 export interface Remembered {
   /** The account whose diary opens at launch. */
@@ -14,12 +13,12 @@ const KEY = 'accounts';
 export const loadAccounts = async (): Promise<Remembered> => ({
   current: null,
   held: [],
-  ...(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}') as Partial<Remembered>),
+  ...(JSON.parse((await loadText(KEY)) ?? '{}') as Partial<Remembered>),
 });
 
 async function update(change: (before: Remembered) => Partial<Remembered>): Promise<void> {
   const before = await loadAccounts();
-  await AsyncStorage.setItem(KEY, JSON.stringify({ ...before, ...change(before) }));
+  await keepText(KEY, JSON.stringify({ ...before, ...change(before) }));
 }
 
 export const rememberCurrent = (current: Account | null) => update(() => ({ current }));

@@ -5,22 +5,26 @@ import {
   BackupRefused,
   checkSize,
   photoPath,
+  photosNamedIn,
   readDiaryFile,
   writeDiaryFile,
-  type DiaryRecords,
+  type DiaryFile,
 } from '../../../domain/backup/diaryFile';
 import { eventsCsv } from '../../../domain/backup/eventsCsv';
-import { photoIdsOf } from '../../../domain/records/kinds';
 
 export interface Backup {
-  records: DiaryRecords;
+  records: DiaryFile;
   readPhoto(id: string): Promise<Uint8Array | null>;
 }
 
 /** Room for a photo's two entries in the zip's own tables. */
 const ENTRY_BYTES = 200;
 
-/** `leftOut` counts photos that are not on this device, or would make the zip too large to restore. */
+const startsWith = (bytes: Uint8Array, ...start: number[]) => start.every((byte, index) => bytes[index] === byte);
+
+const isJpeg = (bytes: Uint8Array) => startsWith(bytes, 0xff, 0xd8, 0xff);
+
+/** `leftOut` counts photos that are not on this device, are damaged, or would make the zip too large to restore. */
 export async function packBackup({ records, readPhoto }: Backup): Promise<{ bytes: Uint8Array; leftOut: number }> {
   const zip = new JSZip();
   let room = BACKUP_LIMITS.archiveBytes;
@@ -34,15 +38,13 @@ export async function packBackup({ records, readPhoto }: Backup): Promise<{ byte
   }
   zip.folder('photos');
   let leftOut = 0;
-  for (const id of new Set([...records.children, ...records.cards, ...records.events].flatMap(photoIdsOf))) {
-    const photo = await readPhoto(id);
-    if (photo && (room -= photo.length + ENTRY_BYTES) > 0) zip.file(photoPath(id), photo);
+  for (const id of photosNamedIn(records)) {
+    const photo = await readPhoto(id).catch(() => null);
+    if (photo && isJpeg(photo) && (room -= photo.length + ENTRY_BYTES) > 0) zip.file(photoPath(id), photo);
     else leftOut++;
   }
   return { bytes: await zip.generateAsync({ type: 'uint8array' }), leftOut };
 }
-
-const startsWith = (bytes: Uint8Array, ...start: number[]) => start.every((byte, index) => bytes[index] === byte);
 
 /** JSZip has no public field for the size that an entry says it unpacks to. */
 const unpackedSize = (entry: object) =>
@@ -71,8 +73,7 @@ export async function unpackBackup(bytes: Uint8Array): Promise<Backup> {
     records: readDiaryFile(await diary.async('uint8array')),
     async readPhoto(id) {
       const photo = await zip.file(folder + photoPath(id))?.async('uint8array');
-      if (photo && !startsWith(photo, 0xff, 0xd8, 0xff))
-        throw new BackupRefused({ reason: 'notAPhoto', file: photoPath(id) });
+      if (photo && !isJpeg(photo)) throw new BackupRefused({ reason: 'notAPhoto', file: photoPath(id) });
       return photo ?? null;
     },
   };

@@ -10,7 +10,7 @@ import { openDiary } from '../../db/connection';
 import { photoFiles } from '../device/photoFiles';
 import { backUp, restore } from './transfer';
 
-const NOTHING = { children: [], events: [], cards: [], reports: [] };
+const NOTHING = { children: [], events: [], cards: [], reports: [], conflicts: [], setAside: [] };
 const jpeg = (mark) => Uint8Array.of(0xff, 0xd8, 0xff, ...Buffer.from(mark));
 const json = (value) => new TextEncoder().encode(JSON.stringify(value));
 const neverAsked = () => Promise.reject(new Error('asked'));
@@ -25,6 +25,7 @@ const events = EVENT_TYPES.map((type, index) =>
   anEvent(child, type, { note: '=美咲\n"x"', photoIds: index ? [] : [photoIds[1]] }),
 );
 const records = { ...NOTHING, children: [child], events, cards: [aCard(child, { photoId: photoIds[2] })] };
+const ALL = events.length + ['child', 'card'].length;
 
 async function fullDiary() {
   const diary = await openDiary(randomUUID());
@@ -38,13 +39,15 @@ test('export, then restore on an empty device, gives back every record and photo
   const empty = await openDiary(randomUUID());
   expect(leftOut).toBe(0);
   expect(await restore(empty, bytes, neverAsked)).toEqual({
-    added: 11,
+    added: ALL,
     updated: 0,
     kept: 0,
     skipped: 0,
     missingPhotos: 0,
+    conflicts: 0,
+    setAside: 0,
   });
-  expect(await restore(empty, bytes, neverAsked)).toMatchObject({ added: 0, kept: 11 });
+  expect(await restore(empty, bytes, neverAsked)).toMatchObject({ added: 0, kept: ALL });
   expect(await empty.read(readEverything)).toEqual(records);
   for (const id of photoIds) expect([...(await photoFiles.read(empty.name, id))]).toEqual([...jpeg(id)]);
 });
@@ -54,8 +57,8 @@ test('a deleted child is offered back, with its photos', async () => {
   const { bytes } = await backUp(diary);
   await diary.write((sql) => deleteChild(sql, child.id, Date.now()));
   expect(await restore(diary, bytes, async () => null)).toBeNull();
-  expect(await restore(diary, bytes, async () => false)).toMatchObject({ added: 0, skipped: 11 });
-  expect(await restore(diary, bytes, async (count) => count === 11)).toMatchObject({ added: 11 });
+  expect(await restore(diary, bytes, async () => false)).toMatchObject({ added: 0, skipped: ALL });
+  expect(await restore(diary, bytes, async (count) => count === ALL)).toMatchObject({ added: ALL });
   const { children } = await diary.read(readEverything);
   expect([...(await photoFiles.read(diary.name, children[0].photoId))]).toEqual([...jpeg(child.photoId)]);
 });
@@ -88,11 +91,21 @@ test.each([
   ['text', () => new TextEncoder().encode('Date,Amount'), { reason: 'notJson' }],
   ['JSON cut short', () => json(good).slice(0, 500), { reason: 'notJson' }],
   ['other JSON', () => json({ name: 'x' }), { reason: 'notADiary' }],
-  ['a newer format', () => json({ format: 2, children: {} }), { reason: 'newer' }],
+  ['a newer format', () => json({ format: 3, children: {} }), { reason: 'newer' }],
   [
     'a bad last record',
     () => json({ ...good, events: [...events, { ...events[4], volumeMl: 1001 }] }),
     { reason: 'badRecord', list: 'events', position: 10, problem: { path: 'volumeMl', code: 'tooHigh', limit: 1000 } },
+  ],
+  [
+    'a bad side of a conflict',
+    () =>
+      json({
+        ...good,
+        format: 2,
+        conflicts: [{ kind: 'children', revision: 'a'.repeat(12), record: { ...child, name: '' } }],
+      }),
+    { reason: 'badRecord', list: 'conflicts', position: 1, problem: { path: 'name', code: 'required' } },
   ],
   ['a zip cut short', async () => (await zipOf({ 'diary.json': json(good) })).slice(0, 900), { reason: 'damaged' }],
   ['a zip with one digit changed', withOneDigitChanged, { reason: 'damaged' }],
@@ -117,4 +130,57 @@ test('storage that fills up in mid-restore leaves the diary as it was', async ()
   await expect(restore(diary, json(good), neverAsked)).rejects.toThrow('full');
   sqliteHooks.before = async () => {};
   expect(await diary.read(readEverything)).toEqual(NOTHING);
+});
+
+const entryOf = async (bytes, name) => (await JSZip.loadAsync(bytes)).file(name).async('string');
+
+test.each([
+  ['an unknown type', { type: 'vaccine' }],
+  ['an unknown symptom', { symptoms: ['tingling'] }],
+  ['a start in the year 10000', { startAt: '+010000-01-01T04:00:00.000Z' }],
+  ['no list of photos', { photoIds: 7, timeZone: 'Mars/Base' }],
+  ['a child that is not here', { childId: randomUUID() }],
+])('an entry with %s is exported as it is, apart from the rest, which restores', async (_name, fields) => {
+  const diary = await fullDiary();
+  const odd = { ...events[1], ...fields };
+  await diary.write((sql) =>
+    sql.change('events', 'UPDATE events SET data = ? WHERE id = ?', [JSON.stringify(odd), odd.id]),
+  );
+  const { bytes, setAside } = await backUp(diary);
+  expect(setAside).toBe(1);
+  expect(JSON.parse(await entryOf(bytes, 'diary.json')).setAside).toEqual([{ kind: 'events', record: odd }]);
+  expect(await entryOf(bytes, 'events.csv')).toContain('"bottle"');
+  expect(await restore(await openDiary(randomUUID()), bytes, neverAsked)).toMatchObject({
+    added: ALL - 1,
+    setAside: 1,
+  });
+});
+
+test('a profile that cannot be read is set aside with its records and their photos', async () => {
+  const diary = await fullDiary();
+  await diary.write((sql) => sql.change('children', "UPDATE children SET data = json_set(data, '$.sex', 'x')"));
+  const { bytes } = await backUp(diary);
+  expect((await JSZip.loadAsync(bytes)).file(/^photos/)).toHaveLength(3);
+  expect(await restore(await openDiary(randomUUID()), bytes, neverAsked)).toMatchObject({ added: 0, setAside: ALL });
+});
+
+test('what another release set aside is restored once it can be read', async () => {
+  const setAside = [
+    { kind: 'children', record: child },
+    { kind: 'events', record: events[1] },
+    { kind: 'letters', record: {} },
+  ];
+  const diary = await openDiary(randomUUID());
+  expect(await restore(diary, json({ format: 2, setAside }), neverAsked)).toMatchObject({ added: 2, setAside: 1 });
+});
+
+test('a damaged photo is left out and counted, so that the zip restores', async () => {
+  const diary = await fullDiary();
+  await photoFiles.write(diary.name, photoIds[1], new Uint8Array(0));
+  const { bytes, leftOut } = await backUp(diary);
+  expect(leftOut).toBe(1);
+  expect(await restore(await openDiary(randomUUID()), bytes, neverAsked)).toMatchObject({
+    added: ALL,
+    missingPhotos: 1,
+  });
 });

@@ -1,13 +1,19 @@
 import { planMerge, type Merge } from '../../../domain/backup/merge';
 import { putEverything, readEverything, readHoldings } from '../../db/backup';
 import type { Diary } from '../../db/connection';
+import { adoptCopies } from '../../db/handOver';
+import { noteHeldPhotos } from '../../db/photos';
 import { photoFiles } from '../device/photoFiles';
+import { expectPhotos } from '../photos/offer';
 import { packBackup, unpackBackup } from './archive';
 
-export const backUp = async (diary: Diary) =>
-  packBackup({ records: await diary.read(readEverything), readPhoto: (id) => photoFiles.read(diary.name, id) });
+export async function backUp(diary: Diary) {
+  const records = await diary.read(readEverything);
+  const packed = await packBackup({ records, readPhoto: (id) => photoFiles.read(diary.name, id) });
+  return { ...packed, setAside: records.setAside.length };
+}
 
-export type Restored = Merge['counts'] & { missingPhotos: number };
+export type Restored = Merge['counts'] & Record<'missingPhotos' | 'conflicts' | 'setAside', number>;
 
 /**
  * Merges a backup into the diary, in one transaction. `offerDeleted` is asked whether to bring back what has been
@@ -24,18 +30,26 @@ export async function restore(
   if (bringBack === null) return null;
 
   // Files go first, so that no record ever names a photo that is yet to be written. Unused ones are swept later.
-  const missing = new Set<string>();
+  const missing = new Set(await expectPhotos(diary, [...whole.photos.keys()]));
   for (const [id, idInFile] of whole.photos) {
-    if (await photoFiles.has(diary.name, id)) continue;
+    if (!missing.has(id)) continue;
     const photo = (await readPhoto(idInFile)) ?? (await photoFiles.read(diary.name, idInFile));
-    if (photo) await photoFiles.write(diary.name, id, photo);
-    else missing.add(id);
+    if (!photo) continue;
+    await photoFiles.write(diary.name, id, photo);
+    missing.delete(id);
   }
 
   return diary.write(async (sql) => {
     // Planned afresh, since a sync may have run meanwhile.
     const merge = planMerge(records, await readHoldings(sql), bringBack);
     await putEverything(sql, merge.records);
-    return { ...merge.counts, missingPhotos: [...merge.photos.keys()].filter((id) => missing.has(id)).length };
+    const conflicts = await adoptCopies(sql, merge.sides);
+    const photos = [...merge.photos.keys()];
+    await noteHeldPhotos(
+      sql,
+      photos.filter((id) => !missing.has(id)),
+    );
+    const missingPhotos = photos.filter((id) => missing.has(id)).length;
+    return { ...merge.counts, missingPhotos, conflicts, setAside: records.setAside.length };
   });
 }

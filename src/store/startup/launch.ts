@@ -2,12 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { loadAsync } from 'expo-font';
 
 import { NewerDatabaseError } from '../../db/migrations/migrate';
+import { loadAccounts } from '../../services/account/remembered';
 import { sweepSharedFiles } from '../../services/device/share';
 import { claimStorage, type StorageObstacle } from '../../services/device/storageClaim';
 import { fontFiles } from '../../theme/fonts';
 import { loadSettings, settingsChanged } from '../settings';
 import { addSlice, store } from '../store';
-import { openFirstDiary } from './accounts';
+import { openFirstDiary, startRevoking } from './accounts';
 import { startPlatform } from './platform';
 import { startSync } from './sync';
 
@@ -26,7 +27,9 @@ const reach = (phase: Phase) => void store.dispatch(slice.actions.reached(phase)
 export async function launch(): Promise<void> {
   try {
     await claimStorage(reach);
-    store.dispatch(settingsChanged(await loadSettings()));
+    const [settings, { current }] = await Promise.all([loadSettings(), loadAccounts()]);
+    // A browser that is killed may lose the latest settings, though never the account.
+    store.dispatch(settingsChanged({ ...settings, ...(current && { welcomed: true }) }));
     const opening = openFirstDiary();
     // Without its fonts the app still works, in the system's.
     const fonts = loadAsync(fontFiles).catch(() => undefined);
@@ -39,5 +42,6 @@ export async function launch(): Promise<void> {
   reach('ready');
   startPlatform();
   startSync();
+  startRevoking();
   sweepSharedFiles();
 }
