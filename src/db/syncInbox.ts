@@ -2,6 +2,7 @@ import { RECORD_KINDS, type RecordKind } from '../../domain/records/kinds';
 import type { SentCopy } from '../../domain/sync/checkCopy';
 import { afterReceiving, sidesOf } from '../../domain/sync/conflicts';
 import { isDeleted, type Copy } from '../../domain/sync/copies';
+import { AS_RESTORED } from './backup';
 import { cascadeChildDeletion } from './children';
 import type { Reader, Writer } from './connection';
 import { notePhotos } from './photos';
@@ -10,9 +11,14 @@ import { sortOutUnreadable } from './syncUnreadable';
 
 const KINDS_OF_A_CHILD = RECORD_KINDS.filter((kind) => kind !== 'children');
 
-/** The child's entries and cards that exist, as they are, on this device alone. */
+/** The child's entries and cards that exist, as they are, on this device alone, and not in a backup. */
 export const countUnsyncedOfChild = (sql: Reader, childId: string) =>
-  countRows(sql, ['events', 'cards'], "sync_state != 'synced' AND deleted = 0 AND +child_id = ?", [childId]);
+  countRows(
+    sql,
+    ['events', 'cards'],
+    `sync_state != 'synced' AND deleted = 0 AND +child_id = ? AND NOT ${AS_RESTORED}`,
+    [childId],
+  );
 
 async function merge(sql: Writer, kind: RecordKind, copies: Copy[]): Promise<void> {
   if (copies.length === 0) return;
