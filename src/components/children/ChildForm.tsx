@@ -13,6 +13,7 @@ import { toastSaved } from '../../services/toast';
 import { removeChild, selectChild } from '../../store/children';
 import { ask } from '../../store/dialog';
 import { saveRecord } from '../../store/records';
+import TwinWarning from '../account/TwinWarning';
 import AllergenPicker, { type AllergenPickerHandle } from '../allergens/AllergenPicker';
 import ProductPicker from '../content/ProductPicker';
 import PhotoField from '../photos/PhotoField';
@@ -97,6 +98,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
       }
     >
       <UnsettledNotice kind="children" id={stored.id} />
+      {isNew && <TwinWarning />}
       <Panel>
         <TextField
           label={t('children:name')}

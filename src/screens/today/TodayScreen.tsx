@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import SyncStopped from '../../components/account/SyncStopped';
 import ChildSwitcher from '../../components/children/ChildSwitcher';
 import NoChildren from '../../components/children/NoChildren';
 import QuickLog from '../../components/entry/QuickLog';
@@ -52,6 +53,7 @@ export default function TodayScreen() {
         />
       }
     >
+      <SyncStopped />
       <SyncNotice />
       <QuickLog child={child} />
       <DayEntries child={child} day={today} />
