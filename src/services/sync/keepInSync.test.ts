@@ -4,6 +4,7 @@ import { aChild, anEvent } from '../../../test/records';
 import { startStandIn } from '../../../test/standIns/server';
 
 const { keepInSync } = require('./keepInSync');
+const { readCursor, syncRecords } = require('./records');
 
 let server, account, one, two, child, syncing, shown;
 beforeEach(async () => {
@@ -36,6 +37,41 @@ test("the other phone's entries arrive by themselves, and then their photos", as
     await arrives(event);
     await eventually(async () => expect(await two.photo(photoId)).not.toBeNull());
   }
+});
+
+/** Keeps the phone from hearing its next answer about a photo. Gives a way to let it through, once that has come. */
+const holdPhotoAnswer = (phone) =>
+  new Promise((held) => {
+    phone.onAnswer = async (url) => {
+      if (!url.includes('/photos')) return;
+      phone.onAnswer = async () => {};
+      await new Promise((release) => held(release));
+    };
+  });
+
+test('entries come and go while a photo is on its way', async () => {
+  const holding = holdPhotoAnswer(two);
+  const photoId = await two.addPhoto();
+  await log(two, { photoIds: [photoId] });
+  const release = await holding;
+  const [theirs, own] = [await log(one), await log(two)];
+  await eventually(async () => expect(await one.sync().then(() => one.find('events', own.id))).toBeTruthy());
+  await arrives(theirs);
+  release();
+  await eventually(() => expect(shown.at(-1)).toEqual({ running: false, failure: null }));
+  expect(await two.row('photos', photoId)).toMatchObject({ upload_state: 'uploaded' });
+});
+
+test('a photo is fetched although the answer that it is missing comes after the news of its upload', async () => {
+  const holding = holdPhotoAnswer(two);
+  const photoId = await one.addPhoto();
+  await log(one, { photoIds: [photoId] });
+  await syncRecords(one);
+  const release = await holding;
+  await one.sync();
+  await eventually(async () => expect(await readCursor(two.diary)).toBe(await readCursor(one.diary)));
+  release();
+  await eventually(async () => expect(await two.photo(photoId)).not.toBeNull());
 });
 
 test("a phone's own push prompts no second sync", async () => {

@@ -27,10 +27,10 @@ export function keepInSync({ diary, api }: Session, show: (progress: Partial<Syn
   let failure: SyncFailure | null = null;
   let exchange = Promise.resolve();
   let listening: AbortController | undefined;
-  const scheduler = createScheduler({
+  const scheduler: Scheduler = createScheduler({
     hasChanges: async () => (await diary.read((sql) => changesToPush(sql, 1))).length > 0,
     records: () => (exchange = syncRecords(device)),
-    photos: (giveWay) => syncPhotos(device, giveWay),
+    photos: (giveWay) => syncPhotos(device, giveWay, scheduler.prompted),
     started: () => show({ running: true }),
     ended(error) {
       const before = failure;

@@ -7,9 +7,10 @@ import { formFile } from '../device/formFile';
 import { photoFiles } from '../device/photoFiles';
 import { syncRecords, type Device } from './records';
 
-async function upload({ diary, api }: Device, { id, ownerId }: PhotoInUse): Promise<void> {
+/** Gives whether the server took it. */
+async function upload({ diary, api }: Device, { id, ownerId }: PhotoInUse): Promise<boolean> {
   const bytes = await photoFiles.read(diary.name, id);
-  if (!bytes) return;
+  if (!bytes) return false;
   const form = new FormData();
   form.append('id', id);
   form.append('ownerId', ownerId);
@@ -17,26 +18,35 @@ async function upload({ diary, api }: Device, { id, ownerId }: PhotoInUse): Prom
   try {
     const { remoteUrl } = await api.post('/photos', photoAnswer, form, { extraMs: travelMs(bytes.length) });
     await diary.write((sql) => setUploadState(sql, id, 'uploaded', remoteUrl));
+    return true;
   } catch (error) {
     await diary.write((sql) => setUploadState(sql, id, 'failed'));
     // A refusal is about this photo alone, so the others go on.
     if (!(error instanceof ApiError) || error.retriable || error.status === 401) throw error;
+    return false;
   }
 }
 
-async function download({ diary, api }: Device, { id, state }: PhotoInUse): Promise<void> {
+async function download({ diary, api }: Device, { id, state }: PhotoInUse, overtaken: () => boolean): Promise<void> {
   try {
     await photoFiles.write(diary.name, id, await api.bytes(`/photos/${id}`));
     if (state !== 'uploaded') await diary.write((sql) => setUploadState(sql, id, 'uploaded'));
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'notFound')) throw error;
-    // Once it is uploaded, its owner is pulled again, which brings the row back.
-    await diary.write((sql) => forgetPhotos(sql, [id]));
+    // Once it is uploaded, its owner is pulled again, which brings the row back. A sync meanwhile may have done so.
+    if (!overtaken()) await diary.write((sql) => forgetPhotos(sql, [id]));
   }
 }
 
-/** Sends the photos that only this device holds, and fetches those it lacks. Stops between photos on `giveWay`. */
-export async function syncPhotos(device: Device, giveWay = () => false): Promise<void> {
+/**
+ * Sends the photos that only this device holds, and fetches those it lacks. Stops between photos on `giveWay`.
+ * The cursor must vouch for uploads too, or a restore of the server could lose them unnoticed: hence `syncAgain`.
+ */
+export async function syncPhotos(
+  device: Device,
+  giveWay = () => false,
+  syncAgain: () => unknown = () => syncRecords(device),
+): Promise<void> {
   const photos = await device.diary.read(photosInUse);
   if (photos.length === 0) return;
   const here = new Set(await photoFiles.list(device.diary.name));
@@ -47,13 +57,13 @@ export async function syncPhotos(device: Device, giveWay = () => false): Promise
   // Those that failed before go last, so that one which always times out holds up no other.
   const queue = [
     ...fresh.map((photo) => () => upload(device, photo)),
-    ...photos.filter(({ id }) => !here.has(id)).map((photo) => () => download(device, photo)),
+    ...photos.filter(({ id }) => !here.has(id)).map((photo) => () => download(device, photo, giveWay)),
     ...failed.map((photo) => () => upload(device, photo)),
   ];
+  let uploaded = false;
   for (const transfer of queue) {
-    if (giveWay()) return;
-    await transfer();
+    if (giveWay()) break;
+    if (await transfer()) uploaded = true;
   }
-  // The cursor must vouch for the uploads too, or a restore of the server could lose them unnoticed.
-  if (fresh.length + failed.length > 0) await syncRecords(device);
+  if (uploaded) await syncAgain();
 }

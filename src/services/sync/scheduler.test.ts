@@ -43,10 +43,25 @@ test('requests during a sync share one more, which starts after it', async () =>
 test('photos give way to a request', async () => {
   work.photos.mockImplementation(takes(1000));
   await scheduler.request();
+  await pass(1);
   const [giveWay] = work.photos.mock.calls[0];
   expect(giveWay()).toBe(false);
   void scheduler.request();
   expect(giveWay()).toBe(true);
+});
+
+test('records do not wait for a photo on its way, and its failure is still heard', async () => {
+  const error = new ApiError(0, 'timeout');
+  work.photos.mockImplementationOnce(() => takes(MINUTE)().then(() => Promise.reject(error)));
+  await scheduler.request();
+  await pass(1000);
+  for (let n = 0; n < 2; n++) expect(await scheduler.request()).toBe(true);
+  await pass(MINUTE - 1001);
+  expect([work.photos.mock.calls.length, work.ended.mock.calls]).toEqual([1, []]);
+  await pass(2);
+  expect([work.photos.mock.calls.length, work.ended.mock.calls]).toEqual([1, [[error]]]);
+  await pass(2000);
+  expect(work.ended).toHaveBeenLastCalledWith();
 });
 
 test('failures back off to five minutes, and changes do not hurry them', async () => {

@@ -8,6 +8,7 @@ const QUIET_MS = 500;
 export interface SyncWork {
   hasChanges(): Promise<boolean>;
   records(): Promise<void>;
+  /** Stops between files on `giveWay`. Records may run while its last file is still on its way. */
   photos(giveWay: () => boolean): Promise<void>;
   started(): void;
   /** With no error, the sync worked. */
@@ -21,7 +22,7 @@ export interface Scheduler {
   wake(): void;
   /** For a write to the diary: syncs shortly, unless records are waiting for a retry. */
   changed(): void;
-  /** For the server's word that there is something to pull. */
+  /** For word that the server has a commit that the diary has not seen. */
   prompted(): void;
   stop(): void;
 }
@@ -37,7 +38,7 @@ interface Setback {
   error: unknown;
 }
 
-/** Runs one sync at a time. */
+/** Runs one sync at a time: records, then photos. */
 export function createScheduler(work: SyncWork): Scheduler {
   const waiting: Caller[] = [];
   let running = false;
@@ -46,6 +47,23 @@ export function createScheduler(work: SyncWork): Scheduler {
   let setback: Setback | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let settling: ReturnType<typeof setTimeout> | undefined;
+  let transfers = Promise.resolve();
+  let wanted = () => {};
+
+  /** False when another sync is wanted first. That one waits for the file on its way, and hears how it went. */
+  async function transferPhotos(): Promise<boolean> {
+    let left = false;
+    const leaving = new Promise<void>((leave) => {
+      wanted = () => {
+        left = true;
+        leave();
+      };
+    });
+    if (waiting.length > 0) return false;
+    transfers = transfers.then(() => (left ? undefined : work.photos(() => stopped || left)));
+    await Promise.race([transfers, leaving]);
+    return !left;
+  }
 
   async function attempt(callers: Caller[]): Promise<void> {
     // Photos that fail keep to their backoff, and hold up no record meanwhile.
@@ -62,16 +80,18 @@ export function createScheduler(work: SyncWork): Scheduler {
       callers.forEach(({ answer }) => answer(true));
       if (!recordsOnly) {
         part = 'photos';
-        await work.photos(() => stopped || waiting.length > 0);
+        if (!(await transferPhotos())) return;
         failures = 0;
       }
     } catch (error) {
       callers.forEach(({ answer }) => answer(false));
       setback = { part, error };
+      transfers = transfers.catch(() => undefined);
       clearTimeout(retry);
       if (!stopped) retry = setTimeout(request, Math.max(askedWaitMs(error), backoffMs(++failures)));
+    } finally {
+      clearTimeout(showing);
     }
-    clearTimeout(showing);
     if (stopped) return;
     if (setback) work.ended(setback.error);
     else work.ended();
@@ -87,7 +107,8 @@ export function createScheduler(work: SyncWork): Scheduler {
   function enqueue(cause: Caller['cause']): Promise<boolean> {
     return new Promise((answer) => {
       waiting.push({ cause, answer });
-      if (!running) void drain();
+      if (running) wanted();
+      else void drain();
     });
   }
 
