@@ -5,12 +5,14 @@ import { USE_NOTED_EVERY_MS, type WayIn } from '../../../domain/api/devices';
 import { dayOf } from '../../../domain/time/calendar';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
+import { useToWelcome } from '../../hooks/useToWelcome';
 import { useWaysIn } from '../../hooks/useWaysIn';
 import { agoText, dayText, timeText } from '../../i18n/dates';
 import { currentRegion } from '../../i18n/region';
 import { passkeysWork } from '../../services/device/passkeys';
-import { addPasskey } from '../../store/accountActions';
+import { addPasskey, confirmSignOut } from '../../store/accountActions';
 import { confirmDeviceRemoval, confirmPasskeyRemoval } from '../../store/devices';
+import { useSession } from '../../store/session';
 import Button from '../ui/Button';
 import Loading from '../ui/Loading';
 import Panel from '../ui/Panel';
@@ -18,15 +20,10 @@ import Section from '../ui/Section';
 import Txt from '../ui/Txt';
 import WayInRow from './WayInRow';
 
-interface DevicesSectionProps {
-  /** Removing this device is signing out. */
-  onSignOut: () => Promise<unknown>;
-}
-
-/** The devices that are signed in to the account, and the passkeys that can sign in. */
-export default function DevicesSection({ onSignOut }: DevicesSectionProps) {
+function Lists() {
   const { t } = useTranslation();
   const now = useNow();
+  const toWelcome = useToWelcome();
   const { waysIn, error, refresh } = useWaysIn(now);
   const retrying = useAction(refresh);
   const adding = useAction(() => addPasskey().then(refresh));
@@ -70,7 +67,7 @@ export default function DevicesSection({ onSignOut }: DevicesSectionProps) {
                 icon={isHere(device) ? 'cellphone-check' : 'cellphone'}
                 name={device.name ?? t('devices:unnamed')}
                 details={details}
-                onRemove={isHere(device) ? onSignOut : remove}
+                onRemove={isHere(device) ? () => confirmSignOut().then(toWelcome) : remove}
               />
             );
           })}
@@ -108,4 +105,10 @@ export default function DevicesSection({ onSignOut }: DevicesSectionProps) {
       )}
     </>
   );
+}
+
+/** The devices that are signed in to the account, and its passkeys. They load late, so put no button below them. */
+export default function DevicesSection() {
+  const { status, account } = useSession();
+  return status === 'signedIn' ? <Lists key={account.id} /> : null;
 }

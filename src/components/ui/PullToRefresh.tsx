@@ -7,8 +7,8 @@ export default function PullToRefresh(props: RefreshControlProps) {
   return (
     <RefreshControl
       tintColor={palette.ink}
-      colors={[palette.ink]}
-      progressBackgroundColor={palette.chosen}
+      colors={[palette['on-action']]}
+      progressBackgroundColor={palette.ink}
       {...props}
     />
   );

@@ -76,13 +76,13 @@ export default function PullToRefresh({ refreshing, onRefresh, children }: Refre
       {children}
       {distance > 0 && (
         <View
-          className="pointer-events-none absolute items-center justify-center self-center rounded-full border border-line bg-chosen"
+          className="pointer-events-none absolute items-center justify-center self-center rounded-full bg-ink"
           style={{ width: DISC, height: DISC, top: distance - DISC }}
         >
           {refreshing ? (
-            <ActivityIndicator aria-label={t('sync:running')} color={palette.ink} />
+            <ActivityIndicator aria-label={t('sync:running')} color={palette['on-action']} />
           ) : (
-            <Icon name={distance >= REFRESH_AT ? 'refresh' : 'arrow-down'} tone="ink" />
+            <Icon name={distance >= REFRESH_AT ? 'refresh' : 'arrow-down'} tone="on-action" />
           )}
         </View>
       )}

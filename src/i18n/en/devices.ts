@@ -4,7 +4,7 @@ export default {
   title: 'Devices',
   unnamed: 'Unnamed device',
   thisOne: 'This device',
-  inUse: 'Used in the last few minutes',
+  inUse: 'Used minutes ago',
   used: 'Last used {{ago}}',
   signedIn: 'Since {{day}}, {{time}}',
   loadFailed: 'Devices and passkeys cannot be shown. {{why}}',

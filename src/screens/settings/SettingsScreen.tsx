@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import AccountSection from '../../components/account/AccountSection';
 import OtherDiaries from '../../components/account/OtherDiaries';
+import DevicesSection from '../../components/account/DevicesSection';
 import BackupSection from '../../components/settings/BackupSection';
 import SyncSection from '../../components/sync/SyncSection';
 import Panel from '../../components/ui/Panel';
@@ -39,6 +40,7 @@ export default function SettingsScreen() {
       <OtherDiaries />
       <SyncSection />
       <BackupSection />
+      <DevicesSection />
       <Txt variant="caption" tone="faint" className="px-1">
         {t('settings:noAdvice')}
       </Txt>
