@@ -108,7 +108,11 @@ export const EVENT_TRAITS = {
     mark: 'cross',
     counted: true,
     words: ({ medicine, dose }) => ['medicine', medicine, dose],
-    columns: { medicine: ({ medicine }) => medicine, dose: ({ dose }) => dose },
+    columns: {
+      medicine: ({ medicine }) => medicine,
+      dose: ({ dose }) => dose,
+      forReaction: ({ reactionId }) => reactionId !== undefined,
+    },
   },
   breastfeed: {
     icon: 'mother-nurse',

@@ -1,8 +1,10 @@
+import type { Edit } from '../records/edit';
 import { eventSchema, type DiaryEvent } from '../records/event';
 import type { Measure } from '../records/fields';
 import { problemsOf, type Problem } from '../records/problems';
 import { readAmount, type TypedAmount } from '../units/amounts';
 import { foodsIn, withFoods } from './foods';
+import { readReaction } from './reaction';
 import { isTooFarAhead, spanOf } from './times';
 import { isoOf, type EntryFields, type EntryValues } from './values';
 
@@ -11,7 +13,9 @@ export interface EntryProblem extends Problem {
   meant?: number;
 }
 
-export type Checked = { event: DiaryEvent; problems: [] } | { event?: undefined; problems: EntryProblem[] };
+/** `along` is the edits to other entries that are saved with it. */
+export type Checked =
+  { event: DiaryEvent; along: Edit<DiaryEvent>[]; problems: [] } | { event?: undefined; problems: EntryProblem[] };
 
 export interface CheckContext {
   id: string;
@@ -29,9 +33,18 @@ function futureProblems(fields: EntryFields, { now, original }: CheckContext): E
 }
 
 /** Turns a form's values into an event, or into one problem for each field that is wrong. */
-export function checkEntry({ fields, typed, typedFood }: EntryValues, context: CheckContext): Checked {
-  const record: Record<string, unknown> = { ...fields, id: context.id, updatedAt: isoOf(context.now) };
+export function checkEntry(values: EntryValues, context: CheckContext): Checked {
+  const { fields, typed, typedFood } = values;
+  const reaction =
+    fields.type === 'symptom' ? readReaction(values as EntryValues<'symptom'>, context.id, context.now) : undefined;
+  const record: Record<string, unknown> = {
+    ...fields,
+    ...reaction?.fields,
+    id: context.id,
+    updatedAt: isoOf(context.now),
+  };
   const problems = futureProblems(fields, context);
+  if (reaction) problems.push(...reaction.problems);
 
   if (typedFood) record.foods = withFoods((fields as EntryFields<'meal'>).foods ?? [], foodsIn(typedFood));
 
@@ -44,7 +57,8 @@ export function checkEntry({ fields, typed, typedFood }: EntryValues, context: C
   }
 
   const parsed = eventSchema.safeParse(record);
-  if (parsed.success && problems.length === 0) return { event: parsed.data, problems: [] };
+  if (parsed.success && problems.length === 0)
+    return { event: parsed.data, along: reaction?.along ?? [], problems: [] };
 
   for (const problem of parsed.error ? problemsOf(parsed.error) : []) {
     const [path = ''] = problem.path.split('.');

@@ -2,7 +2,7 @@ import { aChild, anEvent } from '../../test/records';
 import { typedAllergens } from '../allergens/typed';
 import { HOUR } from '../time/calendar';
 import { checkEntry } from './check';
-import { distinctMeals, foodsIn, foodsSoFar, lastTaken, rankFoods, suggestFoods, withFoods } from './foods';
+import { distinctMeals, foodsIn, foodsSoFar, rankFoods, suggestFoods, withFoods } from './foods';
 import { likelyEnd, likelySpan, sleepsOverlap } from './times';
 import { isEdited, newValues, valuesOf } from './values';
 
@@ -139,7 +139,6 @@ describe('foods', () => {
     expect(suggestFoods(ranked, [], 'dua')).toEqual(['dừa', 'dứa']);
     expect(suggestFoods(ranked, ['Dừa'], 'dua')).toEqual(['dứa']);
     expect(distinctMeals([['dừa'], ['dứa']])).toHaveLength(2);
-    expect(lastTaken(ranked.map((food) => ({ food, atMs: 1 }))).map(({ earlier }) => earlier)).toEqual([0, 0]);
   });
 
   test('a separator finishes a food, so that a suggestion does not replace it', () => {
@@ -155,17 +154,5 @@ describe('foods', () => {
 
   test('a meal is offered once, whatever its order', () => {
     expect(distinctMeals([['Oats', 'Pear'], [], ['pear', 'oats'], ['Oats']])).toEqual([['Oats', 'Pear'], ['Oats']]);
-  });
-
-  test('a food taken several times is listed at its latest', () => {
-    const taken = [
-      { food: 'Milk', atMs: 3 },
-      { food: 'Egg', atMs: 2 },
-      { food: 'milk', atMs: 1 },
-    ];
-    expect(lastTaken(taken)).toEqual([
-      { food: 'Milk', atMs: 3, earlier: 1 },
-      { food: 'Egg', atMs: 2, earlier: 0 },
-    ]);
   });
 });

@@ -1,4 +1,4 @@
-import { fold, sameSpelling, spellingKey } from '../fold';
+import { fold, spellingKey } from '../fold';
 import { splitList } from '../splitList';
 
 export const foodsIn = (typed: string): string[] => splitList(typed).filter(Boolean);
@@ -45,15 +45,3 @@ export const distinctMeals = (meals: string[][]): string[][] =>
     meals.filter((foods) => foods.length > 0),
     (foods) => foods.map(spellingKey).sort().join('\n'),
   );
-
-export interface Taken {
-  food: string;
-  atMs: number;
-}
-
-/** Each food of `taken` (newest first) once, at its latest time, with how often it came earlier. */
-export const lastTaken = (taken: Taken[]) =>
-  distinct(taken, ({ food }) => spellingKey(food)).map((last) => ({
-    ...last,
-    earlier: taken.filter(({ food }) => sameSpelling(food, last.food)).length - 1,
-  }));

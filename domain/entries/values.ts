@@ -4,6 +4,7 @@ import type { Measure } from '../records/fields';
 import { same } from '../records/joinValues';
 import { minuteOf } from '../time/picking';
 import type { TypedAmount } from '../units/amounts';
+import { isChange, type Given } from './given';
 
 type Common = Pick<DiaryEvent, 'childId' | 'startAt' | 'timeZone' | 'note' | 'photoIds'>;
 
@@ -21,6 +22,8 @@ export interface EntryValues<Type extends EventType = EventType> {
   typedFood?: string;
   /** Any other text that is typed and not yet a value, by the field that it is for. `checkEntry` reads it. */
   texts?: Partial<Record<string, string>>;
+  /** A reaction's new and changed Medicine entries, which are saved with it. */
+  given?: Given[];
   /** The copy of the event that an edit started from. */
   from?: DiaryEvent;
 }
@@ -55,7 +58,8 @@ export function newValues({ type, child, now, zone, lastBottle }: NewEntry): Ent
 }
 
 /** Whether closing the form would lose anything. */
-export function isEdited(initial: EntryValues, { fields, typed, typedFood, texts }: EntryValues): boolean {
+export function isEdited(initial: EntryValues, { fields, typed, typedFood, texts, given }: EntryValues): boolean {
+  if (given?.some(isChange)) return true;
   const amountTouched = Object.entries(typed).some(
     ([measure, { text, ounces }]) => text || ounces || measure in initial.fields,
   );

@@ -1,7 +1,5 @@
 import { EVENT_LIMITS, EVENT_TYPES, type EventOf, type EventType } from '../../domain/records/event';
-import { HOUR } from '../../domain/time/calendar';
 import type { Reader } from './connection';
-import { latestEvents } from './events';
 import { selectRecords } from './records';
 
 export interface ChildAt {
@@ -10,7 +8,6 @@ export interface ChildAt {
 }
 
 export type LatestEntries = { [Type in EventType]?: EventOf<Type> };
-export type Feed = EventOf<'meal' | 'bottle'>;
 
 const LATEST_OF_EACH_TYPE = EVENT_TYPES.map(
   (type) =>
@@ -36,21 +33,6 @@ export async function quickLogEntries(sql: Reader, { childId, atMs }: ChildAt) {
     latest: Object.fromEntries(events.map((event) => [event.type, event])) as LatestEntries,
     running: events.filter((event): event is EventOf<'sleep'> => event.type === 'sleep' && !event.endAt),
   };
-}
-
-/** What a child ate and drank up to a moment: the last meal, the last bottle, and all of the 24 hours before. */
-export async function feedsBefore(sql: Reader, { childId, atMs }: ChildAt) {
-  const [[meal], [bottle], within] = await Promise.all([
-    latestEvents(sql, { childId, type: 'meal', untilMs: atMs }),
-    latestEvents(sql, { childId, type: 'bottle', untilMs: atMs }),
-    selectRecords(
-      sql,
-      'events',
-      `AND child_id = ? AND type IN ('meal', 'bottle') AND start_ms BETWEEN ? AND ? ORDER BY start_ms DESC, rowid DESC`,
-      [childId, atMs - 24 * HOUR, atMs],
-    ),
-  ]);
-  return { meal, bottle, within: within as Feed[] };
 }
 
 /** The sleeps that could share time with one that starts at this moment. */

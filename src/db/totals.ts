@@ -3,6 +3,7 @@ import { daysTouched, shiftDay } from '../../domain/time/calendar';
 import { MARGIN_DAYS, summariseDays } from '../../domain/totals/days';
 import type { Reader } from './connection';
 import { eventsOnDays, type DayRange } from './events';
+import { linksOf } from './reactions';
 
 /** The events that a range's totals depend on, oldest first. Some lie just outside it. */
 export const eventsAround = (sql: Reader, { childId, from, to }: DayRange) =>
@@ -17,5 +18,5 @@ export async function reportFigures(sql: Reader, range: DayRange & { types: Even
     .filter(({ event, first, last }) => types.includes(event.type) && first <= to && last >= from)
     .sort((a, b) => Number(a.first > b.first) - Number(a.first < b.first))
     .map(({ event }) => event);
-  return { days: summariseDays(events, from, to), entries };
+  return { days: summariseDays(events, from, to), entries, links: await linksOf(sql, entries) };
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { checkEntry, type EntryProblem } from '../../domain/entries/check';
+import type { Given } from '../../domain/entries/given';
 import { isEdited, type EntryFields, type EntryValues } from '../../domain/entries/values';
 import type { EventType } from '../../domain/records/event';
 import type { Measure } from '../../domain/records/fields';
@@ -21,13 +22,15 @@ export interface EntryForm<Type extends EventType = EventType> extends EntryValu
   typeAmount(measure: Measure, amount: TypedAmount): void;
   typeFood(text: string): void;
   typeText(path: string, text: string): void;
+  give(given: Given[]): void;
   /** A half-typed date or time was dropped. The next Save stops to say so. */
-  leftUnfinished(path: 'startAt' | 'endAt'): void;
+  leftUnfinished(path: string): void;
+  problems: EntryProblem[];
   problem(path: string): EntryProblem | undefined;
   error(path: string): string | undefined;
 }
 
-const isAboutTime = ({ path }: EntryProblem) => path === 'startAt' || path === 'endAt';
+const isAboutTime = ({ path }: EntryProblem) => path.endsWith('startAt') || path === 'endAt';
 
 export function useEntryForm(start: EntryStart) {
   const { id, child, initial, original } = start;
@@ -63,6 +66,11 @@ export function useEntryForm(start: EntryStart) {
     typeAmount: (measure, amount) => change(({ typed }) => ({ typed: { ...typed, [measure]: amount } })),
     typeFood: (typedFood) => change(() => ({ typedFood })),
     typeText: (path, text) => change(({ texts }) => ({ texts: { ...texts, [path]: text } })),
+    give(given) {
+      setUnfinished((current) => (current?.path.startsWith('given') ? undefined : current));
+      change(() => ({ given }));
+    },
+    problems,
     problem,
     error(path) {
       const found = problem(path);
@@ -87,10 +95,14 @@ export function useEntryForm(start: EntryStart) {
     if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
     if (original && !edited) return finish();
     writing.current = true;
-    const write = saveRecord('events', { from: values.from ?? null, to: checked.event }, draft.keyToDrop);
+    const write = saveRecord(
+      'events',
+      { from: values.from ?? null, to: checked.event, along: checked.along },
+      draft.keyToDrop,
+    );
     const saved = await write.finally(() => (writing.current = false));
     finish();
-    toastSaved(savedText(saved.record, child.name, original !== undefined, at), saved);
+    toastSaved(savedText(saved.record, child.name, original !== undefined, at, checked.along.length > 0), saved);
   }
 
   /** Gives whether the form was closed. */
@@ -102,7 +114,7 @@ export function useEntryForm(start: EntryStart) {
 
   async function resume() {
     if (edited && !(await confirmDiscard())) return;
-    change(() => ({ typedFood: undefined, texts: undefined, from: undefined, ...draft.offered }));
+    change(() => ({ typedFood: undefined, texts: undefined, given: undefined, from: undefined, ...draft.offered }));
     draft.taken();
   }
 

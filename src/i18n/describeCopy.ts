@@ -7,6 +7,7 @@ import { dayText, timeText } from './dates';
 import { describeEvent, eventFields, type UnitChoice } from './describeEvent';
 import { t } from './i18n';
 import { weightText } from './measures';
+import { expiryText, medicineLine } from './medicineText';
 import { currentRegion } from './region';
 
 export const momentText = (instant: string, zone = currentRegion().zone) =>
@@ -30,6 +31,10 @@ const childFields = (child: Child): Fields => ({
   [t('children:birthDate')]: child.birthDate && dayText(child.birthDate),
   [t('children:sex')]: t(`children:sexes.${child.sex}`),
   [t('children:formula')]: child.formulaName,
+  [t('medicines:profile.title')]: child.medicines
+    ?.map((medicine) => [medicineLine(medicine), expiryText(medicine)].filter(Boolean).join(' · '))
+    .join('\n'),
+  [t('sync:field.tiles')]: child.tiles?.map((type) => t(`events:type.${type}`)).join(', '),
 });
 
 const cardFields = (card: AllergyCard, { units }: UnitChoice): Fields => ({

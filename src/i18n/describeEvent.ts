@@ -1,9 +1,12 @@
+import type { Links } from '../../domain/entries/exposures';
 import type { DiaryEvent, EventOf, EventType } from '../../domain/records/event';
-import { dayOf, type Day } from '../../domain/time/calendar';
+import { stoolsOf } from '../../domain/records/eventParts';
+import { dayOf, HOUR, type Day } from '../../domain/time/calendar';
 import { dayText, durationText, timeText, zoneText } from './dates';
 import type events from './en/events';
 import { t } from './i18n';
 import { lengthText, volumeText, weightText } from './measures';
+import { dosesText, signsText, suspectTexts } from './reactionText';
 import { currentRegion } from './region';
 
 export interface UnitChoice {
@@ -23,18 +26,29 @@ interface Wording {
 
 const yesOrNo = (value: boolean) => t(value ? 'events:yes' : 'events:no');
 
-const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice) => Wording } = {
+const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice, links: Links) => Wording } = {
   diaper(event) {
     const kind = event.kind === 'both' ? t('events:wetAndDirty') : t(`events:kind.${event.kind}`);
-    const stool = event.stool && t(`events:stool.${event.stool}`);
+    const stool = stoolsOf(event)
+      .map((one) => t(`events:stool.${one}`))
+      .join(', ');
     return { summary: [kind, stool && t('events:stoolWas', { stool })], fields: { kind, stool } };
   },
-  symptom({ suspectedFood, ...event }) {
-    const symptoms = event.symptoms.map((symptom) => t(`events:symptom.${symptom}`)).join(', ');
+  symptom(event, _, links) {
+    const symptoms = signsText(event);
     const severity = t('events:severityOf', { word: t(`events:severity.${event.severity}`), severity: event.severity });
+    const suspects = suspectTexts(event, links);
+    const doses = dosesText(links.doses ?? [], event);
+    const length = event.endAt && durationText(Date.parse(event.endAt) - Date.parse(event.startAt));
     return {
-      summary: [symptoms, severity, suspectedFood && t('events:suspected', { food: suspectedFood })],
-      fields: { symptoms, severity, suspectedFood },
+      figure: length,
+      summary: [
+        symptoms,
+        severity,
+        suspects[0] && t('events:suspected', { food: suspects.join(', ') }),
+        doses && t('reactions:gave', { doses }),
+      ],
+      fields: { length, symptoms, severity, suspectedFood: suspects.join('\n') },
     };
   },
   sleep({ startAt, endAt }) {
@@ -61,33 +75,41 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
       fields: { weight, height, head, atVisit: yesOrNo(atVisit) },
     };
   },
-  medicine: ({ medicine, dose }) => ({ summary: [medicine, dose], fields: { medicine, dose } }),
+  medicine: ({ medicine, dose }, _, { reaction }) => ({
+    summary: [medicine, dose, reaction && t('reactions:givenFor', { symptoms: signsText(reaction) })],
+    fields: { medicine, dose },
+  }),
   breastfeed({ leftSeconds, rightSeconds }) {
     const [left, right] = [leftSeconds, rightSeconds].map((seconds) => durationText(seconds * 1000));
     return { figure: durationText((leftSeconds + rightSeconds) * 1000), summary: [], fields: { left, right } };
   },
 };
 
-const wordingOf = (event: DiaryEvent, choice: UnitChoice) => WORDINGS[event.type](event as never, choice);
+const wordingOf = (event: DiaryEvent, choice: UnitChoice, links: Links = {}) =>
+  WORDINGS[event.type](event as never, choice, links);
 
 /** An event in a few words, without its time and note: "Bottle", "120 ml", "Formula". */
-export function describeEvent(event: DiaryEvent, choice: UnitChoice) {
-  const { figure, summary } = wordingOf(event, choice);
+export function describeEvent(event: DiaryEvent, choice: UnitChoice, links?: Links) {
+  const { figure, summary } = wordingOf(event, choice, links);
   return { title: t(`events:type.${event.type}`), figure, summary: summary.filter(Boolean).join(' · ') };
 }
 
 /** "21:00 – 05:30", in the event's own zone. Listed under a later `day`, it also names the day that it began. */
 export function eventTimeText({ startAt, endAt, timeZone }: DiaryEvent, day?: Day, region = currentRegion()): string {
   const startMs = Date.parse(startAt);
-  const time = timeText(startMs, timeZone, region);
   const startDay = dayOf(startMs, timeZone);
-  const start = day && day !== startDay ? t('events:onDay', { day: dayText(startDay, 'short', region), time }) : time;
-  const span = endAt ? t('events:span', { start, end: timeText(Date.parse(endAt), timeZone, region) }) : start;
+  const clock = (ms: number, dated: boolean) => {
+    const time = timeText(ms, timeZone, region);
+    return dated ? t('events:onDay', { day: dayText(dayOf(ms, timeZone), 'short', region), time }) : time;
+  };
+  const start = clock(startMs, day !== undefined && day !== startDay);
+  const end = endAt && clock(Date.parse(endAt), Date.parse(endAt) - startMs > 24 * HOUR);
+  const span = end ? t('events:span', { start, end }) : start;
   return [span, zoneText(startMs, timeZone, region)].filter(Boolean).join(' · ');
 }
 
 /** Every field of an event that has a value, with its label. */
-export function eventFields(event: DiaryEvent, choice: UnitChoice): { label: string; value: string }[] {
+export function eventFields(event: DiaryEvent, choice: UnitChoice, links?: Links): { label: string; value: string }[] {
   const { timeZone } = event;
   const startMs = Date.parse(event.startAt);
   const dateOf = (ms: number) => dayText(dayOf(ms, timeZone));
@@ -97,7 +119,7 @@ export function eventFields(event: DiaryEvent, choice: UnitChoice): { label: str
     time: timeText(startMs, timeZone),
     end: event.endAt && moment(Date.parse(event.endAt)),
     zone: zoneText(startMs, timeZone),
-    ...wordingOf(event, choice).fields,
+    ...wordingOf(event, choice, links).fields,
     note: event.note,
   };
   return Object.entries(fields).flatMap(([field, value]) =>

@@ -18,9 +18,10 @@ export const shortWhenText = (ms: number, zone: string, now: number): string =>
   dayOf(ms, zone) === dayOf(now, zone) ? timeText(ms, zone) : whenText(ms, zone, now);
 
 /** The toast for a saved form. It names the day where Today will not show the entry. */
-export function savedText(event: DiaryEvent, name: string, edited: boolean, now: number): string {
+export function savedText(event: DiaryEvent, name: string, edited: boolean, now: number, withMedicine = false): string {
   const what = edited ? 'edited' : event.type === 'sleep' && !event.endAt ? 'started' : 'new';
-  const message = t(`forms:saved.${what}`, { type: t(`events:type.${event.type}`), name });
+  const type = withMedicine ? t('reactions:withMedicine') : t(`events:type.${event.type}`);
+  const message = t(`forms:saved.${what}`, { type, name });
   const today = dayOf(now, currentRegion().zone);
   const { first, last } = daysTouched(event);
   if (first <= today && today <= last) return message;

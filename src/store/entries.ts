@@ -3,17 +3,16 @@ import { isoOf, newValues, sameBottle } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
 import type { EventOf } from '../../domain/records/event';
 import { minuteOf } from '../../domain/time/picking';
-import { feedsBefore, previousGrowth, quickLogEntries, sleepsAround } from '../db/entries';
+import { previousGrowth, quickLogEntries, sleepsAround } from '../db/entries';
 import { currentRegion } from '../i18n/region';
 import { liveQuery } from './diaryApi';
 import { addRecord, changeRecord, newId } from './records';
 
-export type { Feed, GrowthMeasure } from '../db/entries';
+export type { GrowthMeasure } from '../db/entries';
 
 export const useQuickLogEntries = liveQuery('quickLogEntries', ['events'], (sql, childId: string) =>
   quickLogEntries(sql, { childId, atMs: lastUpTo(Date.now()) }),
 );
-export const useFeedsBefore = liveQuery('feedsBefore', ['events'], feedsBefore);
 export const useSleepsAround = liveQuery('sleepsAround', ['events'], sleepsAround);
 export const usePreviousGrowth = liveQuery('previousGrowth', ['events'], previousGrowth);
 

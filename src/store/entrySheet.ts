@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Dose } from '../../domain/entries/medicines';
+import { rankSigns, type Sign } from '../../domain/entries/symptoms';
 import { lastUpTo } from '../../domain/entries/times';
 import { newValues, valuesOf, type EntryValues } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
@@ -7,6 +9,7 @@ import type { DiaryEvent, EventType } from '../../domain/records/event';
 import type { Reader } from '../db/connection';
 import { findDraft, type DraftKey } from '../db/drafts';
 import { latestEvents } from '../db/events';
+import { lastDoses } from '../db/reactions';
 import { findRecord } from '../db/records';
 import { t } from '../i18n/i18n';
 import { currentRegion } from '../i18n/region';
@@ -17,6 +20,7 @@ import { newId } from './records';
 import { addSlice, store } from './store';
 
 const RECENT_MEALS = 60;
+const RECENT_REACTIONS = 30;
 
 /** All that a form starts from. It is read before the sheet opens, so nothing arrives late and moves under a thumb. */
 export interface EntryStart {
@@ -30,6 +34,10 @@ export interface EntryStart {
   draft?: EntryValues;
   /** The foods of each recent meal, newest first. */
   recentMeals: string[][];
+  /** The profile's recent symptoms, the most frequent first. */
+  usualSigns: Sign[];
+  /** The latest dose of each medicine, newest first. */
+  lastDoses: Dose[];
 }
 
 interface SheetContent {
@@ -70,10 +78,12 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
   const childId = child.id;
   const draftKey = { childId, slot: original?.id ?? type };
   const untilMs = lastUpTo(now);
-  const [draft, [lastBottle], meals] = await Promise.all([
+  const [draft, [lastBottle], meals, reactions, doses] = await Promise.all([
     findDraft<EntryValues>(sql, draftKey),
     type === 'bottle' ? latestEvents(sql, { childId, type, untilMs }) : [],
     type === 'meal' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_MEALS }) : [],
+    type === 'symptom' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_REACTIONS }) : [],
+    type === 'symptom' || type === 'medicine' ? lastDoses(sql, { childId, untilMs, exceptId: original?.id ?? '' }) : [],
   ]);
   return {
     id: original?.id ?? newId(),
@@ -83,6 +93,8 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
     draftKey,
     draft: draft?.values,
     recentMeals: meals.map((meal) => meal.foods),
+    usualSigns: rankSigns(reactions),
+    lastDoses: doses,
   } satisfies EntryStart;
 }
 

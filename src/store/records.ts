@@ -1,16 +1,15 @@
-import type { Edit } from '../../domain/records/edit';
 import type { RecordKind, RecordOf } from '../../domain/records/kinds';
 import { ChildGoneError } from '../db/changes';
 import type { DraftKey } from '../db/drafts';
 import { t } from '../i18n/i18n';
 import { currentDiary } from '../services/currentDiary';
-import { saveEdit } from '../services/saveEdit';
+import { saveEdit, type Edits } from '../services/saveEdit';
 import { queriesRefreshed } from './store';
 
 export { randomUUID as newId } from 'expo-crypto';
 
 /** Stores the user's edit in the diary on screen, and ends when the screens show it. */
-export async function saveRecord<Kind extends RecordKind>(kind: Kind, edit: Edit<RecordOf[Kind]>, draft?: DraftKey) {
+export async function saveRecord<Kind extends RecordKind>(kind: Kind, edit: Edits<Kind>, draft?: DraftKey) {
   const saved = await saveEdit({ diary: currentDiary(), now: Date.now }, kind, edit, draft);
   // The next screen must not open on what was there before, such as a sibling in place of a new child.
   await queriesRefreshed();
@@ -27,11 +26,16 @@ export const changeRecord = <Kind extends RecordKind>(
   fields: Partial<RecordOf[Kind]>,
 ) => saveRecord(kind, { from, to: { ...from, ...fields } });
 
+export const deletionOf = <Record extends { deleted: boolean }>(from: Record) => ({
+  from,
+  to: { ...from, deleted: true },
+});
+
 export const deleteRecord = <Kind extends Exclude<RecordKind, 'children'>>(
   kind: Kind,
   from: RecordOf[Kind],
   draft?: DraftKey,
-) => saveRecord(kind, { from, to: { ...from, deleted: true } }, draft);
+) => saveRecord(kind, deletionOf(from), draft);
 
 export const saveFailureText = (error: unknown) =>
   t(error instanceof ChildGoneError ? 'common:childGone' : 'common:saveFailed');

@@ -92,7 +92,7 @@ export default function CardEditor({ title, child, sitting, onSaved }: CardEdito
           limit={CARD_LIMITS.title}
         />
         <AllergenFields picker={picker} />
-        <EmergencyFields />
+        <EmergencyFields child={child} />
         <ContactFields />
         <DetailFields child={child} />
       </FormProvider>

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { CardForm } from '../../../domain/cards/form';
 import { CARD_LIMITS } from '../../../domain/records/card';
+import type { Child } from '../../../domain/records/child';
 import Panel from '../ui/Panel';
 import Section from '../ui/Section';
 import Toggle from '../ui/Toggle';
 import Txt from '../ui/Txt';
 import CardTextField from './CardTextField';
+import MedicineOffers from './MedicineOffers';
 
 const PROSE = [
   ['reactions', CARD_LIMITS.prose],
@@ -24,7 +26,11 @@ function linesFor(text: string): number {
   return Math.min(lines, MOST_LINES);
 }
 
-export default function EmergencyFields() {
+interface EmergencyFieldsProps {
+  child: Child;
+}
+
+export default function EmergencyFields({ child }: EmergencyFieldsProps) {
   const { t } = useTranslation();
   const values = useWatch() as CardForm;
   return (
@@ -43,6 +49,7 @@ export default function EmergencyFields() {
             numberOfLines={linesFor(values[name])}
           />
         ))}
+        <MedicineOffers child={child} />
         {(['hadAnaphylaxis', 'hasAsthma'] as const).map((name) => (
           <Controller<CardForm, typeof name>
             key={name}

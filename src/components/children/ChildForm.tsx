@@ -16,6 +16,7 @@ import { saveRecord } from '../../store/records';
 import TwinWarning from '../account/TwinWarning';
 import AllergenPicker, { type AllergenPickerHandle } from '../allergens/AllergenPicker';
 import ProductPicker from '../content/ProductPicker';
+import ProfileMedicines from '../medicines/ProfileMedicines';
 import PhotoField from '../photos/PhotoField';
 import UnsettledNotice from '../sync/UnsettledNotice';
 import Button from '../ui/Button';
@@ -38,6 +39,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
   const today = useCurrentDay();
   const scroller = useRef<ScrollView>(null);
   const picker = useRef<AllergenPickerHandle>(null);
+  const medicinesTop = useRef(0);
   // An untouched form follows the diary. From the first touch it holds still, and Save joins it with what came since.
   const [edit, setEdit] = useState<{ from: Child; to: Child }>();
   const [typedAllergen, setTypedAllergen] = useState('');
@@ -60,6 +62,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
     if (!allergens) return;
     const { child, problems: found } = checkChild({ ...values, allergens }, today);
     setTried(true);
+    if (found[0]?.path.startsWith('medicines')) return scroller.current?.scrollTo({ y: medicinesTop.current });
     if (!child)
       return found[0]?.path === 'formulaName' ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0 });
     const saved = await saveRecord('children', { from: isNew ? null : from, to: child });
@@ -138,7 +141,12 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
           error={errorAt('allergens')}
         />
       </Panel>
-      <Panel>
+      <Panel onLayout={({ nativeEvent }) => (medicinesTop.current = nativeEvent.layout.y)}>
+        <ProfileMedicines
+          value={values.medicines ?? []}
+          onChange={(medicines) => change({ medicines })}
+          problems={problems}
+        />
         <ProductPicker
           label={t('children:formula')}
           value={{ id: values.formulaProductId, name: values.formulaName }}

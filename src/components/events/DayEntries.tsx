@@ -23,14 +23,18 @@ export default function DayEntries({ child, day }: DayEntriesProps) {
   return (
     <Section title={t('today:entries')}>
       <Loaded query={query}>
-        {(events) =>
+        {({ events, links }) =>
           events.length === 0 ? (
             <Txt tone="faint" className="px-1">
               {t('today:empty', { name: child.name })}
             </Txt>
           ) : (
             <View role="group" aria-label={t('today:entries')} className="gap-2">
-              {events.map((event) => <EventRow key={event.id} event={event} day={day} onOpen={open} />).reverse()}
+              {events
+                .map((event) => (
+                  <EventRow key={event.id} event={event} links={links[event.id]} day={day} onOpen={open} />
+                ))
+                .reverse()}
             </View>
           )
         }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Links } from '../../../domain/entries/exposures';
 import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import type { DiaryEvent } from '../../../domain/records/event';
 import type { Day } from '../../../domain/time/calendar';
@@ -16,6 +17,7 @@ import BrokenEntry from './BrokenEntry';
 
 interface EventRowProps {
   event: DiaryEvent;
+  links?: Links;
   /** The day that it is listed under. */
   day: Day;
   /** Named in a list of several children's entries. */
@@ -24,9 +26,9 @@ interface EventRowProps {
   onOpen: (eventId: string) => void;
 }
 
-function EventRow({ event, day, childName, onOpen }: EventRowProps) {
+function EventRow({ event, links, day, childName, onOpen }: EventRowProps) {
   const { t } = useTranslation();
-  const { title, figure, summary } = describeEvent(event, useSettings());
+  const { title, figure, summary } = describeEvent(event, useSettings(), links);
   const time = eventTimeText(event, day);
   const photos = event.photoIds.length > 0 && t('events:photos', { count: event.photoIds.length });
   return (
@@ -47,7 +49,7 @@ function EventRow({ event, day, childName, onOpen }: EventRowProps) {
             </Txt>
           ) : null}
         </View>
-        <Txt tone="muted" figures numberOfLines={3}>
+        <Txt tone="muted" figures numberOfLines={event.type === 'symptom' ? 8 : 3}>
           {summary ? `${time} · ${summary}` : time}
         </Txt>
         {event.note ? (

@@ -59,7 +59,7 @@ function HistoryPage({ filter, mark, until, onOverflow, empty }: HistoryPageProp
             </Txt>
           )}
           <View className="pt-2">
-            <EventRow event={event} day={day} onOpen={openEvent} />
+            <EventRow event={event} links={page.links[event.id]} day={day} onOpen={openEvent} />
           </View>
         </Fragment>
       ))}

@@ -8,6 +8,8 @@ export default `
 
   CREATE TABLE unreadable (id TEXT PRIMARY KEY NOT NULL, looks_newer INTEGER NOT NULL, tried_format INTEGER);
 
+  CREATE INDEX events_by_reaction ON events (data ->> 'reactionId') WHERE deleted = 0 AND type = 'medicine';
+
   -- The draft of an edit names the copy that it started from, where that copy is still at hand.
   UPDATE drafts SET data = json_set(drafts.data, '$.from', json(events.data)) FROM events
   WHERE events.id = slot AND events.data ->> 'updatedAt' = drafts.data ->> '$.fields.updatedAt';

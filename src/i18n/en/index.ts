@@ -11,7 +11,9 @@ import events from './events';
 import forms from './forms';
 import growth from './growth';
 import history from './history';
+import medicines from './medicines';
 import photos from './photos';
+import reactions from './reactions';
 import release from './release';
 import reports from './reports';
 import rules from './rules';
@@ -36,7 +38,9 @@ export default {
   forms,
   growth,
   history,
+  medicines,
   photos,
+  reactions,
   release,
   reports,
   rules,

@@ -82,6 +82,7 @@ export default {
   exactly: '{{value}} ({{exact}})',
   moment: '{{day}}, {{time}}',
   field: {
+    tiles: 'Tiles on Today',
     allergens: 'Allergens',
     allergenNotes: 'Notes on allergens',
     contacts: 'Contacts',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import type { DiaryEvent } from '../../../domain/records/event';
+import LinkedEntries from '../../components/events/LinkedEntries';
 import PhotoGallery from '../../components/photos/PhotoGallery';
 import UnsettledNotice from '../../components/sync/UnsettledNotice';
 import Button from '../../components/ui/Button';
@@ -17,11 +18,13 @@ import Txt from '../../components/ui/Txt';
 import type { ScreenProps } from '../../config/routes';
 import { useAction } from '../../hooks/useAction';
 import { eventFields } from '../../i18n/describeEvent';
+import { dosesText } from '../../i18n/reactionText';
 import { toastSaved } from '../../services/toast';
 import { useChild } from '../../store/children';
+import { ask } from '../../store/dialog';
 import { openEntry } from '../../store/entrySheet';
 import { useEvent } from '../../store/events';
-import { deleteRecord } from '../../store/records';
+import { deletionOf, saveRecord } from '../../store/records';
 import { useSettings } from '../../store/store';
 
 export default function EventScreen({ route }: ScreenProps<'Event'>) {
@@ -29,13 +32,26 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
   const navigation = useNavigation();
   const settings = useSettings();
   const query = useEvent(route.params.eventId);
-  const event = query.currentData;
+  const { event, links } = query.currentData ?? {};
   const child = useChild(event?.childId);
   const title = t(event ? `events:type.${event.type}` : 'events:entry');
 
   const remove = useAction(async (doomed: DiaryEvent) => {
-    const deleted = await deleteRecord('events', doomed);
-    toastSaved(t('events:deleted', { type: title, name: child?.name ?? '' }), deleted);
+    const doses = links?.doses ?? [];
+    const both =
+      doses.length > 0 &&
+      (await ask({
+        title: t('reactions:deleteTitle'),
+        message: t('reactions:deleteMessage', { doses: dosesText(doses, doomed) }),
+        choices: [
+          { label: t('reactions:deleteAlone'), value: false },
+          { label: t('reactions:deleteBoth'), value: true, kind: 'danger' },
+        ],
+      }));
+    if (both === null) return;
+    const deleted = await saveRecord('events', { ...deletionOf(doomed), along: both ? doses.map(deletionOf) : [] });
+    const type = both ? t('reactions:withMedicine') : title;
+    toastSaved(t('events:deleted', { type, name: child?.name ?? '' }), deleted);
     navigation.goBack();
   });
 
@@ -73,9 +89,9 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
         {(found) =>
           found ? (
             <>
-              <UnsettledNotice kind="events" id={found.id} />
+              <UnsettledNotice kind="events" id={found.event.id} />
               <Panel>
-                {eventFields(found, settings).map(({ label, value }) => (
+                {eventFields(found.event, settings, found.links).map(({ label, value }) => (
                   <View key={label} className="gap-1">
                     <Txt variant="label" tone="muted">
                       {label}
@@ -86,7 +102,8 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
                   </View>
                 ))}
               </Panel>
-              <PhotoGallery ids={found.photoIds} />
+              <LinkedEntries {...found} />
+              <PhotoGallery ids={found.event.photoIds} />
             </>
           ) : (
             <EmptyState icon="book-open-outline" title={t('events:gone')} />

@@ -4,6 +4,7 @@ import type { DiaryEvent, EventType } from '../../../domain/records/event';
 import type { Report } from '../../../domain/records/report';
 import { dayOf } from '../../../domain/time/calendar';
 import { countOf, startDayOf, type DaySummary } from '../../../domain/totals/days';
+import type { LinksById } from '../../db/reactions';
 import { ageText, dayText, durationText } from '../../i18n/dates';
 import { describeEvent, eventTimeText, type UnitChoice } from '../../i18n/describeEvent';
 import type words from '../../i18n/en/reports';
@@ -19,6 +20,7 @@ export interface ReportContent {
   child: Child;
   days: DaySummary[];
   entries: DiaryEvent[];
+  links: LinksById;
 }
 
 const CSS = `
@@ -107,10 +109,10 @@ function totalsTable({ report, days }: ReportContent, units: UnitChoice, region:
 }
 
 /** Every row has its date, so that a page can be read by itself. */
-function entriesTable({ entries }: ReportContent, units: UnitChoice, region: Region) {
+function entriesTable({ entries, links }: ReportContent, units: UnitChoice, region: Region) {
   const days = entries.map(startDayOf);
   const rows = entries.map((event, index) => {
-    const { title, figure, summary } = describeEvent(event, units);
+    const { title, figure, summary } = describeEvent(event, units, links[event.id]);
     const opens = days[index] !== days[index - 1];
     const photos = event.photoIds.length > 0 && t('events:photos', { count: event.photoIds.length });
     return html`<tr class="${opens && 'opens'}">

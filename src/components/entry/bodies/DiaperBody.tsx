@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { toggleStool } from '../../../../domain/entries/stools';
 import { DIAPER_KINDS, STOOLS } from '../../../../domain/records/event';
+import { stoolFields, stoolsOf } from '../../../../domain/records/eventParts';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import Chip from '../../ui/Chip';
 import ChipGroup from '../../ui/ChipGroup';
@@ -16,7 +18,8 @@ interface DiaperBodyProps {
 
 export default function DiaperBody({ form }: DiaperBodyProps) {
   const { t } = useTranslation();
-  const { kind, stool } = form.fields;
+  const { kind } = form.fields;
+  const stools = stoolsOf(form.fields);
   return (
     <>
       <FormPart path="kind" label={t('forms:diaper.kind')} error={form.error('kind')}>
@@ -30,22 +33,22 @@ export default function DiaperBody({ form }: DiaperBodyProps) {
               tone="diaper"
               label={t(`events:kind.${option}`)}
               chosen={option === kind}
-              onPress={() => form.set({ kind: option, stool: option === 'wet' ? undefined : stool })}
+              onPress={() => form.set({ kind: option, ...stoolFields(option === 'wet' ? [] : stools) })}
             />
           ))}
         </TileGrid>
       </FormPart>
       {kind && kind !== 'wet' && (
         <FormPart urgent>
-          <ChipGroup single label={t('forms:diaper.stool')}>
+          <ChipGroup label={t('forms:diaper.stool')}>
             {STOOLS.map((option) => (
               <Chip
                 key={option}
-                role="radio"
+                role="checkbox"
                 tone="diaper"
                 label={t(`events:stool.${option}`)}
-                chosen={option === stool}
-                onPress={() => form.set({ stool: option === stool ? undefined : option })}
+                chosen={stools.includes(option)}
+                onPress={() => form.set(stoolFields(toggleStool(stools, option)))}
                 className="grow !px-2"
               />
             ))}

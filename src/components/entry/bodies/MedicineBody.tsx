@@ -1,25 +1,29 @@
-import { useTranslation } from 'react-i18next';
-
-import { MEDICINE_LIMITS } from '../../../../domain/records/fields';
+import { picked, sameMedicine } from '../../../../domain/entries/medicines';
 import type { EntryForm } from '../../../hooks/useEntryForm';
-import TextField from '../../ui/TextField';
-import FormPart from '../parts/FormPart';
+import { useKnownMedicines } from '../../../hooks/useKnownMedicines';
+import MedicineFields from './MedicineFields';
+import MedicineOptions from './MedicineOptions';
 
 interface MedicineBodyProps {
   form: EntryForm<'medicine'>;
 }
 
 export default function MedicineBody({ form }: MedicineBodyProps) {
-  const { t } = useTranslation();
-  return (['medicine', 'dose'] as const).map((path) => (
-    <FormPart key={path} path={path}>
-      <TextField
-        label={t(`events:field.${path}`)}
-        value={form.fields[path] ?? ''}
-        limit={MEDICINE_LIMITS[path === 'dose' ? 'dose' : 'name']}
-        error={form.error(path)}
-        onChangeText={(text) => form.set({ [path]: text })}
-      />
-    </FormPart>
-  ));
+  const { known, offered } = useKnownMedicines(form.start);
+  const { fields } = form;
+  const isNew = !form.start.original;
+  return (
+    <>
+      {isNew && (
+        <MedicineOptions
+          single
+          medicines={offered}
+          now={form.now}
+          isChosen={({ name }) => sameMedicine(name, fields.medicine ?? '')}
+          onPress={(medicine) => form.set(picked(fields, medicine))}
+        />
+      )}
+      <MedicineFields form={form} value={fields} known={isNew ? known : []} tellsLast={isNew} onChange={form.set} />
+    </>
+  );
 }

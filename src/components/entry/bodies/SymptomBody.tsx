@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { EVENT_LIMITS, SEVERITIES, SYMPTOMS } from '../../../../domain/records/event';
-import { MINUTE } from '../../../../domain/time/calendar';
-import { minuteOf } from '../../../../domain/time/picking';
+import { needsReminder } from '../../../../domain/entries/symptoms';
+import { SEVERITIES } from '../../../../domain/records/event';
 import type { EntryForm } from '../../../hooks/useEntryForm';
-import { useFeedsBefore } from '../../../store/entries';
-import Chip from '../../ui/Chip';
-import ChipGroup from '../../ui/ChipGroup';
-import TextField from '../../ui/TextField';
+import { useKnownMedicines } from '../../../hooks/useKnownMedicines';
+import { useFeedsBefore } from '../../../store/reactions';
 import FormPart from '../parts/FormPart';
 import Step from '../parts/Step';
 import Strip from '../parts/Strip';
-import EatenBefore from './EatenBefore';
-import EmergencyReminder from './EmergencyReminder';
-import SameTimeAsFeed from './SameTimeAsFeed';
+import EmergencyReminder from './reaction/EmergencyReminder';
+import MedicineAndEnd from './reaction/MedicineAndEnd';
+import SameTimeAsFeed from './reaction/SameTimeAsFeed';
+import SignChoice from './reaction/SignChoice';
+import SuspectedFoods from './reaction/SuspectedFoods';
 
 interface SymptomBodyProps {
   form: EntryForm<'symptom'>;
@@ -21,33 +20,16 @@ interface SymptomBodyProps {
 
 export default function SymptomBody({ form }: SymptomBodyProps) {
   const { t } = useTranslation();
-  const { childId, startAt, symptoms = [], severity, suspectedFood = '' } = form.fields;
-  // To the end of the minute shown, since a restored entry may carry seconds.
-  const feeds = useFeedsBefore({ childId, atMs: minuteOf(Date.parse(startAt)) + MINUTE - 1 }).data;
-
-  const toggle = (symptom: (typeof SYMPTOMS)[number]) =>
-    form.set({ symptoms: SYMPTOMS.filter((one) => symptoms.includes(one) !== (one === symptom)) });
+  const { childId, startAt, severity } = form.fields;
+  const feeds = useFeedsBefore({ childId, startAt }).data;
+  const medicines = useKnownMedicines(form.start);
 
   return (
     <>
-      {feeds && <SameTimeAsFeed form={form} meal={feeds.meal} bottle={feeds.bottle} />}
-      <FormPart path="symptoms" error={form.error('symptoms')}>
-        <ChipGroup label={t('forms:symptom.symptoms')}>
-          {SYMPTOMS.map((symptom) => (
-            <Chip
-              key={symptom}
-              role="checkbox"
-              tone="symptom"
-              label={t(`events:symptom.${symptom}`)}
-              chosen={symptoms.includes(symptom)}
-              onPress={() => toggle(symptom)}
-              className="grow basis-[4.75rem] !px-1"
-            />
-          ))}
-        </ChipGroup>
-      </FormPart>
-      <FormPart path="severity" label={t('forms:symptom.severity')} error={form.error('severity')}>
-        <Strip single label={t('forms:symptom.severity')}>
+      {feeds && <SameTimeAsFeed form={form} meal={feeds.meal} milk={feeds.milk} />}
+      <SignChoice form={form} />
+      <FormPart path="severity" label={t('reactions:severity')} error={form.error('severity')}>
+        <Strip single label={t('reactions:severity')}>
           {SEVERITIES.map((step) => (
             <Step
               key={step}
@@ -55,24 +37,16 @@ export default function SymptomBody({ form }: SymptomBodyProps) {
               tone="symptom"
               text={String(step)}
               caption={t(`events:severity.${step}`)}
-              name={t('forms:symptom.severityStep', { step })}
+              name={t('reactions:severityStep', { step })}
               chosen={step === severity}
               onPress={() => form.set({ severity: step })}
             />
           ))}
         </Strip>
       </FormPart>
-      {severity === 5 && <EmergencyReminder childId={childId} />}
-      {feeds && <EatenBefore form={form} feeds={feeds.within} />}
-      <FormPart path="suspectedFood">
-        <TextField
-          label={t('forms:symptom.suspectedFood')}
-          value={suspectedFood}
-          limit={EVENT_LIMITS.food}
-          error={form.error('suspectedFood')}
-          onChangeText={(text) => form.set({ suspectedFood: text || undefined })}
-        />
-      </FormPart>
+      {needsReminder(form.fields) && <EmergencyReminder childId={childId} />}
+      <MedicineAndEnd form={form} medicines={medicines} />
+      <SuspectedFoods form={form} servings={feeds?.servings} medicines={medicines.known} />
     </>
   );
 }

@@ -2,10 +2,10 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { moveEntrySheet } from '../../../store/entrySheet';
-import Button from '../../ui/Button';
-import Notice from '../../ui/Notice';
-import FormPart from '../parts/FormPart';
+import { moveEntrySheet } from '../../../../store/entrySheet';
+import Button from '../../../ui/Button';
+import Notice from '../../../ui/Notice';
+import FormPart from '../../parts/FormPart';
 
 interface EmergencyReminderProps {
   childId: string;
@@ -35,10 +35,10 @@ export default function EmergencyReminder({ childId }: EmergencyReminderProps) {
 
   return (
     <FormPart urgent>
-      <Notice tone="danger" icon="phone-alert-outline" message={t('forms:symptom.emergency')}>
+      <Notice tone="danger" icon="phone-alert-outline" message={t('reactions:emergency')}>
         <Button
           icon="card-account-details-outline"
-          label={t('forms:symptom.showCard')}
+          label={t('reactions:showCard')}
           onPress={showCard}
           className="max-w-full"
         />

@@ -1,0 +1,34 @@
+import type { Dose } from '../../domain/entries/medicines';
+import type { Medicine } from '../../domain/records/child';
+import type { Problem } from '../../domain/records/problems';
+import type { Day } from '../../domain/time/calendar';
+import { agoText, dayText } from './dates';
+import { entryProblemText, shortWhenText } from './entryText';
+import { t } from './i18n';
+import { currentRegion } from './region';
+
+/** "Last given 2 h ago · 10:00 · 5 ml", on this phone's clock. */
+export function lastGivenText({ startAt, dose }: Dose, now: number): string {
+  const ms = Date.parse(startAt);
+  const given = t('medicines:lastGiven', { ago: agoText(ms, now).toLowerCase() });
+  return [given, shortWhenText(ms, currentRegion().zone, now), dose].filter(Boolean).join(' · ');
+}
+
+export const hasExpired = ({ expiresOn }: Medicine, today: Day): boolean => Boolean(expiresOn && expiresOn < today);
+
+export const keptText = ({ keptAt }: Medicine) => keptAt && t('medicines:keptAt', { place: keptAt });
+
+/** Without `today`, it does not say whether the day has passed. */
+export const expiryText = (medicine: Medicine, today?: Day) =>
+  medicine.expiresOn &&
+  t(today && hasExpired(medicine, today) ? 'medicines:expired' : 'medicines:expires', {
+    day: dayText(medicine.expiresOn),
+  });
+
+/** "Cetirizine · 5 ml · Kept: kitchen" */
+export const medicineLine = (medicine: Medicine): string =>
+  [medicine.name, medicine.dose, keptText(medicine)].filter(Boolean).join(' · ');
+
+/** For any field of a medicine. Only its name can be missing. */
+export const medicineProblemText = (problem?: Problem) =>
+  problem && (['required', 'invalid'].includes(problem.code) ? t('medicines:nameNeeded') : entryProblemText(problem));
