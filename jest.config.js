@@ -20,6 +20,7 @@ const phone = (platform) => ({
   displayName: platform,
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  globalSetup: '<rootDir>/test/compileStyles.js',
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`, '/node_modules/@react-native/babel-preset/'],
 });
