@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import DialogHost from '../components/shell/DialogHost';
 import ToastHost from '../components/shell/ToastHost';
 import Trouble from '../components/shell/Trouble';
+import OutOfSight from '../components/ui/OutOfSight';
 import { useQuestion } from '../store/dialog';
 import { useLaunchPhase } from '../store/startup/launch';
 import RootNavigator from './RootNavigator';
@@ -28,7 +29,9 @@ export default function Shell() {
   return (
     <>
       <View collapsable={false} className="flex-1" aria-hidden={asking} pointerEvents={waiting ? 'none' : 'auto'}>
-        <RootNavigator />
+        <OutOfSight when={asking}>
+          <RootNavigator />
+        </OutOfSight>
         <ToastHost />
       </View>
       <DialogHost />

@@ -1,7 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { t } from '../i18n/i18n';
+import { announce } from './device/announce';
 import { tick } from './device/haptics';
 import { rootNavigation } from './navigation';
 
@@ -11,7 +11,7 @@ export interface ToastExtras {
 }
 
 export function toast(message: string, extras: ToastExtras = {}): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
   Toast.show({
     type: 'bar',
     text1: message,

@@ -425,7 +425,7 @@ describe('saving', () => {
     await start(on6th('12:00'), [anEvent(ada, 'bottle', { startAt: on6th('08:00'), note: 'Slow' })]);
     if (name === 'Save') await openForm('bottle');
     const control = await screen.findByLabelText(name);
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
     const clock = jest.spyOn(performance, 'now');
     if (ms) sqliteHooks.before = () => new Promise((resolve) => setTimeout(resolve, ms));
     for (const at of [0, 150, 300]) {

@@ -1,6 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import Txt from './Txt';
 
 interface ErrorTextProps {
@@ -9,10 +6,6 @@ interface ErrorTextProps {
 }
 
 export default function ErrorText({ message, id }: ErrorTextProps) {
-  useEffect(() => {
-    // Phones do not read an alert aloud by themselves.
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
   return message ? (
     <Txt role="alert" id={id} tone="danger">
       {message}

@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import { palette, type Tone } from '../../theme/tokens';
+import ReadOut from './ReadOut';
 
 const VARIANTS = {
   display: 'font-bold text-4xl',
@@ -28,18 +29,22 @@ export interface TxtProps extends TextProps {
   figures?: boolean;
   /** Makes it a heading of this level. A screen's title is 1. */
   heading?: 1 | 2 | 3;
+  /** For a status that has been announced by other means. */
+  announced?: boolean;
 }
 
+/** With the role `status` or `alert` it is read out as it appears and changes; with `aria-live` alone, as it changes. */
 export default function Txt({
   variant = 'body',
   tone = 'ink',
   figures,
   heading,
+  announced,
   className = '',
   style,
   ...rest
 }: TxtProps) {
-  return (
+  const text = (
     <Text
       className={`min-w-0 max-w-full ${VARIANTS[variant]} ${className}`}
       style={[{ color: palette[tone] }, figures && { fontVariant: ['tabular-nums'] }, style]}
@@ -47,5 +52,14 @@ export default function Txt({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
     />
+  );
+  const isNews = rest.role === 'status' || rest.role === 'alert';
+  if (announced || (rest['aria-live'] ?? (isNews ? 'polite' : 'off')) === 'off') return text;
+  // A phone's Text takes no notice of either.
+  return (
+    <>
+      {text}
+      <ReadOut text={rest.children} changesOnly={!isNews} />
+    </>
   );
 }
