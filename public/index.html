@@ -23,6 +23,10 @@
       }
       #root {
         display: flex;
+        position: fixed;
+        top: 0;
+        left: 0;
+        width: 100%;
       }
     </style>
   </head>

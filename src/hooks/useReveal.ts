@@ -1,48 +1,58 @@
-import { createContext, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, TextInput, type ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { createContext, useContext, useRef } from 'react';
+import type { LayoutChangeEvent, TextInputProps, View } from 'react-native';
 
-const MARGIN = 16;
+export interface FieldViews {
+  /** The field with its label and error, which are shown too where they fit. */
+  whole: View | null;
+  /** The input, and what stands beside it. */
+  box: View | null;
+}
 
-type Measurable = Pick<View, 'measureLayout'>;
+interface Revealer {
+  /** Scrolls just far enough to show this part. */
+  reveal: (part: View | null) => void;
+  /** Shows this field now and whenever the room shrinks, until the function that it gives is called. */
+  follow: (field: FieldViews) => () => void;
+}
 
-/** Scrolls a form just far enough to show a part of it. It does so by itself for the field that the keyboard covers. */
-export function useReveal() {
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const viewport = useRef({ top: 0, height: 0 });
+/** From the FormScroll around a field. */
+export const RevealerContext = createContext<Revealer>({ reveal: () => undefined, follow: () => () => undefined });
 
-  const reveal = useCallback((part: Measurable | null) => {
-    if (!contentRef.current) return;
-    part?.measureLayout(contentRef.current, (_left, partTop, _width, partHeight) => {
-      const { top, height } = viewport.current;
-      const showingItsEnd = Math.max(top, partTop + partHeight + MARGIN - height);
-      // Of a part taller than the window, the end is shown, where its error is.
-      const y =
-        partHeight + 2 * MARGIN > height
-          ? partTop + partHeight + MARGIN - height
-          : Math.min(showingItsEnd, partTop - MARGIN);
-      scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
-    });
-  }, []);
+/** The first field that the latest Save refused. Each refusal is a new object. */
+export const RefusalContext = createContext<{ path: string } | undefined>(undefined);
 
-  useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => reveal(TextInput.State.currentlyFocusedInput()));
-    return () => shown.remove();
-  }, [reveal]);
+/** Keeps a field in sight while it has the focus. Gives props for its two views, and `focus` for its input. */
+export function useFieldInSight(own: Pick<TextInputProps, 'onFocus' | 'onBlur'> = {}) {
+  const { follow } = useContext(RevealerContext);
+  const whole = useRef<View>(null);
+  const box = useRef<View>(null);
+  const release = useRef<() => void>(undefined);
+  const height = useRef(0);
 
-  const tracking: ScrollViewProps = {
-    scrollEventThrottle: 50,
-    onScroll: ({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y),
-    onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),
+  function show() {
+    release.current = follow({ whole: whole.current, box: box.current });
+  }
+
+  const focus: typeof own = {
+    onFocus(event) {
+      show();
+      own.onFocus?.(event);
+    },
+    onBlur(event) {
+      release.current?.();
+      release.current = undefined;
+      own.onBlur?.(event);
+    },
   };
 
-  return { scrollRef, contentRef, tracking, reveal };
-}
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (release.current && layout.height > height.current) show();
+    height.current = layout.height;
+  }
 
-export interface Revealer {
-  reveal: (part: Measurable | null) => void;
-  /** The first field that the latest Save refused. Each refusal is a new object. */
-  refusal?: { path: string };
+  return {
+    whole: { ref: whole, collapsable: false, onLayout },
+    box: { ref: box, collapsable: false },
+    focus,
+  };
 }
-
-export const RevealerContext = createContext<Revealer>({ reveal: () => undefined });

@@ -6,6 +6,7 @@ import Icon, { type IconName } from '../components/ui/Icon';
 import Tap from '../components/ui/Tap';
 import Txt from '../components/ui/Txt';
 import type { TabParamList } from '../config/routes';
+import { useKeyboardFrame } from '../hooks/useKeyboard';
 
 const ICONS: Record<keyof TabParamList, IconName> = {
   Today: 'view-grid-outline',
@@ -22,6 +23,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export default function TabBar({ state, navigation, insets, rail, onAdd }: TabBarProps) {
   const { t } = useTranslation();
+  const { typing } = useKeyboardFrame();
   const slot = `min-h-16 items-center justify-center ${rail ? '' : 'flex-1'}`;
 
   const tabs = state.routes.map((route, index) => {
@@ -55,7 +57,7 @@ export default function TabBar({ state, navigation, insets, rail, onAdd }: TabBa
     <View
       role="navigation"
       aria-label={t('shell:sections')}
-      className={`border-divider bg-card ${rail ? 'justify-center gap-1 border-r' : 'flex-row border-t px-1 pt-1.5'}`}
+      className={`border-divider bg-card ${rail ? 'justify-center gap-1 border-r' : 'flex-row border-t px-1 pt-1.5'} ${typing && !rail ? 'hidden' : ''}`}
       style={
         rail ? { width: 88 + insets.left, paddingLeft: insets.left } : { paddingBottom: Math.max(insets.bottom, 6) }
       }

@@ -1,12 +1,12 @@
 import { memo, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 
 import { EVENT_LIMITS } from '../../../domain/records/event';
 import { useEntryForm } from '../../hooks/useEntryForm';
-import { RevealerContext, useReveal } from '../../hooks/useReveal';
+import { RefusalContext } from '../../hooks/useReveal';
 import type { EntryStart } from '../../store/entrySheet';
 import PhotoField from '../photos/PhotoField';
+import FormScroll from '../ui/FormScroll';
 import TextField from '../ui/TextField';
 import { formOf } from './bodies/forms';
 import DraftOffer from './parts/DraftOffer';
@@ -30,7 +30,6 @@ interface EntryFieldsProps {
 function EntryFields({ start, title, ref }: EntryFieldsProps) {
   const { t } = useTranslation();
   const { form, refusal, save, close, draft, resume } = useEntryForm(start);
-  const { scrollRef, contentRef, tracking, reveal } = useReveal();
   const [addingPhoto, setAddingPhoto] = useState(false);
   const { type, note, photoIds } = form.fields;
   const { Body } = formOf(type);
@@ -39,35 +38,33 @@ function EntryFields({ start, title, ref }: EntryFieldsProps) {
   return (
     <>
       <SheetHeader title={title} childName={start.child.name} type={type} onClose={close} />
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" className="flex-1" {...tracking}>
-        <View ref={contentRef} collapsable={false} className="gap-4 px-5 pb-5 pt-1">
-          <RevealerContext value={{ reveal, refusal }}>
-            {draft.offered && (
-              <DraftOffer draft={draft.offered} form={form} onResume={resume} onDrop={draft.dropOffered} />
-            )}
-            <StartTime form={form} />
-            <Body form={form} />
-            <FormPart path="note">
-              <TextField
-                label={t('forms:note')}
-                multiline
-                value={note}
-                limit={EVENT_LIMITS.note}
-                error={form.error('note')}
-                onChangeText={(text) => form.set({ note: text })}
-              />
-            </FormPart>
-            <PhotoField
-              label={t('forms:photos')}
-              ids={photoIds}
-              max={EVENT_LIMITS.photos}
-              onChange={(ids) => form.set({ photoIds: ids })}
-              onAdding={setAddingPhoto}
-              beforeLeave={draft.keepNow}
+      <FormScroll className="gap-4 px-5 pb-5 pt-1">
+        <RefusalContext value={refusal}>
+          {draft.offered && (
+            <DraftOffer draft={draft.offered} form={form} onResume={resume} onDrop={draft.dropOffered} />
+          )}
+          <StartTime form={form} />
+          <Body form={form} />
+          <FormPart path="note">
+            <TextField
+              label={t('forms:note')}
+              multiline
+              value={note}
+              limit={EVENT_LIMITS.note}
+              error={form.error('note')}
+              onChangeText={(text) => form.set({ note: text })}
             />
-          </RevealerContext>
-        </View>
-      </ScrollView>
+          </FormPart>
+          <PhotoField
+            label={t('forms:photos')}
+            ids={photoIds}
+            max={EVENT_LIMITS.photos}
+            onChange={(ids) => form.set({ photoIds: ids })}
+            onAdding={setAddingPhoto}
+            beforeLeave={draft.keepNow}
+          />
+        </RefusalContext>
+      </FormScroll>
       <SaveBar onSave={save} waiting={addingPhoto} />
     </>
   );

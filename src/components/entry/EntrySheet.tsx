@@ -7,6 +7,7 @@ import { removeEntrySheet, useEntrySheet } from '../../store/entrySheet';
 import { motionMs } from '../../theme/tokens';
 import loadLater from '../shell/loadLater';
 import { hiddenWhen } from '../ui/hiddenWhen';
+import OutOfSight from '../ui/OutOfSight';
 
 const SheetContents = loadLater(() => import('./SheetContents'));
 
@@ -27,9 +28,9 @@ export default function EntrySheet({ children }: PropsWithChildren) {
   }, [open]);
 
   useEffect(() => {
-    if (open) return;
+    // On opening too: a KeyboardAvoidingView knows nothing of a keyboard that was up before it.
     Keyboard.dismiss();
-    if (phase === 'aside') return;
+    if (open || phase === 'aside') return;
     restoreFocus.current?.();
     // Until then the sheet catches the rest of a burst of taps on Save, which would land on the tab bar.
     const timer = setTimeout(removeEntrySheet, motionMs.usual);
@@ -39,7 +40,7 @@ export default function EntrySheet({ children }: PropsWithChildren) {
   return (
     <>
       <View collapsable={false} className="flex-1" {...hiddenWhen(open)}>
-        {children}
+        <OutOfSight when={open}>{children}</OutOfSight>
       </View>
       {content && (
         <View
@@ -48,7 +49,9 @@ export default function EntrySheet({ children }: PropsWithChildren) {
           className="absolute inset-0"
           style={{ opacity: phase === 'aside' ? 0 : 1 }}
         >
-          <SheetContents child={content.child} form={content.form} open={open} />
+          <OutOfSight when={!open}>
+            <SheetContents child={content.child} form={content.form} open={open} />
+          </OutOfSight>
         </View>
       )}
     </>

@@ -2,6 +2,8 @@ import { useId, type ComponentType, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useRoomAboveKeyboard } from '../../hooks/useKeyboard';
+import { useFieldInSight } from '../../hooks/useReveal';
 import { palette } from '../../theme/tokens';
 import ErrorText from './ErrorText';
 import Txt from './Txt';
@@ -21,6 +23,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 
 const COUNT_FROM = 0.8;
 
+/** A long text scrolls inside its field, and leaves this much above the keyboard for the title, label and Save. */
+const AROUND_A_LONG_TEXT = 270;
+const SHORTEST_LONG_TEXT = 80;
+
 export default function TextField({
   label,
   hint,
@@ -29,17 +35,20 @@ export default function TextField({
   beside,
   input: Input = TextInput,
   className = '',
+  style,
   ...rest
 }: TextFieldProps) {
   const { t } = useTranslation();
   const errorId = useId();
+  const { whole, box, focus } = useFieldInSight(rest);
+  const room = useRoomAboveKeyboard();
   const length = rest.value?.trim().length ?? 0;
   return (
-    <View className={`gap-2 ${className}`}>
+    <View {...whole} className={`gap-2 ${className}`}>
       <Txt variant="label" tone="muted">
         {label}
       </Txt>
-      <View className="flex-row items-center gap-2">
+      <View {...box} className="flex-row items-center gap-2">
         <Input
           aria-label={label}
           {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
@@ -47,7 +56,13 @@ export default function TextField({
           keyboardAppearance="dark"
           textAlignVertical={rest.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 rounded-field border bg-field px-4 py-3 font-regular text-base text-ink ${rest.multiline ? 'min-h-20' : 'min-h-12'} ${error ? 'border-danger' : 'border-edge'}`}
+          style={[
+            room !== undefined &&
+              rest.multiline && { maxHeight: Math.max(SHORTEST_LONG_TEXT, room - AROUND_A_LONG_TEXT) },
+            style,
+          ]}
           {...rest}
+          {...focus}
         />
         {beside}
       </View>

@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { useFieldInSight } from '../../../hooks/useReveal';
 import { palette } from '../../../theme/tokens';
 import Txt from '../../ui/Txt';
 
@@ -14,14 +15,17 @@ interface FigureProps {
 
 /** A large editable number with its unit. A tap selects all of it, ready to be typed over. */
 export default function Figure({ label, unit, text, large, invalid, onChange }: FigureProps) {
+  const { box, focus } = useFieldInSight();
   return (
     <View
+      {...box}
       className={`min-w-[6.5rem] flex-1 flex-row items-center rounded-entry border bg-field pr-3 ${invalid ? 'border-danger' : 'border-edge'}`}
     >
       <TextInput
         aria-label={label}
         accessibilityHint={unit}
         {...{ 'aria-invalid': invalid }}
+        {...focus}
         value={text}
         onChangeText={onChange}
         inputMode="decimal"

@@ -1,7 +1,7 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RevealerContext } from '../../../hooks/useReveal';
+import { RefusalContext, RevealerContext } from '../../../hooks/useReveal';
 import Chip from '../../ui/Chip';
 import ErrorText from '../../ui/ErrorText';
 import Txt from '../../ui/Txt';
@@ -20,7 +20,8 @@ interface FormPartProps {
 
 export default function FormPart({ path, urgent, label, error, fix, children }: FormPartProps) {
   const view = useRef<View>(null);
-  const { reveal, refusal } = useContext(RevealerContext);
+  const { reveal } = useContext(RevealerContext);
+  const refusal = useContext(RefusalContext);
 
   useEffect(() => {
     if (refusal && refusal.path === path) reveal(view.current);

@@ -1,14 +1,22 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDismissKey } from '../../../hooks/useDismissKey';
+import { useKeyboardFrame, useRoomAboveKeyboard } from '../../../hooks/useKeyboard';
 import { motionMs, widths } from '../../../theme/tokens';
 import { hiddenWhen } from '../../ui/hiddenWhen';
 
 const SLIDE = { duration: motionMs.quick, easing: Easing.out(Easing.cubic) };
+
+// The library does not follow a container that shrinks to less than its snap point. So the sheet always fills its
+// container, and the layout sizes that.
+const WHOLE_CONTAINER = ['100%'];
+
+const GAP_ABOVE = 12;
+const HANDLE_HEIGHT = 20;
 
 function Ground({ style }: BottomSheetBackgroundProps) {
   return <View style={style} pointerEvents="none" className="rounded-t-sheet border-t border-line bg-sheet" />;
@@ -16,7 +24,7 @@ function Ground({ style }: BottomSheetBackgroundProps) {
 
 function Handle() {
   return (
-    <View className="items-center pb-1 pt-3">
+    <View className="items-center pt-3" style={{ height: HANDLE_HEIGHT }}>
       <View className="h-1 w-8 rounded-full bg-edge" />
     </View>
   );
@@ -36,6 +44,8 @@ interface SheetProps {
 export default function Sheet({ label, open, height, onDismiss, children }: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
+  const { bottom } = useKeyboardFrame();
+  const room = useRoomAboveKeyboard();
   const { width, fontScale } = useWindowDimensions();
   const dismiss = () => void (open && onDismiss());
   useDismissKey(open, dismiss);
@@ -49,24 +59,33 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
     if (open && !(await onDismiss())) sheet.current?.snapToIndex(0);
   }
 
-  const snapPoints = useMemo(
-    () => [height * Math.max(1, fontScale) + insets.bottom],
-    [height, fontScale, insets.bottom],
-  );
+  // It slides away by its own height, so it must not grow when the keyboard leaves with it.
+  const laidOutHeight = useRef(0);
+  const [leavingHeight, setLeavingHeight] = useState<number>();
+  const top = insets.top + GAP_ABOVE;
   const side = Math.max(insets.left, insets.right, (width - widths.form) / 2);
   return (
     // The sheet's whole container gives way to the keyboard, so any text input works in it and Save stays in sight.
-    <KeyboardAvoidingView behavior="padding" className="absolute inset-0">
+    <KeyboardAvoidingView behavior="padding" className="absolute inset-0 justify-end">
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={dismiss}
         className={`absolute inset-0 ${open ? 'bg-deep/80' : 'bg-transparent'}`}
       />
-      <View pointerEvents="box-none" className="flex-1" style={{ marginHorizontal: side, marginTop: insets.top + 12 }}>
+      <View
+        pointerEvents="box-none"
+        className="shrink"
+        onLayout={({ nativeEvent }) => (laidOutHeight.current = nativeEvent.layout.height)}
+        style={{
+          height: leavingHeight ?? height * Math.max(1, fontScale) + insets.bottom,
+          marginHorizontal: side,
+          marginTop: top,
+        }}
+      >
         <BottomSheet
           ref={sheet}
-          snapPoints={snapPoints}
+          snapPoints={WHOLE_CONTAINER}
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           // Room for dragging past the top would be room that a browser scrolls into when it shows a focused field.
@@ -79,6 +98,7 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          onAnimate={(_from, to) => setLeavingHeight(to === -1 ? laidOutHeight.current : undefined)}
           onClose={draggedAway}
         >
           <View
@@ -88,7 +108,8 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
             {...hiddenWhen(!open)}
             onAccessibilityEscape={dismiss}
             className="flex-1"
-            style={{ paddingBottom: insets.bottom }}
+            // The library eases its content to a new height, and Save would be under the keyboard meanwhile.
+            style={{ paddingBottom: bottom, maxHeight: room && room - top - HANDLE_HEIGHT }}
           >
             {children}
           </View>

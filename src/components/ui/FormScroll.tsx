@@ -1,0 +1,88 @@
+import { useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+
+import { RevealerContext, type FieldViews } from '../../hooks/useReveal';
+
+const MARGIN = 16;
+
+interface FormScrollProps extends Pick<ScrollViewProps, 'refreshControl' | 'tabIndex'> {
+  /** For the column of content. */
+  className: string;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/**
+ * A scrolling column that keeps the focused field in sight. It goes by its own height and not by the keyboard's
+ * events, which come before the layout has made room, and never in a browser.
+ */
+export default function FormScroll({ className, ref, children, ...rest }: FormScrollProps) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  const focused = useRef<FieldViews>(undefined);
+  useImperativeHandle(ref, () => scroller.current!, []);
+
+  const revealer = useMemo(() => {
+    function measure(part: View | null, use: (partTop: number, partHeight: number) => void) {
+      if (!content.current) return;
+      part?.measureLayout(content.current, (_left, partTop, _width, partHeight) => use(partTop, partHeight));
+    }
+
+    function reveal(part: View | null) {
+      measure(part, (partTop, partHeight) => {
+        const { top, height } = viewport.current;
+        const margin = Math.max(0, Math.min(MARGIN, (height - partHeight) / 2));
+        // Of a part taller than the window, the end is shown, where its error is.
+        const y = Math.max(0, Math.min(top, partTop - margin), partTop + partHeight + margin - height);
+        if (height === 0 || y === top) return;
+        viewport.current.top = y;
+        scroller.current?.scrollTo({ y, animated: false });
+      });
+    }
+
+    function showFocused() {
+      if (!focused.current) return;
+      const { whole, box } = focused.current;
+      measure(box, (boxTop, boxHeight) => {
+        const { top, height } = viewport.current;
+        // Within a text that is taller than the window, the platform follows the caret.
+        if (boxHeight <= height) [whole, box].forEach(reveal);
+        else if (boxTop > top + height || boxTop + boxHeight < top) reveal(whole ?? box);
+      });
+    }
+
+    function follow(field: FieldViews) {
+      focused.current = field;
+      showFocused();
+      return () => {
+        if (focused.current === field) focused.current = undefined;
+      };
+    }
+
+    return { reveal, follow, showFocused };
+  }, []);
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const before = viewport.current.height;
+    viewport.current.height = layout.height;
+    if (before === 0 || layout.height < before) revealer.showFocused();
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={onLayout}
+      className="flex-1"
+      contentContainerClassName="grow"
+      {...rest}
+    >
+      <View ref={content} collapsable={false} className={className}>
+        <RevealerContext value={revealer}>{children}</RevealerContext>
+      </View>
+    </ScrollView>
+  );
+}
