@@ -13,6 +13,7 @@ import { accountFailureText } from '../../store/accountText';
 import { useSession } from '../../store/session';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
+import MainAction from '../ui/MainAction';
 import Notice from '../ui/Notice';
 import TextField from '../ui/TextField';
 
@@ -91,11 +92,15 @@ export default function SignInForm() {
             enterKeyHint="go"
             autoFocus
           />
-          <Button label={t('account:signIn')} kind="main" {...press('code')} />
+          <MainAction>
+            <Button label={t('account:signIn')} kind="main" {...press('code')} />
+          </MainAction>
           <Button label={t('account:resend')} kind="quiet" {...press('send')} />
         </>
       ) : (
-        <Button label={t('account:sendCode')} kind="main" {...press('send')} />
+        <MainAction>
+          <Button label={t('account:sendCode')} kind="main" {...press('send')} />
+        </MainAction>
       )}
       {passkeysWork() && (
         <Button label={t('account:usePasskey')} icon="key-outline" kind="quiet" {...press('passkey')} />

@@ -13,6 +13,7 @@ import { sendCoverageRequest } from '../../store/coverageRequests';
 import { newId } from '../../store/records';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
+import MainAction from '../ui/MainAction';
 import Panel from '../ui/Panel';
 import TextField, { type TextFieldProps } from '../ui/TextField';
 import Txt from '../ui/Txt';
@@ -73,13 +74,15 @@ export default function CoverageRequestForm({ accountId, onSent }: CoverageReque
       {field('phone', { autoComplete: 'tel', inputMode: 'tel' })}
       {field('preferredTime', { placeholder: t('content:coverage.preferredTimeExample') })}
       {field('insurer', { autoCapitalize: 'words' })}
-      <ErrorText message={send.error} />
-      <Button
-        kind="main"
-        label={t('content:coverage.send')}
-        busy={send.busy}
-        onPress={handleSubmit((form) => send.run(form))}
-      />
+      <MainAction>
+        <ErrorText message={send.error} />
+        <Button
+          kind="main"
+          label={t('content:coverage.send')}
+          busy={send.busy}
+          onPress={handleSubmit((form) => send.run(form))}
+        />
+      </MainAction>
     </Panel>
   );
 }

@@ -6,6 +6,7 @@ import { problemsOf, type Problem } from '../../../domain/records/problems';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { problemText } from '../../i18n/problemText';
 import Button from '../ui/Button';
+import MainAction from '../ui/MainAction';
 import TextField from '../ui/TextField';
 
 interface LetterFormProps {
@@ -36,7 +37,9 @@ export default function LetterForm({ initial, onSend }: LetterFormProps) {
     <>
       <TextField {...fieldOf('to')} inputMode="email" autoCapitalize="none" autoCorrect={false} />
       <TextField {...fieldOf('message')} multiline limit={MAIL_LIMITS.message} />
-      <Button kind="main" icon="email-outline" label={t('reports:mail.send')} disabled={!onSend} onPress={send} />
+      <MainAction>
+        <Button kind="main" icon="email-outline" label={t('reports:mail.send')} disabled={!onSend} onPress={send} />
+      </MainAction>
     </>
   );
 }
