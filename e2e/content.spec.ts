@@ -1,21 +1,8 @@
 import { EDITOR, link, signInAsEditor } from './support/admin';
 import { addChild, button, doubleTheText, expectAccessible, field, restoreDiary, shown } from './support/app';
-import { expect, test as base } from './support/fixtures';
-import { startServer } from './support/server';
+import { expect, withServer } from './support/fixtures';
 import { signIn } from './support/signIn';
 import { aChild } from '../test/records';
-
-const withServer = (env) =>
-  base.extend({
-    server: [
-      async ({}, use) => {
-        const server = await startServer(env);
-        await use(server);
-        await server.stop();
-      },
-      { scope: 'worker', timeout: 90_000 },
-    ],
-  });
 
 const test = withServer({ SAMPLE_CONTENT: '1' });
 const testFromEmpty = withServer({ EDITOR_EMAILS: EDITOR });

@@ -163,15 +163,6 @@ test('dragging the sheet down asks before it drops anything', async ({ page }) =
   await expect(choice(page, 'Happy')).toBeChecked();
 });
 
-test('Save stays in sight when a keyboard takes half of the window', async ({ page }) => {
-  await openAtNoon(page);
-  await button(page, 'Log bottle').click();
-  await field(page, 'Note').click();
-  await page.setViewportSize({ width: 390, height: 420 });
-  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
-  await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
-});
-
 test('severity 5 shows the reminder, and the form is still there after the allergy card', async ({ page }) => {
   await openAtNoon(page);
   await button(page, 'Log symptom').click();

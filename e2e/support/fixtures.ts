@@ -5,16 +5,18 @@ import { startServer } from './server';
 
 export { expect };
 
+const serverWith = (env) => [
+  async ({}, use) => {
+    const server = await startServer(env);
+    await use(server);
+    await server.stop();
+  },
+  { scope: 'worker', timeout: 90_000 },
+];
+
 /** `page` is a fresh phone on this worker's `server`; `newPhone()` gives another. An uncaught error fails the test. */
 export const test = base.extend({
-  server: [
-    async ({}, use) => {
-      const server = await startServer();
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 90_000 },
-  ],
+  server: serverWith({}),
   baseURL: ({ server }, use) => use(server.url),
   context: async ({ context }, use) => {
     const errors = [];
@@ -31,3 +33,6 @@ export const test = base.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
+
+/** `test`, on a server with these settings. */
+export const withServer = (env) => test.extend({ server: serverWith(env) });

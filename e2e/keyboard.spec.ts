@@ -1,0 +1,187 @@
+import { EVENT_TYPES } from '../domain/records/event';
+import { aCard, aChild } from '../test/records';
+import { aReport } from '../test/reports';
+import { button, field, restoreDiary } from './support/app';
+import { openToday, sheet } from './support/entries';
+import { expect, withServer } from './support/fixtures';
+import { asPhone } from './support/keyboard';
+import { newAddress, signIn } from './support/signIn';
+
+const test = withServer({ SAMPLE_CONTENT: '1' });
+
+/** A keyboard's height includes its row of suggestions, and the home bar beneath it. */
+const PHONES = [
+  { width: 320, height: 568, top: 20, keyboard: 260, browser: 'Safari' },
+  { width: 360, height: 640, top: 24, bottom: 48, keyboard: 310, browser: 'Chrome' },
+  { width: 390, height: 844, top: 47, bottom: 34, keyboard: 380, browser: 'Safari' },
+  { width: 412, height: 915, top: 52, bottom: 24, keyboard: 335, browser: 'Chrome' },
+  { width: 844, height: 390, left: 47, right: 47, bottom: 21, keyboard: 200, browser: 'Safari' },
+];
+
+const child = aChild({ allergens: ['Peanut'] });
+const card = aCard(child, { contacts: [{ name: 'Mum', phone: '020 7946 0000' }] });
+const report = aReport(child);
+const LONG_TEXT = 'Another line\n'.repeat(30);
+
+/**
+ * On each phone, taps each text field of the form, which opens the keyboard, and then goes back through them with the
+ * keyboard up. The field and the form's main action, where it has one, must be in sight each time.
+ */
+async function expectTypable(form, action) {
+  const inputs = form.locator('textarea, input:not([type=date], [type=time], [type=checkbox])');
+  await expect(inputs.first()).toBeVisible();
+  const all = await inputs.all();
+
+  for (const model of PHONES) {
+    const phone = await asPhone(form.page(), model);
+    async function expectBothInSight(input) {
+      const name = `${await input.getAttribute('aria-label')}, at ${model.width}×${model.height}`;
+      if (action) await phone.expectInSight(button(form, action), `${action}, while typing in ${name}`);
+      await phone.expectInSight(input, name);
+      await expect(input).toBeFocused();
+    }
+
+    for (const input of all) {
+      await phone.closeKeyboard();
+      await input.click();
+      await phone.openKeyboard();
+      await expectBothInSight(input);
+    }
+    for (const input of all.toReversed().slice(1)) {
+      // As on a phone, where the app does the scrolling.
+      await input.evaluate((element) => element.focus({ preventScroll: true }));
+      await expectBothInSight(input);
+    }
+    await phone.closeKeyboard();
+    if (action === 'Save') await phone.expectInSight(button(form, action), `Save, after typing at ${model.width}`);
+  }
+}
+
+test.describe('on every phone, the focused field and the main action are above the keyboard', () => {
+  for (const type of EVENT_TYPES) {
+    test(`the ${type} form`, async ({ page }) => {
+      await openToday(page);
+      await button(page, `Log ${type}`).click();
+      await expectTypable(sheet(page), 'Save');
+    });
+  }
+
+  for (const path of ['/welcome', '/sign-in']) {
+    test(`${path}, at both steps`, async ({ page }) => {
+      await page.goto(path);
+      await expectTypable(page.getByRole('main'), 'Send code');
+      await field(page, 'E-mail').fill(newAddress());
+      await button(page, 'Send code').click();
+      await expect(field(page, 'Code')).toBeFocused();
+      await expectTypable(page.getByRole('main'), 'Sign in');
+    });
+  }
+
+  /** Each with its path, its main action, and what it takes for every field to be there and in its place. */
+  const SCREENS = {
+    'the child editor': [
+      `/child/${child.id}`,
+      'Save',
+      (page) =>
+        page
+          .getByLabel(/^Sample/)
+          .first()
+          .waitFor(),
+    ],
+    'the card editor': [
+      `/cards/edit/${child.id}/${card.id}`,
+      'Save',
+      (page) => button(page, 'Add a note to an allergen').click(),
+    ],
+    'a report’s letter': [
+      `/reports/${report.id}`,
+      'E-mail to doctor',
+      (page) => page.getByText(/^PDF ready/).waitFor(),
+    ],
+    'a coverage request': [
+      '/coverage',
+      'Send request',
+      (page) => page.getByRole('heading', { level: 3 }).first().waitFor(),
+    ],
+    'the postcode': ['/pharmacies', 'Search'],
+    'the recipe search': ['/recipes'],
+    'the History search': ['/history'],
+  };
+  for (const [name, [path, action, prepare]] of Object.entries(SCREENS)) {
+    test(name, async ({ page, server }) => {
+      await restoreDiary(page, { children: [child, aChild({ name: 'Ben' })], cards: [card], reports: [report] });
+      if (/^\/(reports|coverage)/.test(path)) await signIn(page, server);
+      await page.goto(path);
+      await prepare?.(page);
+      await expectTypable(page.getByRole('main'), action);
+    });
+  }
+});
+
+test('a long note and an error stay above the keyboard, and Save works from there', async ({ page }) => {
+  const phone = await asPhone(page, PHONES[2]);
+  await openToday(page);
+  await button(page, 'Log bottle').click();
+  await field(page, 'Note').click();
+  await phone.openKeyboard();
+  await page.keyboard.insertText(LONG_TEXT);
+  await phone.expectInSight(field(page, 'Note'), 'Note');
+  await field(page, 'Amount').fill('9999');
+  await button(page, 'Save').click();
+  await phone.expectInSight(sheet(page).getByRole('alert'), 'The error');
+  await field(page, 'Amount').fill('90');
+  await button(page, 'Save').click();
+  await phone.expectInSight(button(page, 'Undo'), 'The toast');
+});
+
+test('a form is sent by the button above the keyboard, which then goes back to its place', async ({ page }) => {
+  const phone = await asPhone(page, PHONES[1]);
+  await page.goto('/welcome');
+  await field(page, 'E-mail').click();
+  await phone.openKeyboard();
+  await page.keyboard.type(newAddress());
+  await phone.expectInSight(button(page, 'Send code'), 'Send code');
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toBeFocused();
+  await phone.expectInSight(field(page, 'Code'), 'Code');
+  await phone.expectInSight(button(page, 'Sign in'), 'Sign in');
+  await phone.closeKeyboard();
+  await phone.expectInSight(button(page, 'Continue offline'), 'Continue offline');
+  await expect(button(page, 'Sign in')).toHaveCount(1);
+});
+
+test('with the keyboard up, a drag, the backdrop and Escape each ask before dropping the form', async ({ page }) => {
+  const model = PHONES[3];
+  const phone = await asPhone(page, model);
+  const middle = model.width / 2;
+  const ways = {
+    async drag() {
+      const { y } = await sheet(page).boundingBox();
+      await page.mouse.move(middle, y - 8);
+      await page.mouse.down();
+      await page.mouse.move(middle, y + 400, { steps: 12 });
+      await page.mouse.up();
+    },
+    backdrop: () => page.mouse.click(middle, model.top + 4),
+    Escape: () => page.keyboard.press('Escape'),
+  };
+  await openToday(page);
+  await button(page, 'Log mood').click();
+  await field(page, 'Note').fill('Teething');
+
+  for (const [way, leave] of Object.entries(ways)) {
+    await field(page, 'Note').click();
+    await phone.openKeyboard();
+    await phone.expectInSight(button(page, 'Save'), `Save, before the ${way}`);
+    await leave();
+    await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+    await phone.closeKeyboard();
+    if (way === 'drag') await expect(page.getByText('For Ada', { exact: true })).not.toBeInViewport();
+    await button(page, 'Keep editing').click();
+    await phone.expectInSight(button(page, 'Save'), `Save, after the ${way}`);
+    await expect(field(page, 'Note')).toHaveValue('Teething');
+  }
+  await ways.backdrop();
+  await button(page, 'Discard').click();
+  await expect(page.locator('[role=dialog]')).toHaveCount(0);
+});
