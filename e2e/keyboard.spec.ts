@@ -20,7 +20,7 @@ const PHONES = [
 
 const child = aChild({ allergens: ['Peanut'] });
 const card = aCard(child, { contacts: [{ name: 'Mum', phone: '020 7946 0000' }] });
-const report = aReport(child);
+const report = aReport(child, { types: ['meal'] });
 const LONG_TEXT = 'Another line\n'.repeat(30);
 
 /**

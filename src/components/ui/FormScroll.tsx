@@ -1,6 +1,7 @@
 import { useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 
+import { useRoomAboveKeyboard } from '../../hooks/useKeyboard';
 import { RevealerContext, type FieldViews } from '../../hooks/useReveal';
 
 const MARGIN = 16;
@@ -21,6 +22,7 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
   const focused = useRef<FieldViews>(undefined);
+  const typing = useRoomAboveKeyboard() !== undefined;
   useImperativeHandle(ref, () => scroller.current!, []);
 
   const revealer = useMemo(() => {
@@ -66,7 +68,7 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const before = viewport.current.height;
     viewport.current.height = layout.height;
-    if (before === 0 || layout.height < before) revealer.showFocused();
+    if (typing || before === 0 || layout.height < before) revealer.showFocused();
   }
 
   return (
