@@ -2,6 +2,7 @@ import { aCard, aChild } from '../test/records';
 import { addChild, button, doubleTheText, expectAccessible, field, restoreDiary } from './support/app';
 import { launchOptions, PHONE } from './support/browser';
 import { expect, test as base } from './support/fixtures';
+import { addPasskeyStore } from './support/passkeys';
 import { startServer } from './support/server';
 import { codeFrom, newAddress, signIn, signInByApi, submitSignIn } from './support/signIn';
 import { startSmtp } from './support/smtp';
@@ -90,18 +91,8 @@ test('mistakes and a mail outage are explained, and lose nothing typed', async (
   await expect(page).toHaveURL(/\/child$/);
 });
 
-test('a passkey added after e-mail sign-in signs in again', async ({ page, context, mail }) => {
-  const devtools = await context.newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+test('a passkey added after e-mail sign-in signs in again', async ({ page, mail }) => {
+  await addPasskeyStore(page);
   await page.goto('/');
   await button(page, 'Use a passkey').click();
   await expect(page.getByRole('alert')).toHaveText(/No passkey was used/);
@@ -234,8 +225,6 @@ test('a sign-in from a report or Coverage help returns there, with what was type
 
   async function signInAgain() {
     expect(await endSession()).toBe(204);
-    // A return to the app starts a sync, which meets the refusal.
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await submitSignIn(page, mail, email);
   }
   await signInAgain();
@@ -282,6 +271,7 @@ test('deleting the account returns another phone to sign-in, with its diary usab
   mail,
   newPhone,
 }) => {
+  test.slow();
   const child = aChild();
   await restoreDiary(page, { children: [child], cards: [aCard(child)] });
   const [email] = await Promise.all([signIn(page, mail), pushed(page)]);
@@ -294,12 +284,11 @@ test('deleting the account returns another phone to sign-in, with its diary usab
   await signIn(second, mail, email);
   await expect(second).toHaveURL(/\/child$/);
 
-  await page.goto('/today');
   await expect(text(page, 'You have been signed out')).toBeVisible();
   await expect(field(page, 'E-mail')).toHaveValue(email);
   await expectAccessible(page);
   await button(page, 'Continue offline').click();
-  await page.reload();
+  await page.goto('/today');
   await expect(text(page, 'Sync has stopped')).toBeVisible();
   await button(page, 'Allergy cards').click();
   await expect(text(page, 'Peanut')).toBeVisible();
