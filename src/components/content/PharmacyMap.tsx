@@ -14,13 +14,15 @@ export default function PharmacyMap({ origin, pharmacies }: PharmacyMapProps) {
   const { t } = useTranslation();
   // Google's map crashes an Android build that has no key.
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) return null;
+  const region = regionOf({ origin, pharmacies });
   return (
     <Panel flush className="h-[280px]">
       <MapView
-        key={`${origin.lat} ${origin.lon}`}
+        // A map reads its initial region once.
+        key={JSON.stringify(region)}
         aria-label={t('content:pharmacies.map')}
         style={StyleSheet.absoluteFill}
-        initialRegion={regionOf({ origin, pharmacies })}
+        initialRegion={region}
         userInterfaceStyle="dark"
         toolbarEnabled={false}
       >

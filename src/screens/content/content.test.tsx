@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
 import { renderApp } from '../../../test/renderApp';
+import PharmacyMap from '../../components/content/PharmacyMap';
 import { findPosition } from '../../services/device/position';
 
 jest.mock('expo-location', () => ({
@@ -23,7 +24,11 @@ jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   return {
     __esModule: true,
-    default: (props) => <View testID="map" {...props} />,
+    default: function MapView(props) {
+      // Both native maps read `initialRegion` once.
+      const [region] = require('react').useState(props.initialRegion);
+      return <View testID="map" {...props} region={region} />;
+    },
     Marker: (props) => <View testID="marker" {...props} />,
   };
 });
@@ -84,9 +89,17 @@ test('with location, the map and the list start from the phone, and the server l
     .getAllByTestId('marker')
     .map(({ props }) => props);
   expect(markers.map(({ title }) => title)).toEqual(['Searching from here', '1. South', '2. Middle', '3. North']);
-  const { latitude, latitudeDelta } = map.props.initialRegion;
+  const { latitude, latitudeDelta } = map.props.region;
   for (const { coordinate } of markers)
     expect(Math.abs(coordinate.latitude - latitude)).toBeLessThan(latitudeDelta / 2);
+});
+
+test('the map is framed afresh when a saved list gives way to a new one', () => {
+  Constants.expoConfig.extra.hasAndroidMapsKey = true;
+  const origin = { lat: 42, lon: -71 };
+  render(<PharmacyMap origin={origin} pharmacies={[shop('Saved', 50)]} />);
+  screen.rerender(<PharmacyMap origin={origin} pharmacies={[shop('New', 42.2)]} />);
+  expect(screen.getByTestId('map').props.region.latitude).toBeCloseTo(42.1);
 });
 
 test('offline, the saved list is sorted from where the phone is now', async () => {
