@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { chooseFromLibrary } from '../services/device/photoLibrary';
 import type { ImportProblem, PhotoSource } from '../services/photos/importPhoto';
@@ -12,7 +13,7 @@ export interface PhotoIntakeOptions {
   onChange: (ids: string[]) => void;
   /** With 1, a new photo replaces the old. */
   max: number;
-  /** Awaited before the camera or the library opens: keep the form's draft here. */
+  /** Called before the camera or the library opens: keep the form's draft here. */
   beforeLeave?: () => unknown;
   /** True from when photos are chosen until `onChange` has had them, so that the form can hold Save. */
   onAdding?: (adding: boolean) => void;
@@ -77,6 +78,13 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
   // A draft that cannot be kept is no reason to refuse a photo.
   const leave = () => Promise.allSettled([latest.current.beforeLeave?.()]);
 
+  async function choose(): Promise<Outcome> {
+    const draftKept = leave();
+    // Safari opens its file chooser only within the tap, so there the draft is kept meanwhile.
+    if (Platform.OS !== 'web') await draftKept;
+    return add(await chooseFromLibrary(room()));
+  }
+
   async function openCamera(): Promise<Outcome> {
     const { askForCamera } = await import('../services/device/camera');
     const access = await askForCamera();
@@ -98,7 +106,7 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
     hasRoom: options.max === 1 || options.ids.length < options.max,
     hasInterrupted: interrupted.length > 0,
     settleInterrupted,
-    choose: () => run(() => leave().then(() => chooseFromLibrary(room()).then(add)), unreadable),
+    choose: () => run(choose, unreadable),
     openCamera: () =>
       run(
         () => leave().then(openCamera),

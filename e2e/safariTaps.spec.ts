@@ -1,9 +1,10 @@
-// Chromium, with a share sheet that refuses as an iPhone's does.
+// Chromium, with a share sheet and a file chooser that open only within a tap, as an iPhone's do.
 import { usual } from '../test/cardSamples';
 import { aChild, anEvent } from '../test/records';
-import { button, expectAccessible, restoreDiary } from './support/app';
+import { addChild, button, expectAccessible, field, restoreDiary } from './support/app';
 import { download, openCard } from './support/cardFiles';
 import { expect, test } from './support/fixtures';
+import { choosePhotos, sidewaysPhoto } from './support/photo';
 
 /** A tap counts for one share, and here only until the next task, so that any file takes too long to make. */
 function installSheet() {
@@ -19,6 +20,10 @@ function installSheet() {
     standalone: { value: false },
     maxTouchPoints: { value: 5 },
   });
+  const { dispatchEvent } = EventTarget.prototype;
+  HTMLInputElement.prototype.dispatchEvent = function (event) {
+    return (event.type !== 'click' || userActivation.isActive) && dispatchEvent.call(this, event);
+  };
   navigator.canShare = () => true;
   navigator.share = async ({ files: [file] = [], url }) => {
     if (!userActivation.isActive) throw new DOMException('No tap', 'NotAllowedError');
@@ -91,4 +96,12 @@ test('a recipe’s link is shared within the tap', async ({ page }) => {
   await page.goto('/recipes/pear');
   await button(page, 'Share').click();
   await expectOffered(page, [shareUrl]);
+});
+
+test('a form that keeps its draft still opens the photo chooser within the tap', async ({ page }) => {
+  await addChild(page, 'Ada');
+  await button(page, 'Log mood').click();
+  await field(page, 'Happy').click();
+  await choosePhotos(page, await sidewaysPhoto(page, { width: 400, height: 300 }));
+  await expect(button(page, 'View photo 1 of 1')).toBeVisible();
 });
