@@ -126,6 +126,18 @@ test.each([
   expect(work.records).toHaveBeenCalledTimes(2);
 });
 
+test('syncs that fail and so prompt another still back off', async () => {
+  work.records.mockImplementation(async () => {
+    setTimeout(scheduler.prompted, 10);
+    throw new ApiError(0, 'unreachable');
+  });
+  await scheduler.request();
+  await pass(1000);
+  expect(work.records).toHaveBeenCalledTimes(2);
+  await pass(30 * MINUTE);
+  expect(work.records.mock.calls.length).toBeLessThan(30);
+});
+
 test('a prompt leaves a wait that the server asked for', async () => {
   work.records.mockRejectedValueOnce(new ApiError(429, 'tooOften', '', MINUTE));
   await scheduler.request();

@@ -36,6 +36,8 @@ interface Caller {
 interface Setback {
   part: 'records' | 'photos';
   error: unknown;
+  /** Only the server's word had started it. */
+  prompted: boolean;
 }
 
 /** Runs one sync at a time: records, then photos. */
@@ -68,8 +70,8 @@ export function createScheduler(work: SyncWork): Scheduler {
   async function attempt(callers: Caller[]): Promise<void> {
     // Photos that fail keep to their backoff, and hold up no record meanwhile.
     const recordsOnly = setback?.part === 'photos' && callers.every(({ cause }) => cause !== 'request');
-    const quiet = callers.every(({ cause }) => cause === 'prompt');
-    const showing = quiet ? setTimeout(() => stopped || work.started(), QUIET_MS) : void work.started();
+    const prompted = callers.every(({ cause }) => cause === 'prompt');
+    const showing = prompted ? setTimeout(() => stopped || work.started(), QUIET_MS) : void work.started();
     let part: Setback['part'] = 'records';
     if (!recordsOnly) {
       clearTimeout(retry);
@@ -85,7 +87,7 @@ export function createScheduler(work: SyncWork): Scheduler {
       }
     } catch (error) {
       callers.forEach(({ answer }) => answer(false));
-      setback = { part, error };
+      setback = { part, error, prompted };
       transfers = transfers.catch(() => undefined);
       clearTimeout(retry);
       if (!stopped) retry = setTimeout(request, Math.max(askedWaitMs(error), backoffMs(++failures)));
@@ -128,7 +130,8 @@ export function createScheduler(work: SyncWork): Scheduler {
       settling = setTimeout(syncChanges, AFTER_CHANGE_MS);
     },
     prompted() {
-      if (setback?.part === 'photos' || !askedToWait()) void enqueue('prompt');
+      // A push that fails can still commit, and so prompt the next. A backoff is therefore cut short only once.
+      if (setback?.part !== 'records' || !(setback.prompted || askedToWait())) void enqueue('prompt');
     },
     stop() {
       stopped = true;
