@@ -41,7 +41,7 @@ export default function Picker(props: PickerProps) {
           setHalfTyped(undefined);
           setClicked(false);
         }}
-        className={`absolute inset-0 box-border h-full w-full min-w-0 cursor-pointer appearance-none rounded-field border border-solid border-edge bg-field px-3 font-semibold text-base text-ink opacity-0 ${clicked ? '' : 'focus:opacity-100'}`}
+        className={`absolute inset-0 box-border h-full w-full min-w-0 cursor-pointer appearance-none rounded-field border border-solid border-edge bg-field px-2.5 font-semibold text-base text-ink opacity-0 [&::-webkit-calendar-picker-indicator]:hidden ${clicked ? '' : 'focus:opacity-100'}`}
       />
     </View>
   );

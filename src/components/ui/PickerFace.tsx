@@ -18,18 +18,27 @@ export interface PickerProps {
   /** A browser's input was left half typed, and has gone back to the value. */
   onUnfinished?: () => void;
   invalid?: boolean;
+  /** Writes the label inside the field, in place of its icon. */
+  compact?: boolean;
 }
 
-type PickerFaceProps = Pick<PickerProps, 'mode' | 'value' | 'text' | 'invalid'>;
+type PickerFaceProps = Pick<PickerProps, 'mode' | 'label' | 'value' | 'text' | 'invalid' | 'compact'>;
 
-export default function PickerFace({ mode, value, text, invalid }: PickerFaceProps) {
+export default function PickerFace({ mode, label, value, text, invalid, compact }: PickerFaceProps) {
+  const layout = compact ? 'min-h-13 justify-center px-2.5 py-1' : 'min-h-12 flex-row items-center gap-2 px-3 py-2';
   return (
     <View
       aria-hidden
-      className={`min-h-12 flex-row items-center gap-2 rounded-field border bg-field px-3 py-2 ${invalid ? 'border-danger' : 'border-edge'}`}
+      className={`rounded-field border bg-field ${layout} ${invalid ? 'border-danger' : 'border-edge'}`}
     >
-      <Icon name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} size={18} />
-      <Txt variant={value ? 'title' : 'reading'} tone={value ? 'ink' : 'faint'} figures className="shrink">
+      {compact ? (
+        <Txt variant="caption" tone="muted">
+          {label}
+        </Txt>
+      ) : (
+        <Icon name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} size={18} />
+      )}
+      <Txt variant={value ? 'title' : 'reading'} tone={value ? 'ink' : 'faint'} className="shrink">
         {text}
       </Txt>
     </View>

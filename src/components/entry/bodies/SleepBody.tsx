@@ -52,7 +52,7 @@ export default function SleepBody({ form }: SleepBodyProps) {
         </View>
         {end === undefined && !overdue && <Txt tone="muted">{t('forms:sleep.open')}</Txt>}
         {end !== undefined && !form.problem('endAt') && (
-          <Txt variant="title" tone="sleep" figures>
+          <Txt variant="title" tone="sleep">
             {t('forms:sleep.length', { length: durationText(end - start) })}
           </Txt>
         )}

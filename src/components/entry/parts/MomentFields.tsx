@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,8 @@ import Txt from '../../ui/Txt';
 
 interface MomentFieldsProps {
   labels: { date: string; time: string };
+  /** What the instant means, such as its age. It stands before the fields, or above them where there is no room. */
+  children?: ReactNode;
   value: number | undefined;
   /** What a first pick changes while there is no value. */
   from: number;
@@ -22,7 +24,7 @@ interface MomentFieldsProps {
 
 /** An instant as a date field and a time field, read in the entry's own zone. */
 export default function MomentFields(props: MomentFieldsProps) {
-  const { labels, value, from, context, invalid, onChange, onClear, onUnfinished } = props;
+  const { labels, value, from, context, invalid, onChange, onClear, onUnfinished, children } = props;
   const { t } = useTranslation();
   const [skip, setSkip] = useState<{ clock: Clock; movedTo: number }>();
   const { zone, now } = context;
@@ -49,25 +51,26 @@ export default function MomentFields(props: MomentFieldsProps) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        {fields.map(({ mode, shown, text, onPick }) => (
-          <View key={mode} className={`max-w-full grow gap-2 ${mode === 'date' ? 'basis-[9rem]' : 'basis-[7.5rem]'}`}>
-            <Txt variant="label" tone="muted">
-              {labels[mode]}
-            </Txt>
-            <Picker
-              mode={mode}
-              label={labels[mode]}
-              value={value === undefined ? undefined : shown}
-              text={value === undefined ? t('common:notSet') : text}
-              opensAt={shown}
-              invalid={invalid}
-              onPick={onPick}
-              onClear={onClear}
-              onUnfinished={onUnfinished}
-            />
-          </View>
-        ))}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {children ? <View className="max-w-full grow basis-[5rem]">{children}</View> : null}
+        <View className="max-w-full grow basis-[14.5rem] flex-row flex-wrap gap-2">
+          {fields.map(({ mode, shown, text, onPick }) => (
+            <View key={mode} className={`max-w-full grow ${mode === 'date' ? 'basis-[7.75rem]' : 'basis-[6.25rem]'}`}>
+              <Picker
+                compact
+                mode={mode}
+                label={labels[mode]}
+                value={value === undefined ? undefined : shown}
+                text={value === undefined ? t('common:notSet') : text}
+                opensAt={shown}
+                invalid={invalid}
+                onPick={onPick}
+                onClear={onClear}
+                onUnfinished={onUnfinished}
+              />
+            </View>
+          ))}
+        </View>
       </View>
       {skip && skip.movedTo === value && (
         <Txt role="status" tone="caution">
