@@ -31,7 +31,7 @@ for (const [job, taps, names, saved] of [
     'A reaction with its food and a usual medicine',
     7,
     ['Log symptom', 'Hives', 'Severity 3', 'Egg', 'Medicine given', 'Cetirizine', 'Save'],
-    /Hives.*Suspected: Egg \(20 min before\) · Given: Cetirizine 2.5 ml at 12:00/,
+    /Hives.*Suspected: Egg \(20 min before\), Given: Cetirizine 2.5 ml at 12:00/,
   ],
 ]) {
   test(`${job}: ${taps} taps from Today`, async ({ page }) => {

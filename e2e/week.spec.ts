@@ -69,7 +69,7 @@ test("a family's week on two phones", async ({ newPhone }) => {
         .getByLabel(/^Yoghurt/)
         .click();
       await saveEntry(first);
-      await expect(entries(first).first()).toHaveText(/12:00 · Hives · Moderate \(3 of 5\) · Suspected: Yoghurt/);
+      await expect(entries(first).first()).toHaveText(/12:00 · Hives · Moderate \(3 of 5\)Suspected: Yoghurt/);
     });
 
     await test.step('a card for school on one phone, shown to a kitchen abroad from the other', async () => {

@@ -42,13 +42,12 @@ export function exposuresBefore(servings: Serving[], startAt: string, spanMs: nu
   const start = minuteOf(Date.parse(startAt));
   const found = new Map<string, Exposure>();
   for (const { food, atMs, byParent } of servings) {
-    const ms = start - minuteOf(atMs);
-    if (ms < 0 || ms > spanMs) continue;
+    if (atMs >= start + MINUTE || atMs < start - spanMs) continue;
     const exposure = found.get(spellingKey(food)) ?? { food, delays: [] };
     found.set(spellingKey(food), exposure);
     const later = exposure.delays.find((delay) => delay.byParent === byParent);
     if (later) later.earlier++;
-    else exposure.delays.push({ ms, byParent, earlier: 0 });
+    else exposure.delays.push({ ms: start - minuteOf(atMs), byParent, earlier: 0 });
   }
   return [...found.values()];
 }

@@ -3,7 +3,7 @@ import { suspectFields, suspectsOf } from '../records/eventParts';
 import type { Problem } from '../records/problems';
 import { foodsIn, withFoods } from './foods';
 import { checkGiven } from './given';
-import { signFields, signsOf } from './symptoms';
+import { signFields, signsOf, typedSign } from './symptoms';
 import type { EntryValues } from './values';
 
 /** A reaction's two lists that can be typed into, with the limits of each. */
@@ -22,8 +22,9 @@ export function withTyped(path: TypedList, { fields, texts }: EntryValues<'sympt
   const problems: Problem[] = [];
   if (typed.some((item) => item.length > length)) problems.push({ path, code: 'tooLong', limit: length });
   else if (typed.length > 0 && items.length > count) problems.push({ path, code: 'tooMany', limit: count });
-  const ownSigns = () => signFields(signsOf({ ...fields, ownSymptoms: items }));
-  return { fields: path === 'ownSymptoms' ? ownSigns() : suspectFields(items), problems };
+  const joined =
+    path === 'ownSymptoms' ? signFields([...signsOf(fields), ...typed.map(typedSign)]) : suspectFields(items);
+  return { fields: joined, problems };
 }
 
 /** What a reaction's form holds beyond its fields: typed text, and the medicine given. */

@@ -33,6 +33,12 @@ export const signsOf = ({ symptoms = [], ownSymptoms = [] }: Signs): Sign[] => [
 
 export const hasSign = (signs: Sign[], sign: Sign): boolean => signs.some((one) => signKey(one) === signKey(sign));
 
+/** Typed words that are a listed symptom's name are that symptom, so that a typed "wheeze" brings the reminder too. */
+export function typedSign(words: string): Sign {
+  const symptom = SYMPTOMS.find((one) => one.toLowerCase() === spellingKey(words).replaceAll(' ', ''));
+  return symptom ? { symptom } : { words };
+}
+
 /** Each sign once. The listed ones go in the list's order, whichever was tapped first. */
 export function signFields(signs: Sign[]): Signs {
   const own = distinct(signs, signKey).flatMap(({ words }) => words || []);

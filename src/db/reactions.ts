@@ -63,19 +63,15 @@ export async function feedsBefore(sql: Reader, moment: Moment) {
   return { servings: servingsOf(feeds), meal: meal as Feed | undefined, milk: milk as Feed | undefined };
 }
 
-/** A child's latest dose of each medicine up to a moment, newest first, leaving out the entry being edited. */
-export async function lastDoses(sql: Reader, { childId, untilMs, exceptId }: LastDosesRequest) {
+/** A child's latest dose of each medicine up to a moment, newest first. */
+export async function lastDoses(sql: Reader, childId: string, untilMs: number) {
   const latest = `SELECT rowid AS place, max(start_ms) FROM events
-    WHERE deleted = 0 AND child_id = ? AND type = 'medicine' AND start_ms <= ? AND id != ? GROUP BY data ->> 'medicine'`;
+    WHERE deleted = 0 AND child_id = ? AND type = 'medicine' AND start_ms <= ? GROUP BY data ->> 'medicine'`;
   const rest = `AND rowid IN (SELECT place FROM (${latest})) ${NEWEST_FIRST}`;
-  return (await selectRecords(sql, 'events', rest, [childId, untilMs, exceptId])) as Dose[];
+  return (await selectRecords(sql, 'events', rest, [childId, untilMs])) as Dose[];
 }
 
-export interface LastDosesRequest {
-  childId: string;
-  untilMs: number;
-  exceptId: string;
-}
+export type FeedsBefore = Awaited<ReturnType<typeof feedsBefore>>;
 
 export type LinksById = Partial<Record<string, Links>>;
 

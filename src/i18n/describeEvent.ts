@@ -21,6 +21,8 @@ interface Wording {
   figure?: string;
   /** The rest, in a few words each. */
   summary: (string | false | undefined)[];
+  /** What other entries have to do with it. A row gives each a line of its own. */
+  ties?: (string | undefined)[];
   fields: Partial<Record<Field, string | false | undefined>>;
 }
 
@@ -42,9 +44,8 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
     const length = event.endAt && durationText(Date.parse(event.endAt) - Date.parse(event.startAt));
     return {
       figure: length,
-      summary: [
-        symptoms,
-        severity,
+      summary: [symptoms, severity],
+      ties: [
         suspects[0] && t('events:suspected', { food: suspects.join(', ') }),
         doses && t('reactions:gave', { doses }),
       ],
@@ -76,7 +77,8 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
     };
   },
   medicine: ({ medicine, dose }, _, { reaction }) => ({
-    summary: [medicine, dose, reaction && t('reactions:givenFor', { symptoms: signsText(reaction) })],
+    summary: [medicine, dose],
+    ties: [reaction && t('reactions:givenFor', { symptoms: signsText(reaction) })],
     fields: { medicine, dose },
   }),
   breastfeed({ leftSeconds, rightSeconds }) {
@@ -90,8 +92,13 @@ const wordingOf = (event: DiaryEvent, choice: UnitChoice, links: Links = {}) =>
 
 /** An event in a few words, without its time and note: "Bottle", "120 ml", "Formula". */
 export function describeEvent(event: DiaryEvent, choice: UnitChoice, links?: Links) {
-  const { figure, summary } = wordingOf(event, choice, links);
-  return { title: t(`events:type.${event.type}`), figure, summary: summary.filter(Boolean).join(' · ') };
+  const { figure, summary, ties = [] } = wordingOf(event, choice, links);
+  return {
+    title: t(`events:type.${event.type}`),
+    figure,
+    summary: summary.filter(Boolean).join(' · '),
+    ties: ties.filter((tie): tie is string => Boolean(tie)),
+  };
 }
 
 /** "21:00 – 05:30", in the event's own zone. Listed under a later `day`, it also names the day that it began. */

@@ -3,13 +3,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Dose } from '../../domain/entries/medicines';
 import { rankSigns, type Sign } from '../../domain/entries/symptoms';
 import { lastUpTo } from '../../domain/entries/times';
-import { newValues, valuesOf, type EntryValues } from '../../domain/entries/values';
+import { isoOf, newValues, valuesOf, type EntryValues } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
 import type { DiaryEvent, EventType } from '../../domain/records/event';
 import type { Reader } from '../db/connection';
 import { findDraft, type DraftKey } from '../db/drafts';
 import { latestEvents } from '../db/events';
-import { lastDoses } from '../db/reactions';
+import { feedsBefore, lastDoses, type FeedsBefore } from '../db/reactions';
 import { findRecord } from '../db/records';
 import { t } from '../i18n/i18n';
 import { currentRegion } from '../i18n/region';
@@ -38,6 +38,8 @@ export interface EntryStart {
   usualSigns: Sign[];
   /** The latest dose of each medicine, newest first. */
   lastDoses: Dose[];
+  /** What came before a reaction, at the time that its form opens on. */
+  feeds?: FeedsBefore;
 }
 
 interface SheetContent {
@@ -83,7 +85,7 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
     type === 'bottle' ? latestEvents(sql, { childId, type, untilMs }) : [],
     type === 'meal' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_MEALS }) : [],
     type === 'symptom' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_REACTIONS }) : [],
-    type === 'symptom' || type === 'medicine' ? lastDoses(sql, { childId, untilMs, exceptId: original?.id ?? '' }) : [],
+    type === 'symptom' || type === 'medicine' ? lastDoses(sql, childId, untilMs) : [],
   ]);
   return {
     id: original?.id ?? newId(),
@@ -95,6 +97,8 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
     recentMeals: meals.map((meal) => meal.foods),
     usualSigns: rankSigns(reactions),
     lastDoses: doses,
+    feeds:
+      type === 'symptom' ? await feedsBefore(sql, { childId, startAt: original?.startAt ?? isoOf(now) }) : undefined,
   } satisfies EntryStart;
 }
 

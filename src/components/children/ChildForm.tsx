@@ -8,6 +8,7 @@ import { checkChild } from '../../../domain/records/childForm';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useCurrentDay } from '../../hooks/useNow';
+import { RefusalContext } from '../../hooks/useReveal';
 import { problemText } from '../../i18n/problemText';
 import { toastSaved } from '../../services/toast';
 import { removeChild, selectChild } from '../../store/children';
@@ -39,7 +40,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
   const today = useCurrentDay();
   const scroller = useRef<ScrollView>(null);
   const picker = useRef<AllergenPickerHandle>(null);
-  const medicinesTop = useRef(0);
+  const [refusal, setRefusal] = useState<{ path: string }>();
   // An untouched form follows the diary. From the first touch it holds still, and Save joins it with what came since.
   const [edit, setEdit] = useState<{ from: Child; to: Child }>();
   const [typedAllergen, setTypedAllergen] = useState('');
@@ -62,7 +63,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
     if (!allergens) return;
     const { child, problems: found } = checkChild({ ...values, allergens }, today);
     setTried(true);
-    if (found[0]?.path.startsWith('medicines')) return scroller.current?.scrollTo({ y: medicinesTop.current });
+    if (found[0]?.path.startsWith('medicines')) return setRefusal({ path: found[0].path });
     if (!child)
       return found[0]?.path === 'formulaName' ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0 });
     const saved = await saveRecord('children', { from: isNew ? null : from, to: child });
@@ -141,12 +142,14 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
           error={errorAt('allergens')}
         />
       </Panel>
-      <Panel onLayout={({ nativeEvent }) => (medicinesTop.current = nativeEvent.layout.y)}>
-        <ProfileMedicines
-          value={values.medicines ?? []}
-          onChange={(medicines) => change({ medicines })}
-          problems={problems}
-        />
+      <Panel>
+        <RefusalContext value={refusal}>
+          <ProfileMedicines
+            value={values.medicines ?? []}
+            onChange={(medicines) => change({ medicines })}
+            problems={problems}
+          />
+        </RefusalContext>
         <ProductPicker
           label={t('children:formula')}
           value={{ id: values.formulaProductId, name: values.formulaName }}

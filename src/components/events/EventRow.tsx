@@ -28,12 +28,12 @@ interface EventRowProps {
 
 function EventRow({ event, links, day, childName, onOpen }: EventRowProps) {
   const { t } = useTranslation();
-  const { title, figure, summary } = describeEvent(event, useSettings(), links);
+  const { title, figure, summary, ties } = describeEvent(event, useSettings(), links);
   const time = eventTimeText(event, day);
   const photos = event.photoIds.length > 0 && t('events:photos', { count: event.photoIds.length });
   return (
     <Tap
-      aria-label={[title, childName, time, figure, summary, event.note, photos].filter(Boolean).join(', ')}
+      aria-label={[title, childName, time, figure, summary, ...ties, event.note, photos].filter(Boolean).join(', ')}
       onPress={() => onOpen(event.id)}
       className="flex-row items-center gap-3 rounded-entry border border-divider bg-card p-3 pr-4"
     >
@@ -49,9 +49,14 @@ function EventRow({ event, links, day, childName, onOpen }: EventRowProps) {
             </Txt>
           ) : null}
         </View>
-        <Txt tone="muted" figures numberOfLines={event.type === 'symptom' ? 8 : 3}>
+        <Txt tone="muted" figures numberOfLines={3}>
           {summary ? `${time} · ${summary}` : time}
         </Txt>
+        {ties.map((tie) => (
+          <Txt key={tie} tone="muted" numberOfLines={4}>
+            {tie}
+          </Txt>
+        ))}
         {event.note ? (
           <Txt tone="faint" numberOfLines={1}>
             {event.note}

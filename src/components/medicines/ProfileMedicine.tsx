@@ -7,17 +7,20 @@ import type { Problem } from '../../../domain/records/problems';
 import { useDetail } from '../../hooks/useDetail';
 import { useCurrentDay } from '../../hooks/useNow';
 import { expiryText, hasExpired, keptText, medicineProblemText } from '../../i18n/medicineText';
+import FormPart from '../entry/parts/FormPart';
 import Button from '../ui/Button';
 import DateField from '../ui/DateField';
 import Icon from '../ui/Icon';
 import Tap from '../ui/Tap';
-import TextField from '../ui/TextField';
+import TextField, { type TextFieldProps } from '../ui/TextField';
 import Txt from '../ui/Txt';
 
 interface ProfileMedicineProps {
   value: Medicine;
   open: boolean;
-  problemAt: (field: keyof Medicine) => Problem | undefined;
+  /** The start of its problems' paths. */
+  place: string;
+  problems: Problem[];
   onToggle: () => void;
   onChange: (more: Partial<Medicine>) => void;
   onRemove: () => void;
@@ -26,7 +29,8 @@ interface ProfileMedicineProps {
 export default function ProfileMedicine({
   value,
   open,
-  problemAt,
+  place,
+  problems,
   onToggle,
   onChange,
   onRemove,
@@ -36,12 +40,18 @@ export default function ProfileMedicine({
   const title = value.name.trim() || t('medicines:profile.unnamed');
   const summary = [value.dose, keptText(value), expiryText(value, today)].filter(Boolean).join(' · ');
   const { id, described } = useDetail(summary);
-  const text = (field: 'name' | 'dose' | 'keptAt') => ({
-    value: value[field] ?? '',
-    limit: MEDICINE_LIMITS[field],
-    error: medicineProblemText(problemAt(field)),
-    onChangeText: (typed: string) => onChange({ [field]: typed || (field === 'name' ? '' : undefined) }),
-  });
+  const textField = (field: 'name' | 'dose' | 'keptAt', props: TextFieldProps) => (
+    <FormPart path={`${place}.${field}`} urgent={field === 'name' && !value.name}>
+      <TextField
+        value={value[field] ?? ''}
+        limit={MEDICINE_LIMITS[field]}
+        error={medicineProblemText(problems.find(({ path }) => path.endsWith(field)))}
+        onChangeText={(typed) => onChange({ [field]: typed || (field === 'name' ? '' : undefined) })}
+        autoCorrect={false}
+        {...props}
+      />
+    </FormPart>
+  );
 
   return (
     <View className="rounded-entry border border-line">
@@ -65,15 +75,13 @@ export default function ProfileMedicine({
       </Tap>
       {open && (
         <View className="gap-4 p-3 pt-1">
-          <TextField label={t('medicines:medicine')} autoCorrect={false} {...text('name')} />
-          <TextField
-            label={t('medicines:dose')}
-            hint={t('medicines:profile.doseHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            {...text('dose')}
-          />
-          <TextField label={t('medicines:profile.keptAt')} {...text('keptAt')} />
+          {textField('name', { label: t('medicines:medicine') })}
+          {textField('dose', {
+            label: t('medicines:dose'),
+            hint: t('medicines:profile.doseHint'),
+            autoCapitalize: 'none',
+          })}
+          {textField('keptAt', { label: t('medicines:profile.keptAt') })}
           <DateField
             clearable
             label={t('medicines:profile.expiresOn')}

@@ -39,13 +39,15 @@ export default function ProfileMedicines({ value, onChange, problems }: ProfileM
         </Txt>
       )}
       {value.map((medicine, index) => {
-        const own = problems.filter(({ path }) => path.startsWith(`medicines.${index}.`));
+        const place = `medicines.${index}`;
+        const own = problems.filter(({ path }) => path.startsWith(`${place}.`));
         return (
           <ProfileMedicine
             key={index}
             value={medicine}
             open={opened === index || own.length > 0}
-            problemAt={(field) => own.find(({ path }) => path.endsWith(field))}
+            place={place}
+            problems={own}
             onToggle={() => setOpened(opened === index ? undefined : index)}
             onChange={(more) => {
               setOpened(index);

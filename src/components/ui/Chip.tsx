@@ -24,7 +24,7 @@ export default function Chip({ label, icon, endIcon, tone = 'action', chosen, cl
       {...rest}
     >
       {icon && <Icon name={icon} size={18} tone={ink} />}
-      <Txt variant="strong" tone={ink} className="shrink">
+      <Txt variant="strong" tone={ink} className={icon ? 'shrink' : 'shrink text-center'}>
         {label}
       </Txt>
       {endIcon && <Icon name={endIcon} size={16} tone={ink} />}

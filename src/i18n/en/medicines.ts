@@ -3,7 +3,7 @@ export default {
   dose: 'Dose',
   optional: 'Optional',
   nameNeeded: 'Enter the medicine’s name.',
-  offered: 'Listed or logged before',
+  offered: '{{name}}’s medicines',
   lastGiven: 'Last given {{ago}}',
   neverLogged: 'No dose logged',
   otherPhones: 'A dose logged on another phone shows here once both have synced.',

@@ -112,7 +112,7 @@ function totalsTable({ report, days }: ReportContent, units: UnitChoice, region:
 function entriesTable({ entries, links }: ReportContent, units: UnitChoice, region: Region) {
   const days = entries.map(startDayOf);
   const rows = entries.map((event, index) => {
-    const { title, figure, summary } = describeEvent(event, units, links[event.id]);
+    const { title, figure, summary, ties } = describeEvent(event, units, links[event.id]);
     const opens = days[index] !== days[index - 1];
     const photos = event.photoIds.length > 0 && t('events:photos', { count: event.photoIds.length });
     return html`<tr class="${opens && 'opens'}">
@@ -120,7 +120,7 @@ function entriesTable({ entries, links }: ReportContent, units: UnitChoice, regi
       <td>${eventTimeText(event, undefined, region)}</td>
       <td class="${event.type}">${title}</td>
       <td>
-        ${[figure, summary, photos].filter(Boolean).join(' · ')}
+        ${[figure, summary, photos].filter(Boolean).join(' · ')} ${ties.map((tie) => html`<div>${tie}</div>`)}
         ${event.note && html`<div class="note" dir="auto">${event.note}</div>`}
       </td>
     </tr>`;

@@ -9,21 +9,23 @@ interface MedicineBodyProps {
 }
 
 export default function MedicineBody({ form }: MedicineBodyProps) {
-  const { known, offered } = useKnownMedicines(form.start);
+  const medicines = useKnownMedicines(form.start);
   const { fields } = form;
-  const isNew = !form.start.original;
   return (
     <>
-      {isNew && (
-        <MedicineOptions
-          single
-          medicines={offered}
-          now={form.now}
-          isChosen={({ name }) => sameMedicine(name, fields.medicine ?? '')}
-          onPress={(medicine) => form.set(picked(fields, medicine))}
-        />
-      )}
-      <MedicineFields form={form} value={fields} known={isNew ? known : []} tellsLast={isNew} onChange={form.set} />
+      <MedicineOptions
+        single
+        form={form}
+        medicines={medicines.offered}
+        isChosen={({ name }) => sameMedicine(name, fields.medicine ?? '')}
+        onPress={(medicine) => form.set(picked(fields, medicine))}
+      />
+      <MedicineFields
+        form={form}
+        value={fields}
+        medicines={form.start.original ? undefined : medicines}
+        onChange={form.set}
+      />
     </>
   );
 }

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findMedicine, renamed, type KnownMedicine, type Named } from '../../../../domain/entries/medicines';
+import { findMedicine, renamed, type Named } from '../../../../domain/entries/medicines';
 import { MEDICINE_LIMITS } from '../../../../domain/records/fields';
 import type { EntryForm } from '../../../hooks/useEntryForm';
+import type { Medicines } from '../../../hooks/useKnownMedicines';
 import { lastGivenText, medicineProblemText } from '../../../i18n/medicineText';
 import TextField from '../../ui/TextField';
 import Txt from '../../ui/Txt';
@@ -11,19 +13,21 @@ import FormPart from '../parts/FormPart';
 interface MedicineFieldsProps {
   form: Pick<EntryForm, 'now' | 'problem'>;
   value: Named;
-  known: KnownMedicine[];
+  /** Left out for a saved dose, whose name is only being corrected. */
+  medicines?: Medicines;
   /** Where the form keeps the problems of a field. */
   pathOf?: (field: keyof Named) => string;
-  /** False for a dose that is itself the last one, or older. */
-  tellsLast: boolean;
   onChange: (value: Named) => void;
 }
 
 /** A medicine's name and dose. A typed name that the diary knows is told when it was last given, as a tapped one is. */
 export default function MedicineFields(props: MedicineFieldsProps) {
-  const { form, value, known, pathOf = (field) => field, tellsLast, onChange } = props;
+  const { form, value, medicines, pathOf = (field) => field, onChange } = props;
   const { t } = useTranslation();
-  const last = tellsLast && findMedicine(known, value.medicine)?.last;
+  const { known = [], offered = [] } = medicines ?? {};
+  // The list says it too, but is out of sight while the keyboard is up.
+  const [typed, setTyped] = useState(false);
+  const last = (typed || !findMedicine(offered, value.medicine)) && findMedicine(known, value.medicine)?.last;
   return (
     <>
       <FormPart path={pathOf('medicine')}>
@@ -32,11 +36,14 @@ export default function MedicineFields(props: MedicineFieldsProps) {
           value={value.medicine ?? ''}
           limit={MEDICINE_LIMITS.name}
           error={medicineProblemText(form.problem(pathOf('medicine')))}
-          onChangeText={(name) => onChange(renamed(value, name, known))}
+          onChangeText={(name) => {
+            setTyped(true);
+            onChange(renamed(value, name, known));
+          }}
           autoCorrect={false}
         />
         {last ? (
-          <Txt role="status" aria-live="polite" tone="caution">
+          <Txt role="status" tone="caution">
             {lastGivenText(last, form.now)}
           </Txt>
         ) : null}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { KnownMedicine } from '../../../../domain/entries/medicines';
 import { HOUR } from '../../../../domain/time/calendar';
+import type { EntryForm } from '../../../hooks/useEntryForm';
 import { useCurrentDay } from '../../../hooks/useNow';
 import { expiryText, hasExpired, keptText, lastGivenText } from '../../../i18n/medicineText';
 import { useSession } from '../../../store/session';
@@ -13,15 +14,21 @@ import Option, { type OptionLine } from '../parts/Option';
 const RECENT_MS = 24 * HOUR;
 
 interface MedicineOptionsProps {
+  form: Pick<EntryForm, 'now' | 'start'>;
   medicines: KnownMedicine[];
-  now: number;
   single?: boolean;
   isChosen: (medicine: KnownMedicine) => boolean;
   onPress: (medicine: KnownMedicine) => void;
 }
 
 /** The user's own medicines, each with when it was last given. None is ever chosen for them. */
-export default function MedicineOptions({ medicines, now, single, isChosen, onPress }: MedicineOptionsProps) {
+export default function MedicineOptions({
+  form: { now, start },
+  medicines,
+  single,
+  isChosen,
+  onPress,
+}: MedicineOptionsProps) {
   const { t } = useTranslation();
   const today = useCurrentDay();
   const shared = useSession().account !== null;
@@ -32,14 +39,16 @@ export default function MedicineOptions({ medicines, now, single, isChosen, onPr
     const given = last ? lastGivenText(last, now) : t('medicines:neverLogged');
     const stock = listed.map((one): OptionLine => {
       const expired = hasExpired(one, today);
-      const text = [one.dose, keptText(one), expired && expiryText(one, today)].filter(Boolean).join(' · ');
+      const text = [one.dose !== last?.dose && one.dose, keptText(one), expired && expiryText(one, today)]
+        .filter(Boolean)
+        .join(' · ');
       return { text, tone: expired ? 'danger' : 'faint' };
     });
     return [{ text: given, tone: recent ? 'caution' : 'muted' }, ...stock.filter(({ text }) => text)];
   }
 
   return (
-    <ChipGroup single={single} label={t('medicines:offered')}>
+    <ChipGroup single={single} label={t('medicines:offered', { name: start.child.name })}>
       {medicines.map((medicine) => (
         <Option
           key={medicine.name}

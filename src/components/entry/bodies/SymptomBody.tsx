@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { withTyped } from '../../../../domain/entries/reaction';
 import { needsReminder } from '../../../../domain/entries/symptoms';
 import { SEVERITIES } from '../../../../domain/records/event';
 import type { EntryForm } from '../../../hooks/useEntryForm';
@@ -21,7 +22,7 @@ interface SymptomBodyProps {
 export default function SymptomBody({ form }: SymptomBodyProps) {
   const { t } = useTranslation();
   const { childId, startAt, severity } = form.fields;
-  const feeds = useFeedsBefore({ childId, startAt }).data;
+  const feeds = useFeedsBefore({ childId, startAt }).data ?? form.start.feeds;
   const medicines = useKnownMedicines(form.start);
 
   return (
@@ -44,9 +45,9 @@ export default function SymptomBody({ form }: SymptomBodyProps) {
           ))}
         </Strip>
       </FormPart>
-      {needsReminder(form.fields) && <EmergencyReminder childId={childId} />}
+      {needsReminder({ ...withTyped('ownSymptoms', form).fields, severity }) && <EmergencyReminder childId={childId} />}
       <MedicineAndEnd form={form} medicines={medicines} />
-      <SuspectedFoods form={form} servings={feeds?.servings} medicines={medicines.known} />
+      <SuspectedFoods form={form} servings={feeds?.servings ?? []} medicines={medicines.known} />
     </>
   );
 }

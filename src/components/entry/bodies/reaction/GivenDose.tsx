@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { givenAt, givenPath, type Given } from '../../../../../domain/entries/given';
-import type { KnownMedicine } from '../../../../../domain/entries/medicines';
 import { isTooFarAhead } from '../../../../../domain/entries/times';
 import { isoOf } from '../../../../../domain/entries/values';
 import { minuteOf } from '../../../../../domain/time/picking';
 import type { EntryForm } from '../../../../hooks/useEntryForm';
+import type { Medicines } from '../../../../hooks/useKnownMedicines';
 import Button from '../../../ui/Button';
 import Chip from '../../../ui/Chip';
 import IconButton from '../../../ui/IconButton';
@@ -21,13 +21,13 @@ interface GivenDoseProps {
   form: EntryForm<'symptom'>;
   given: Given;
   place: number;
-  known: KnownMedicine[];
+  medicines: Medicines;
   onChange: (more: Partial<Given>) => void;
   onRepeat: () => void;
   onRemove: () => void;
 }
 
-export default function GivenDose({ form, given, place, known, onChange, onRepeat, onRemove }: GivenDoseProps) {
+export default function GivenDose({ form, given, place, medicines, onChange, onRepeat, onRemove }: GivenDoseProps) {
   const { t } = useTranslation();
   const { fields, now } = form;
   const { from } = given;
@@ -49,7 +49,7 @@ export default function GivenDose({ form, given, place, known, onChange, onRepea
   const shift = from && form.from && given.startAt === from.startAt ? start - Date.parse(form.from.startAt) : 0;
 
   return (
-    <Panel role="group" aria-label={title} className="!gap-3 !rounded-entry !p-3">
+    <Panel role="group" aria-label={title} className="!gap-3 !rounded-entry !border-line !p-3">
       <View className="-my-2 -mr-2 flex-row items-center">
         <Txt variant="strong" tone="medicine" className="flex-1">
           {title}
@@ -60,9 +60,8 @@ export default function GivenDose({ form, given, place, known, onChange, onRepea
         <MedicineFields
           form={form}
           value={given}
-          known={from ? [] : known}
+          medicines={from ? undefined : medicines}
           pathOf={(field) => givenPath(given, field)}
-          tellsLast={!from}
           onChange={onChange}
         />
       </FormPart>

@@ -28,8 +28,9 @@ const newGiven = ({ medicine, dose }: Named = {}): Given => ({
 });
 
 /** The Medicine entries that are saved with a reaction. */
-export default function MedicineGiven({ form, given, medicines: { known, offered } }: MedicineGivenProps) {
+export default function MedicineGiven({ form, given, medicines }: MedicineGivenProps) {
   const { t } = useTranslation();
+  const { offered } = medicines;
   const changes = form.given ?? [];
   // With nothing to tap, a name can be typed at once.
   const [blank] = useState(newGiven);
@@ -51,7 +52,7 @@ export default function MedicineGiven({ form, given, medicines: { known, offered
       form={form}
       given={one}
       place={index + 1}
-      known={known}
+      medicines={medicines}
       onChange={(more) => put({ ...one, ...more })}
       onRepeat={() => put(newGiven(one))}
       onRemove={() => (one.from ? put({ ...one, removed: true }) : drop([one]))}
@@ -65,7 +66,7 @@ export default function MedicineGiven({ form, given, medicines: { known, offered
         <FormPart urgent={given.length === 0}>
           <MedicineOptions
             medicines={offered}
-            now={form.now}
+            form={form}
             isChosen={(medicine) => unsaved(medicine).length > 0}
             onPress={(medicine) =>
               unsaved(medicine).length > 0

@@ -20,7 +20,7 @@ import ChipGroup from '../../../ui/ChipGroup';
 import FormPart from '../../parts/FormPart';
 import TypedListField from './TypedListField';
 
-const CELL = 'min-w-[4.5rem] grow !px-2';
+const CELL = 'min-w-[4.5rem] grow !rounded-entry !px-2';
 /** Room for the longest word of an urgent sign, whose name takes two lines. */
 const URGENT_WIDTH = 80;
 const URGENT_PAIRS = [SYMPTOM_GROUPS.urgent.slice(0, 2), SYMPTOM_GROUPS.urgent.slice(2)];
@@ -83,7 +83,7 @@ export default function SignChoice({ form }: SignChoiceProps) {
             >
               {pair.map((symptom) => (
                 <View key={symptom} className="grow web:min-w-[5rem]" style={{ flexBasis: URGENT_WIDTH * fontScale }}>
-                  {chip({ symptom }, 'grow !px-1 !py-1')}
+                  {chip({ symptom }, 'grow !rounded-entry !px-1 !py-1')}
                 </View>
               ))}
             </View>
@@ -98,7 +98,9 @@ export default function SignChoice({ form }: SignChoiceProps) {
             return (
               signs.length > 0 && (
                 <FormPart key={group} urgent={group === 'skin'}>
-                  <ChipGroup label={t(`reactions:group.${group}`)}>{signs.map((sign) => chip(sign, ''))}</ChipGroup>
+                  <ChipGroup label={t(`reactions:group.${group}`)}>
+                    {signs.map((sign) => chip(sign, '!rounded-entry'))}
+                  </ChipGroup>
                 </FormPart>
               )
             );

@@ -25,8 +25,7 @@ const AT_FIRST = 8;
 
 interface SuspectedFoodsProps {
   form: EntryForm<'symptom'>;
-  /** Undefined while they are read. */
-  servings?: Serving[];
+  servings: Serving[];
   medicines: KnownMedicine[];
 }
 
@@ -37,10 +36,8 @@ export default function SuspectedFoods({ form, servings, medicines }: SuspectedF
   const { startAt } = form.fields;
   const suspects = suspectsOf(form.fields);
   // A medicine may have been written down as a meal.
-  const eaten = exposuresBefore(servings ?? [], startAt, LISTED_MS).filter(
-    ({ food }) => !findMedicine(medicines, food),
-  );
-  const traced = exposuresBefore(servings ?? [], startAt, TRACED_MS);
+  const eaten = exposuresBefore(servings, startAt, LISTED_MS).filter(({ food }) => !findMedicine(medicines, food));
+  const traced = exposuresBefore(servings, startAt, TRACED_MS);
   const listed = (all || eaten.length <= AT_FIRST + 1 ? eaten : eaten.slice(0, AT_FIRST)).map(({ food }) => food);
   const foods = withFoods(listed, suspects);
   const hidden = eaten.filter(({ food }) => !foods.some((one) => sameSpelling(one, food))).length;
@@ -87,7 +84,7 @@ export default function SuspectedFoods({ form, servings, medicines }: SuspectedF
         label={t('reactions:suspectedFood')}
         addLabel={t('reactions:addSuspect')}
       />
-      {servings && eaten.length === 0 && (
+      {eaten.length === 0 && (
         <Txt variant="caption" tone="faint" className="-mt-2">
           {t('reactions:nothingEaten')}
         </Txt>
