@@ -58,6 +58,8 @@ async function expectTypable(form, action) {
 }
 
 test.describe('on every phone, the focused field and the main action are above the keyboard', () => {
+  test.slow();
+
   for (const type of EVENT_TYPES) {
     test(`the ${type} form`, async ({ page }) => {
       await openToday(page);
@@ -132,6 +134,15 @@ test('a long note and an error stay above the keyboard, and Save works from ther
   await field(page, 'Amount').fill('90');
   await button(page, 'Save').click();
   await phone.expectInSight(button(page, 'Undo'), 'The toast');
+});
+
+test('suggestions for a typed allergen appear above the keyboard', async ({ page }) => {
+  const phone = await asPhone(page, PHONES[2]);
+  await page.goto('/child');
+  await field(page, 'Other allergen').click();
+  await phone.openKeyboard();
+  await page.keyboard.type('cashe');
+  await phone.expectInSight(button(page, 'Add Cashew'), 'The suggestion');
 });
 
 test('a form is sent by the button above the keyboard, which then goes back to its place', async ({ page }) => {

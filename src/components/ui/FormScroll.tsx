@@ -6,6 +6,9 @@ import { RevealerContext, type FieldViews } from '../../hooks/useReveal';
 
 const MARGIN = 16;
 
+/** A labelled row of suggestions, which appears under a field as it is typed in. */
+const SUGGESTIONS = 88;
+
 interface FormScrollProps extends Pick<ScrollViewProps, 'refreshControl' | 'tabIndex'> {
   /** For the column of content. */
   className: string;
@@ -20,7 +23,7 @@ interface FormScrollProps extends Pick<ScrollViewProps, 'refreshControl' | 'tabI
 export default function FormScroll({ className, ref, children, ...rest }: FormScrollProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const viewport = useRef({ top: 0, height: 0 });
+  const viewport = useRef({ top: 0, height: 0, typing: false });
   const focused = useRef<FieldViews>(undefined);
   const typing = useRoomAboveKeyboard() !== undefined;
   useImperativeHandle(ref, () => scroller.current!, []);
@@ -31,9 +34,11 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
       part?.measureLayout(content.current, (_left, partTop, _width, partHeight) => use(partTop, partHeight));
     }
 
-    function reveal(part: View | null) {
-      measure(part, (partTop, partHeight) => {
+    /** Shows up to `below` of what follows the part too, where there is room. */
+    function reveal(part: View | null, below = 0) {
+      measure(part, (partTop, ownHeight) => {
         const { top, height } = viewport.current;
+        const partHeight = ownHeight + Math.max(0, Math.min(below, height - ownHeight - 2 * MARGIN));
         const margin = Math.max(0, Math.min(MARGIN, (height - partHeight) / 2));
         // Of a part taller than the window, the end is shown, where its error is.
         const y = Math.max(0, Math.min(top, partTop - margin), partTop + partHeight + margin - height);
@@ -47,10 +52,11 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
       if (!focused.current) return;
       const { whole, box } = focused.current;
       measure(box, (boxTop, boxHeight) => {
-        const { top, height } = viewport.current;
+        const { top, height, typing } = viewport.current;
         // Within a text that is taller than the window, the platform follows the caret.
-        if (boxHeight <= height) [whole, box].forEach(reveal);
-        else if (boxTop > top + height || boxTop + boxHeight < top) reveal(whole ?? box);
+        if (boxHeight > height && boxTop < top + height && boxTop + boxHeight > top) return;
+        reveal(whole, typing ? SUGGESTIONS : 0);
+        if (boxHeight <= height || !whole) reveal(box);
       });
     }
 
@@ -67,7 +73,7 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const before = viewport.current.height;
-    viewport.current.height = layout.height;
+    viewport.current = { ...viewport.current, height: layout.height, typing };
     if (typing || before === 0 || layout.height < before) revealer.showFocused();
   }
 

@@ -67,7 +67,8 @@ test.each([
   await moveKeyboard('Show', KEYBOARD);
   expect(scrollTo).not.toHaveBeenCalled();
   await layOut(scroller, { height: 300 });
-  expect(scrollTo.mock.calls).toEqual([[{ y: 400 + 80 + 16 - 300, animated: false }]]);
+  // Its end, a row of suggestions and a margin are in sight.
+  expect(scrollTo.mock.calls).toEqual([[{ y: 400 + 80 + 88 + 16 - 300, animated: false }]]);
 
   fireEvent(input, 'blur');
   await layOut(scroller, { height: 200 });
