@@ -1,4 +1,4 @@
-import type { DiaryEvent, EventOf, EventType } from './records/event';
+import { EVENT_TYPES, type DiaryEvent, type EventOf, type EventType } from './records/event';
 import { foodsOf, milksOf, stoolsOf, suspectsOf, totalMl } from './records/eventParts';
 import { roundTo } from './units/convert';
 
@@ -8,6 +8,15 @@ export interface Totals {
   otherMilkMl: number;
   breastMs: number;
 }
+
+/** The type that adds to each total. */
+export const TOTAL_TYPES = {
+  formulaMl: 'bottle',
+  otherMilkMl: 'bottle',
+  breastMs: 'breastfeed',
+} as const satisfies Record<keyof Totals, EventType>;
+
+export const TOTALS = Object.keys(TOTAL_TYPES) as (keyof Totals)[];
 
 type Cell = string | number | boolean | undefined;
 
@@ -55,7 +64,10 @@ export const EVENT_TRAITS = {
     icon: 'silverware-fork-knife',
     mark: 'ring',
     counted: true,
-    words: (event) => foodsOf(event).flatMap(({ food, allergens = [] }) => [food, ...allergens]),
+    words: (event) => [
+      ...foodsOf(event).flatMap(({ food, amount, allergens = [] }) => [food, amount, ...allergens]),
+      event.byParent ? "parent's" : '',
+    ],
     columns: {
       foods: ({ foods }) => foods,
       foodAmounts: ({ foodDetails = [] }) =>
@@ -124,6 +136,7 @@ export const EVENT_TRAITS = {
       leftMinutes: ({ leftSeconds }) => roundTo(leftSeconds / 60, 10),
       rightMinutes: ({ rightSeconds }) => roundTo(rightSeconds / 60, 10),
       lastSide: ({ lastSide }) => lastSide,
+      timer: ({ timer }) => timer,
     },
     totals: ({ leftSeconds, rightSeconds }) => ({ breastMs: (leftSeconds + rightSeconds) * 1000 }),
   },
@@ -131,3 +144,9 @@ export const EVENT_TRAITS = {
 
 /** Undefined for a stored row of a type that this release does not have. */
 export const traitsOf = (type: EventType) => EVENT_TRAITS[type] as Traits<DiaryEvent> | undefined;
+
+type CountedType = {
+  [Type in EventType]: (typeof EVENT_TRAITS)[Type]['counted'] extends true ? Type : never;
+}[EventType];
+
+export const COUNTED_TYPES = EVENT_TYPES.filter((type): type is CountedType => EVENT_TRAITS[type].counted);

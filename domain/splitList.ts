@@ -3,6 +3,8 @@ const SEPARATORS = ',;，；、､﹐﹑﹔،؛፣፤၊՝᠂\n\r\t\u2028\u2029'
 const OPENERS = '([{（［｛【〔〖〈《「『｢﹙﴿༼';
 const CLOSERS = ')]}）］｝】〕〗〉》」』｣﹚﴾༽';
 
+export const LIST_PUNCTUATION = SEPARATORS + OPENERS + CLOSERS;
+
 /**
  * The pieces of a typed list, empty ones too. Nothing is split inside brackets, nor at a decimal comma, as in
  * "1,5% milk".

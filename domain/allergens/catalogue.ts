@@ -96,11 +96,12 @@ export const ALLERGENS = ALLERGEN_GROUPS.flatMap(allergensIn);
 /** A name as it is compared: "Cow’s-milk." and "cows milk" are the same. */
 export const nameKey = (text: string): string => fold(text).replace(/[\s'.\u00ad\u200b-\u200f\u2010-\u2015-]/g, '');
 
-const BY_NAME = new Map(
-  Object.values(CATALOGUE)
-    .flatMap((group) => Object.entries(group) as [CatalogueAllergen, string[]][])
-    .flatMap(([label, synonyms]) => [label, ...synonyms].map((name) => [nameKey(name), label] as const)),
-);
+/** Every label and synonym, with the label that it stands for. */
+export const NAMES = Object.values(CATALOGUE)
+  .flatMap((group) => Object.entries(group) as [CatalogueAllergen, string[]][])
+  .flatMap(([label, synonyms]) => [label, ...synonyms].map((name) => [name, label] as const));
+
+const BY_NAME = new Map(NAMES.map(([name, label]) => [nameKey(name), label]));
 
 /** The catalogue allergen that the whole text names. A part never matches: "oat milk" is neither Oat nor Milk. */
 export const findAllergen = (text: string): CatalogueAllergen | undefined => BY_NAME.get(nameKey(text));

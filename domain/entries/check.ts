@@ -1,9 +1,10 @@
 import type { Edit } from '../records/edit';
-import { eventSchema, type DiaryEvent } from '../records/event';
+import { eventSchema, type DiaryEvent, type FoodDetail } from '../records/event';
 import type { Measure } from '../records/fields';
 import { problemsOf, type Problem } from '../records/problems';
 import { readAmount, type TypedAmount } from '../units/amounts';
-import { foodsIn, withFoods } from './foods';
+import { readBreastfeed } from './breastfeed';
+import { readMeal } from './meals';
 import { readReaction } from './reaction';
 import { isTooFarAhead, spanOf } from './times';
 import { isoOf, type EntryFields, type EntryValues } from './values';
@@ -22,6 +23,8 @@ export interface CheckContext {
   now: number;
   /** The event being edited. A time that it already had is not held to this device's clock. */
   original?: DiaryEvent;
+  /** The remembered tags, for a food that is still in the text field. */
+  tags?: FoodDetail[];
 }
 
 function futureProblems(fields: EntryFields, { now, original }: CheckContext): EntryProblem[] {
@@ -32,21 +35,32 @@ function futureProblems(fields: EntryFields, { now, original }: CheckContext): E
     .map(([path]) => ({ path, code: 'inFuture' }));
 }
 
+interface Read {
+  fields: object;
+  problems: EntryProblem[];
+  along?: Edit<DiaryEvent>[];
+}
+
+/** What a type's form holds beyond its fields and amounts. */
+function readRest(values: EntryValues, { id, now, tags = [] }: CheckContext): Read {
+  switch (values.fields.type) {
+    case 'symptom':
+      return readReaction(values as EntryValues<'symptom'>, id, now);
+    case 'meal':
+      return readMeal(values as EntryValues<'meal'>, tags, now);
+    case 'breastfeed':
+      return readBreastfeed(values as EntryValues<'breastfeed'>, now);
+    default:
+      return { fields: {}, problems: [] };
+  }
+}
+
 /** Turns a form's values into an event, or into one problem for each field that is wrong. */
 export function checkEntry(values: EntryValues, context: CheckContext): Checked {
-  const { fields, typed, typedFood } = values;
-  const reaction =
-    fields.type === 'symptom' ? readReaction(values as EntryValues<'symptom'>, context.id, context.now) : undefined;
-  const record: Record<string, unknown> = {
-    ...fields,
-    ...reaction?.fields,
-    id: context.id,
-    updatedAt: isoOf(context.now),
-  };
-  const problems = futureProblems(fields, context);
-  if (reaction) problems.push(...reaction.problems);
-
-  if (typedFood) record.foods = withFoods((fields as EntryFields<'meal'>).foods ?? [], foodsIn(typedFood));
+  const { fields, typed } = values;
+  const rest = readRest(values, context);
+  const record: Record<string, unknown> = { ...fields, ...rest.fields, id: context.id, updatedAt: isoOf(context.now) };
+  const problems = [...futureProblems(fields, context), ...rest.problems];
 
   let unread = false;
   for (const [measure, amount] of Object.entries(typed) as [Measure, TypedAmount][]) {
@@ -57,8 +71,7 @@ export function checkEntry(values: EntryValues, context: CheckContext): Checked 
   }
 
   const parsed = eventSchema.safeParse(record);
-  if (parsed.success && problems.length === 0)
-    return { event: parsed.data, along: reaction?.along ?? [], problems: [] };
+  if (parsed.success && problems.length === 0) return { event: parsed.data, along: rest.along ?? [], problems: [] };
 
   for (const problem of parsed.error ? problemsOf(parsed.error) : []) {
     const [path = ''] = problem.path.split('.');

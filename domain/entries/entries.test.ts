@@ -2,7 +2,8 @@ import { aChild, anEvent } from '../../test/records';
 import { typedAllergens } from '../allergens/typed';
 import { HOUR } from '../time/calendar';
 import { checkEntry } from './check';
-import { distinctMeals, foodsIn, foodsSoFar, rankFoods, suggestFoods, withFoods } from './foods';
+import { foodsIn, foodsSoFar, rankFoods, suggestFoods, withFoods } from './foods';
+import { mealsToRepeat } from './meals';
 import { likelyEnd, likelySpan, sleepsOverlap } from './times';
 import { isEdited, newValues, valuesOf } from './values';
 
@@ -30,7 +31,7 @@ describe('a new form', () => {
       note: 'Slow',
       photoIds: [child.id],
     });
-    expect(blank('bottle', { lastBottle }).fields).toMatchObject({
+    expect(blank('bottle', { bottles: [lastBottle] }).fields).toMatchObject({
       productName: 'Juice',
       volumeMl: 120,
       isFormula: false,
@@ -138,7 +139,7 @@ describe('foods', () => {
     const ranked = rankFoods([['dừa'], ['dứa']]);
     expect(suggestFoods(ranked, [], 'dua')).toEqual(['dừa', 'dứa']);
     expect(suggestFoods(ranked, ['Dừa'], 'dua')).toEqual(['dứa']);
-    expect(distinctMeals([['dừa'], ['dứa']])).toHaveLength(2);
+    expect(mealsToRepeat([{ foods: ['dừa'] }, { foods: ['dứa'] }])).toHaveLength(2);
   });
 
   test('a separator finishes a food, so that a suggestion does not replace it', () => {
@@ -153,6 +154,7 @@ describe('foods', () => {
   });
 
   test('a meal is offered once, whatever its order', () => {
-    expect(distinctMeals([['Oats', 'Pear'], [], ['pear', 'oats'], ['Oats']])).toEqual([['Oats', 'Pear'], ['Oats']]);
+    const meals = [['Oats', 'Pear'], [], ['pear', 'oats'], ['Oats']].map((foods) => ({ foods }));
+    expect(mealsToRepeat(meals)).toEqual([meals[0], meals[3]]);
   });
 });

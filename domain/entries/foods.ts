@@ -38,10 +38,3 @@ export function suggestFoods(ranked: string[], chosen: string[], typed: string):
   const taken = new Set(chosen.map(spellingKey));
   return ranked.filter((food) => !taken.has(spellingKey(food)) && fold(food).includes(fold(typed)));
 }
-
-/** `meals` without empty ones, and without repeats of the same foods in any order. */
-export const distinctMeals = (meals: string[][]): string[][] =>
-  distinct(
-    meals.filter((foods) => foods.length > 0),
-    (foods) => foods.map(spellingKey).sort().join('\n'),
-  );

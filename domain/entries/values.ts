@@ -4,6 +4,8 @@ import type { Measure } from '../records/fields';
 import { same } from '../records/joinValues';
 import { minuteOf } from '../time/picking';
 import type { TypedAmount } from '../units/amounts';
+import type { VolumeUnit } from '../units/convert';
+import { nextBottle } from './bottles';
 import { isChange, type Given } from './given';
 
 type Common = Pick<DiaryEvent, 'childId' | 'startAt' | 'timeZone' | 'note' | 'photoIds'>;
@@ -24,6 +26,8 @@ export interface EntryValues<Type extends EventType = EventType> {
   texts?: Partial<Record<string, string>>;
   /** A reaction's new and changed Medicine entries, which are saved with it. */
   given?: Given[];
+  /** The unit that the bottle form was switched to. Save makes it the usual one. */
+  volumeUnit?: VolumeUnit;
   /** The copy of the event that an edit started from. */
   from?: DiaryEvent;
 }
@@ -32,29 +36,19 @@ export const isoOf = (ms: number): string => new Date(ms).toISOString();
 
 export const valuesOf = (event: DiaryEvent): EntryValues => ({ fields: event, typed: {}, from: event });
 
-/** What a bottle has in common with the next one. */
-export const sameBottle = ({ productId, productName, volumeMl, isFormula }: EventOf<'bottle'>) => ({
-  productId,
-  productName,
-  volumeMl,
-  isFormula,
-});
-
 export interface NewEntry {
   type: EventType;
   child: Child;
   now: number;
   zone: string;
-  lastBottle?: EventOf<'bottle'>;
+  /** The profile's bottles that were not empty, newest first. */
+  bottles?: EventOf<'bottle'>[];
 }
 
 /** A new form's values. Only a bottle starts from the last one: an observation is never filled in for the user. */
-export function newValues({ type, child, now, zone, lastBottle }: NewEntry): EntryValues {
-  const bottle = lastBottle
-    ? sameBottle(lastBottle)
-    : { productId: child.formulaProductId, productName: child.formulaName, isFormula: true };
+export function newValues({ type, child, now, zone, bottles = [] }: NewEntry): EntryValues {
   const common = { type, childId: child.id, startAt: isoOf(minuteOf(now)), timeZone: zone, note: '', photoIds: [] };
-  return { fields: { ...common, ...(type === 'bottle' && bottle) }, typed: {} };
+  return { fields: { ...common, ...(type === 'bottle' && nextBottle(child, bottles)) }, typed: {} };
 }
 
 /** Whether closing the form would lose anything. */

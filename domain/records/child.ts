@@ -33,6 +33,8 @@ export const childSchema = z.object({
   formulaProductId: productId.optional(),
   /** The formula as it was picked or typed, readable with no catalogue at hand. */
   formulaName: productName.optional(),
+  /** A formula bottle from before this is repeated with the profile's formula, not its own. */
+  formulaChangedAt: instant.optional(),
   photoId: recordId.optional(),
   createdAt: instant,
   medicines: z.array(medicineSchema).max(MEDICINE_LIMITS.count).optional(),

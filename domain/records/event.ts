@@ -84,6 +84,8 @@ const foodDetail = z.object({
   amount: text(EVENT_LIMITS.foodAmount).optional(),
   /** The user's own tags. */
   allergens: allergenList.optional(),
+  /** When the user last changed them. The latest word on a food is the one that is remembered. */
+  taggedAt: instant.optional(),
 });
 const sideSeconds = z.int().min(0).max(EVENT_LIMITS.sideSeconds).default(0);
 
@@ -124,7 +126,12 @@ export const eventSchema = z
       secondProductName: productName.optional(),
       secondVolumeMl: measure('secondVolumeMl').int().optional(),
       secondIsFormula: z.boolean().optional(),
-    }),
+    }).refine(
+      (bottle) =>
+        bottle.secondVolumeMl !== undefined ||
+        (bottle.secondIsFormula ?? bottle.secondProductName ?? bottle.secondProductId) === undefined,
+      { path: ['secondVolumeMl'], error: 'required' },
+    ),
     eventOf('mood', { value: z.enum(MOODS) }),
     eventOf('growth', {
       weightKg: measure('weightKg').optional(),

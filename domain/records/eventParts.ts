@@ -29,7 +29,9 @@ export const foodsOf = ({ foods = [], foodDetails }: Partial<Foods>): FoodDetail
 
 export const foodFields = (details: FoodDetail[]): Foods => ({
   foods: details.map(({ food }) => food),
-  foodDetails: unlessEmpty(details.filter(({ amount, allergens }) => amount || allergens?.length)),
+  foodDetails: unlessEmpty(
+    details.filter(({ amount, allergens, taggedAt }) => amount || allergens?.length || taggedAt),
+  ),
 });
 
 export type Milk = Pick<EventOf<'bottle'>, 'productId' | 'productName' | 'volumeMl' | 'isFormula'>;

@@ -3,7 +3,7 @@ import { noteOn } from '../cards/form';
 import { spellingKey } from '../fold';
 import type { AllergyCard, CardContact } from './card';
 import type { Medicine } from './child';
-import type { EventOf } from './event';
+import type { EventOf, FoodDetail } from './event';
 import { foodFields, foodsOf, suspectFields, suspectsOf } from './eventParts';
 import { joinList, pick, same, type Edits } from './joinValues';
 import type { AnyRecord } from './kinds';
@@ -59,6 +59,12 @@ const contacts = (edits: Edits<Fields>): Fields => ({
   contacts: joinList(listOf<CardContact>(edits, 'contacts'), [({ name }) => spellingKey(name), ({ phone }) => phone]),
 });
 
+/** Two phones that gave a food the same tags agree, whenever each did so. */
+function joinFood(edits: Edits<FoodDetail | undefined>) {
+  const { mine, theirs } = mapped(edits, (detail) => ({ ...detail, taggedAt: undefined }));
+  return same(mine, theirs) ? edits.theirs : pick(edits);
+}
+
 /** How the items of a list that both sides changed are joined. */
 const LISTS: Partial<Record<Field, (edits: Edits<Fields>) => Fields>> = {
   allergens,
@@ -67,7 +73,12 @@ const LISTS: Partial<Record<Field, (edits: Edits<Fields>) => Fields>> = {
   symptoms: words('symptoms'),
   ownSymptoms: words('ownSymptoms'),
   suspectedFood: (edits) => suspectFields(joinWords(mapped(edits as Edits<EventOf<'symptom'>>, suspectsOf))),
-  foods: (edits) => foodFields(joinList(mapped(edits as Edits<EventOf<'meal'>>, foodsOf), [({ food }) => food])),
+  foods: (edits) =>
+    foodFields(joinList(mapped(edits as Edits<EventOf<'meal'>>, foodsOf), [({ food }) => food], joinFood)),
+  formulaChangedAt: ({ mine, theirs }) => ({
+    formulaChangedAt:
+      [mine.formulaChangedAt, theirs.formulaChangedAt].sort()[1] ?? mine.formulaChangedAt ?? theirs.formulaChangedAt,
+  }),
   medicines: (edits) => ({
     medicines: joinList(listOf<Medicine>(edits, 'medicines'), [({ name }) => spellingKey(name)]),
   }),

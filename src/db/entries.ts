@@ -12,6 +12,7 @@ export type LatestEntries = { [Type in EventType]?: EventOf<Type> };
 const LATEST_OF_EACH_TYPE = EVENT_TYPES.map(
   (type) =>
     `(SELECT rowid FROM events WHERE deleted = 0 AND child_id = (SELECT id FROM child) AND type = '${type}'
+      ${type === 'meal' ? "AND data ->> 'byParent' IS NOT 1" : ''}
       AND start_ms <= (SELECT until_ms FROM child) ORDER BY start_ms DESC, rowid DESC LIMIT 1)`,
 );
 

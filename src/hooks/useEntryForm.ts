@@ -2,14 +2,16 @@ import { useRef, useState } from 'react';
 
 import { checkEntry, type EntryProblem } from '../../domain/entries/check';
 import type { Given } from '../../domain/entries/given';
-import { isEdited, type EntryFields, type EntryValues } from '../../domain/entries/values';
-import type { EventType } from '../../domain/records/event';
+import { isEdited, valuesOf, type EntryFields, type EntryValues } from '../../domain/entries/values';
+import type { DiaryEvent, EventType } from '../../domain/records/event';
 import type { Measure } from '../../domain/records/fields';
 import type { TypedAmount } from '../../domain/units/amounts';
+import type { VolumeUnit } from '../../domain/units/convert';
 import { entryProblemText, savedText } from '../i18n/entryText';
 import { toastSaved } from '../services/toast';
 import { moveEntrySheet, type EntryStart } from '../store/entrySheet';
 import { saveRecord } from '../store/records';
+import { changeSettings } from '../store/store';
 import { useEntryDraft } from './useEntryDraft';
 import { confirmDiscard } from './useLeaveGuard';
 import { useNow } from './useNow';
@@ -23,6 +25,11 @@ export interface EntryForm<Type extends EventType = EventType> extends EntryValu
   typeFood(text: string): void;
   typeText(path: string, text: string): void;
   give(given: Given[]): void;
+  showVolumesIn(unit: VolumeUnit): void;
+  /** Takes in a change that the stored entry already has, which is therefore no edit. */
+  follow(fields: Partial<EntryFields<Type>>): void;
+  /** Saves these values in place of the form's, as Save would. */
+  saveAs(values?: EntryValues<Type>): Promise<void>;
   /** A half-typed date or time was dropped. The next Save stops to say so. */
   leftUnfinished(path: string): void;
   problems: EntryProblem[];
@@ -41,11 +48,13 @@ export function useEntryForm(start: EntryStart) {
   const [changedAt, setChangedAt] = useState(0);
   // The clock ticks once a minute, and a timer can be late.
   const now = Math.max(useNow(), changedAt, refusal?.at ?? 0);
-  const edited = isEdited(initial, values);
+  const hasEdits = (held: EntryValues) => isEdited(held.from ? valuesOf(held.from) : initial, held);
+  const edited = hasEdits(values);
+  const context = { id, original, tags: start.earlier.tags };
   const draft = useEntryDraft(start, values, edited);
 
   // A wrong time is told at once; the rest waits for Save, so that no field is refused before it was reached.
-  const problems = checkEntry(values, { id, now, original }).problems.filter((one) => refusal || isAboutTime(one));
+  const problems = checkEntry(values, { ...context, now }).problems.filter((one) => refusal || isAboutTime(one));
   if (unfinished) problems.push({ path: unfinished.path, code: 'unfinished' });
   const problem = (path: string) => problems.find((one) => one.path === path);
 
@@ -70,6 +79,13 @@ export function useEntryForm(start: EntryStart) {
       setUnfinished((current) => (current?.path.startsWith('given') ? undefined : current));
       change(() => ({ given }));
     },
+    showVolumesIn: (volumeUnit) => change(() => ({ volumeUnit })),
+    follow: (fields) =>
+      change((current) => ({
+        fields: { ...current.fields, ...fields },
+        from: { ...current.from, ...fields } as DiaryEvent,
+      })),
+    saveAs: save,
     problems,
     problem,
     error(path) {
@@ -84,24 +100,28 @@ export function useEntryForm(start: EntryStart) {
   }
 
   /** Throws when the diary cannot be written, and the form then stays as it is. */
-  async function save() {
-    if (draft.isReleased()) return;
+  async function save(held = values) {
+    if (draft.isReleased() || writing.current) return;
     const at = Date.now();
     if (unfinished && !unfinished.told) {
       setUnfinished({ ...unfinished, told: true });
       return setRefusal({ path: unfinished.path, at });
     }
-    const checked = checkEntry(values, { id, now: at, original });
+    const checked = checkEntry(held, { ...context, now: at });
     if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
-    if (original && !edited) return finish();
+    function done() {
+      if (held.volumeUnit) changeSettings({ volumeUnit: held.volumeUnit });
+      finish();
+    }
+    if (original && !hasEdits(held)) return done();
     writing.current = true;
     const write = saveRecord(
       'events',
-      { from: values.from ?? null, to: checked.event, along: checked.along },
+      { from: held.from ?? null, to: checked.event, along: checked.along },
       draft.keyToDrop,
     );
     const saved = await write.finally(() => (writing.current = false));
-    finish();
+    done();
     toastSaved(savedText(saved.record, child.name, original !== undefined, at, checked.along.length > 0), saved);
   }
 
@@ -118,5 +138,5 @@ export function useEntryForm(start: EntryStart) {
     draft.taken();
   }
 
-  return { form, refusal, save, close, draft, resume };
+  return { form, refusal, save: () => save(), close, draft, resume };
 }

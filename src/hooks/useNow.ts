@@ -4,12 +4,12 @@ import { AppState } from 'react-native';
 import { dayOf, MINUTE, type Day } from '../../domain/time/calendar';
 import { currentRegion } from '../i18n/region';
 
-/** Reads the clock at each new minute and on each return to the app, since timers sleep while it is away. */
-function useClock<Reading>(read: () => Reading): Reading {
+/** Reads the clock at each new minute or other `step`, and on each return to the app, since timers sleep while it is away. */
+function useClock<Reading>(read: () => Reading, step = MINUTE): Reading {
   const [reading, setReading] = useState(read);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    const wait = () => (timer = setTimeout(update, MINUTE - (Date.now() % MINUTE)));
+    const wait = () => (timer = setTimeout(update, step - (Date.now() % step)));
     function update() {
       clearTimeout(timer);
       setReading(read());
@@ -21,7 +21,7 @@ function useClock<Reading>(read: () => Reading): Reading {
       clearTimeout(timer);
       resume.remove();
     };
-  }, [read]);
+  }, [read, step]);
   return reading;
 }
 
@@ -30,6 +30,9 @@ const readToday = () => dayOf(Date.now(), currentRegion().zone);
 
 /** The time, right to the minute. */
 export const useNow = (): number => useClock(readNow);
+
+/** The time, right to the second. */
+export const useSecond = (): number => useClock(readNow, 1000);
 
 /** The phone's date. */
 export const useCurrentDay = (): Day => useClock(readToday);

@@ -6,7 +6,7 @@ import { cardTitle } from './cardText';
 import { dayText, timeText } from './dates';
 import { describeEvent, eventFields, type UnitChoice } from './describeEvent';
 import { t } from './i18n';
-import { weightText } from './measures';
+import { weightText, yesOrNo } from './measures';
 import { expiryText, medicineLine } from './medicineText';
 import { currentRegion } from './region';
 
@@ -22,8 +22,6 @@ export function recordTitle(record: AnyRecord, choice: UnitChoice): string {
 }
 
 type Fields = Record<string, string | undefined>;
-
-const yesOrNo = (value: boolean) => t(value ? 'events:yes' : 'events:no');
 
 const childFields = (child: Child): Fields => ({
   [t('children:name')]: child.name,

@@ -3,9 +3,10 @@ import type { DiaryEvent, EventOf, EventType } from '../../domain/records/event'
 import { stoolsOf } from '../../domain/records/eventParts';
 import { dayOf, HOUR, type Day } from '../../domain/time/calendar';
 import { dayText, durationText, timeText, zoneText } from './dates';
+import { bottleWording, breastfeedWording, mealWording } from './describeFeeds';
 import type events from './en/events';
 import { t } from './i18n';
-import { lengthText, volumeText, weightText } from './measures';
+import { lengthText, yesOrNo, weightText } from './measures';
 import { dosesText, signsText, suspectTexts } from './reactionText';
 import { currentRegion } from './region';
 
@@ -16,7 +17,7 @@ export interface UnitChoice {
 
 type Field = keyof typeof events.field;
 
-interface Wording {
+export interface Wording {
   /** The amount that stands at the right of a row. */
   figure?: string;
   /** The rest, in a few words each. */
@@ -25,8 +26,6 @@ interface Wording {
   ties?: (string | undefined)[];
   fields: Partial<Record<Field, string | false | undefined>>;
 }
-
-const yesOrNo = (value: boolean) => t(value ? 'events:yes' : 'events:no');
 
 const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice, links: Links) => Wording } = {
   diaper(event) {
@@ -57,15 +56,8 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
     const length = durationText(Date.parse(endAt) - Date.parse(startAt));
     return { figure: length, summary: [], fields: { length } };
   },
-  meal: ({ foods }) => ({ summary: [foods.join(', ')], fields: { foods: foods.join(', ') } }),
-  bottle({ volumeMl, productName, isFormula }, { volumeUnit }) {
-    const amount = volumeText(volumeMl, volumeUnit);
-    return {
-      figure: amount,
-      summary: isFormula ? [productName || t('events:formula')] : [productName, t('events:notFormula')],
-      fields: { amount, product: productName, formula: yesOrNo(isFormula) },
-    };
-  },
+  meal: mealWording,
+  bottle: bottleWording,
   mood: ({ value }) => ({ summary: [t(`events:mood.${value}`)], fields: { mood: t(`events:mood.${value}`) } }),
   growth({ weightKg, heightCm, headCm, atVisit }, { units }) {
     const weight = weightKg === undefined ? undefined : weightText(weightKg, units);
@@ -81,20 +73,21 @@ const WORDINGS: { [Type in EventType]: (event: EventOf<Type>, choice: UnitChoice
     ties: [reaction && t('reactions:givenFor', { symptoms: signsText(reaction) })],
     fields: { medicine, dose },
   }),
-  breastfeed({ leftSeconds, rightSeconds }) {
-    const [left, right] = [leftSeconds, rightSeconds].map((seconds) => durationText(seconds * 1000));
-    return { figure: durationText((leftSeconds + rightSeconds) * 1000), summary: [], fields: { left, right } };
-  },
+  breastfeed: breastfeedWording,
 };
 
 const wordingOf = (event: DiaryEvent, choice: UnitChoice, links: Links = {}) =>
   WORDINGS[event.type](event as never, choice, links);
 
+/** What an entry is called wherever it is listed. */
+export const typeTitle = ({ type, byParent }: { type: EventType; byParent?: boolean }): string =>
+  byParent ? t('feeds:meal.parents') : t(`events:type.${type}`);
+
 /** An event in a few words, without its time and note: "Bottle", "120 ml", "Formula". */
 export function describeEvent(event: DiaryEvent, choice: UnitChoice, links?: Links) {
   const { figure, summary, ties = [] } = wordingOf(event, choice, links);
   return {
-    title: t(`events:type.${event.type}`),
+    title: typeTitle(event),
     figure,
     summary: summary.filter(Boolean).join(' · '),
     ties: ties.filter((tie): tie is string => Boolean(tie)),

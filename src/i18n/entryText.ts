@@ -4,6 +4,8 @@ import { MEASURE_RANGES, type Measure } from '../../domain/records/fields';
 import { dayOf, daysTouched } from '../../domain/time/calendar';
 import type { Unit } from '../../domain/units/amounts';
 import { dayText, nearDayText, timeText } from './dates';
+import { typeTitle } from './describeEvent';
+import { breastfeedSavedText } from './describeFeeds';
 import { t } from './i18n';
 import { amountText } from './measures';
 import { problemText } from './problemText';
@@ -20,8 +22,10 @@ export const shortWhenText = (ms: number, zone: string, now: number): string =>
 /** The toast for a saved form. It names the day where Today will not show the entry. */
 export function savedText(event: DiaryEvent, name: string, edited: boolean, now: number, withMedicine = false): string {
   const what = edited ? 'edited' : event.type === 'sleep' && !event.endAt ? 'started' : 'new';
-  const type = withMedicine ? t('reactions:withMedicine') : t(`events:type.${event.type}`);
-  const message = t(`forms:saved.${what}`, { type, name });
+  const type = withMedicine ? t('reactions:withMedicine') : typeTitle(event);
+  const message =
+    (event.type === 'breastfeed' && breastfeedSavedText(event, name, edited)) ||
+    t(`forms:saved.${what}`, { type, name });
   const today = dayOf(now, currentRegion().zone);
   const { first, last } = daysTouched(event);
   if (first <= today && today <= last) return message;

@@ -15,3 +15,5 @@ export const volumeText = (ml: number, unit: VolumeUnit): string => amountText(m
 export const weightText = (kg: number, units: UnitSystem): string => amountText(kg, units === 'metric' ? 'kg' : 'lb');
 
 export const lengthText = (cm: number, units: UnitSystem): string => amountText(cm, units === 'metric' ? 'cm' : 'in');
+
+export const yesOrNo = (value: boolean): string => t(value ? 'events:yes' : 'events:no');

@@ -1,7 +1,7 @@
 import { lastUpTo } from '../../domain/entries/times';
-import { isoOf, newValues, sameBottle } from '../../domain/entries/values';
+import { isoOf, newValues, type NewEntry } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
-import type { EventOf } from '../../domain/records/event';
+import type { DiaryEvent, EventOf } from '../../domain/records/event';
 import { minuteOf } from '../../domain/time/picking';
 import { previousGrowth, quickLogEntries, sleepsAround } from '../db/entries';
 import { currentRegion } from '../i18n/region';
@@ -16,18 +16,22 @@ export const useQuickLogEntries = liveQuery('quickLogEntries', ['events'], (sql,
 export const useSleepsAround = liveQuery('sleepsAround', ['events'], sleepsAround);
 export const usePreviousGrowth = liveQuery('previousGrowth', ['events'], previousGrowth);
 
-type OneTap = Pick<EventOf<'diaper'>, 'type' | 'kind'> | Pick<EventOf<'bottle'>, 'type' | 'volumeMl' | 'isFormula'>;
-
-function logNow(child: Child, details: OneTap) {
+function logNow(entry: Omit<NewEntry, 'now' | 'zone'>, details?: Partial<DiaryEvent>) {
   const now = Date.now();
-  const { fields } = newValues({ type: details.type, child, now, zone: currentRegion().zone });
-  return addRecord('events', { ...fields, ...details, id: newId(), updatedAt: isoOf(now), deleted: false });
+  const { fields } = newValues({ ...entry, now, zone: currentRegion().zone });
+  return addRecord('events', {
+    ...fields,
+    ...details,
+    id: newId(),
+    updatedAt: isoOf(now),
+    deleted: false,
+  } as DiaryEvent);
 }
 
 export const repeatBottle = (child: Child, last: EventOf<'bottle'>) =>
-  logNow(child, { type: 'bottle', ...sameBottle(last) });
+  logNow({ type: 'bottle', child, bottles: [last] });
 
-export const logWetDiaper = (child: Child) => logNow(child, { type: 'diaper', kind: 'wet' });
+export const logWetDiaper = (child: Child) => logNow({ type: 'diaper', child }, { kind: 'wet' });
 
 /** A sleep may have been given a start a few minutes ahead; ending it before then gives it no length. */
 export const endSleep = (sleep: EventOf<'sleep'>) =>

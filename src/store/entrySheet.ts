@@ -16,10 +16,10 @@ import { currentRegion } from '../i18n/region';
 import { onDiarySwitch } from '../services/currentDiary';
 import { hideToast, toast } from '../services/toast';
 import { readDiary } from './diaryApi';
+import { breastfeedUnderWay, readEarlierFeeds, type EarlierFeeds } from './feeds';
 import { newId } from './records';
 import { addSlice, store } from './store';
 
-const RECENT_MEALS = 60;
 const RECENT_REACTIONS = 30;
 
 /** All that a form starts from. It is read before the sheet opens, so nothing arrives late and moves under a thumb. */
@@ -32,8 +32,7 @@ export interface EntryStart {
   original?: DiaryEvent;
   draftKey: DraftKey;
   draft?: EntryValues;
-  /** The foods of each recent meal, newest first. */
-  recentMeals: string[][];
+  earlier: EarlierFeeds;
   /** The profile's recent symptoms, the most frequent first. */
   usualSigns: Sign[];
   /** The latest dose of each medicine, newest first. */
@@ -80,21 +79,22 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
   const childId = child.id;
   const draftKey = { childId, slot: original?.id ?? type };
   const untilMs = lastUpTo(now);
-  const [draft, [lastBottle], meals, reactions, doses] = await Promise.all([
+  const [draft, earlier, reactions, doses] = await Promise.all([
     findDraft<EntryValues>(sql, draftKey),
-    type === 'bottle' ? latestEvents(sql, { childId, type, untilMs }) : [],
-    type === 'meal' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_MEALS }) : [],
+    readEarlierFeeds(sql, childId, type, untilMs),
     type === 'symptom' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_REACTIONS }) : [],
     type === 'symptom' || type === 'medicine' ? lastDoses(sql, childId, untilMs) : [],
   ]);
   return {
     id: original?.id ?? newId(),
     child,
-    initial: original ? valuesOf(original) : newValues({ type, child, now, zone: currentRegion().zone, lastBottle }),
+    initial: original
+      ? valuesOf(original)
+      : newValues({ type, child, now, zone: currentRegion().zone, bottles: earlier.bottles }),
     original,
     draftKey,
     draft: draft?.values,
-    recentMeals: meals.map((meal) => meal.foods),
+    earlier,
     usualSigns: rankSigns(reactions),
     lastDoses: doses,
     feeds:
@@ -115,7 +115,8 @@ export function openEntry({ childId, event, type = event?.type }: EntryRequest):
   hideToast();
   readDiary(async (sql) => {
     const child = await findRecord(sql, 'children', childId);
-    return child && { opening: newId(), child, form: type && (await readStart(sql, child, type, now, event)) };
+    const original = event ?? (type === 'breastfeed' ? await breastfeedUnderWay(sql, childId, now) : undefined);
+    return child && { opening: newId(), child, form: type && (await readStart(sql, child, type, now, original)) };
   }).then(
     (content) => content && store.dispatch(slice.actions.shown(content)),
     () => toast(t('common:loadFailed'), { failed: true }),

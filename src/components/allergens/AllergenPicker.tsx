@@ -26,6 +26,9 @@ export interface AllergenPickerHandle {
 }
 
 interface AllergenPickerProps {
+  label?: string;
+  /** Offered before the common ones. */
+  first?: string[];
   value: string[];
   onChange: (allergens: string[]) => void;
   /** Text that has not been added yet. The form holds it, so that it counts as unsaved input. */
@@ -39,7 +42,8 @@ const COMMON: string[] = allergensIn('common');
 const OTHER_GROUPS = ALLERGEN_GROUPS.filter((group) => group !== 'common');
 const MOST_SUGGESTIONS = 4;
 
-export default function AllergenPicker({ value, onChange, typed, onTyped, error, ref }: AllergenPickerProps) {
+export default function AllergenPicker(props: AllergenPickerProps) {
+  const { label, first = [], value, onChange, typed, onTyped, error, ref } = props;
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [browsing, setBrowsing] = useState(false);
@@ -102,13 +106,14 @@ export default function AllergenPicker({ value, onChange, typed, onTyped, error,
     );
   }
 
-  const listed = new Set<string>(browsing ? ALLERGEN_GROUPS.flatMap(allergensIn) : COMMON);
+  const offered = uniqueAllergens([...first, ...COMMON]);
+  const listed = new Set([...offered.map(allergenKey), ...(browsing ? OTHER_GROUPS.flatMap(allergensIn) : [])]);
   const unlisted = uniqueAllergens(value).filter((allergen) => !listed.has(allergenKey(allergen)));
   const suggestions = suggestAllergens(typed).filter((allergen) => !chosen.has(allergen));
 
   return (
     <View className="gap-4">
-      <ChipGroup label={t('allergens:label')}>{[...COMMON, ...unlisted].map(chip)}</ChipGroup>
+      <ChipGroup label={label ?? t('allergens:label')}>{[...offered, ...unlisted].map(chip)}</ChipGroup>
       <TextField
         ref={input}
         label={t('allergens:typeLabel')}

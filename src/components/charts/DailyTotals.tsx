@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { HOUR } from '../../../domain/time/calendar';
+import { TOTAL_TYPES, TOTALS } from '../../../domain/eventTypes';
+import { HOUR, MINUTE } from '../../../domain/time/calendar';
 import type { DaySummary } from '../../../domain/totals/days';
 import { fluidOuncesFromMl } from '../../../domain/units/convert';
 import { useSettings } from '../../store/store';
@@ -15,17 +16,21 @@ interface DailyTotalsProps {
 export default function DailyTotals({ days }: DailyTotalsProps) {
   const { t } = useTranslation();
   const { volumeUnit } = useSettings();
+  const inUnit = (ml: number) => (volumeUnit === 'ml' ? ml : fluidOuncesFromMl(ml));
   return (
     <Panel>
       <Txt variant="title" heading={2}>
         {t('charts:totals')}
       </Txt>
-      <DailyBars
-        title={t('charts:formula', { unit: t(`units:name.${volumeUnit}`) })}
-        tone="bottle"
-        days={days}
-        amountOf={({ formulaMl }) => (volumeUnit === 'ml' ? formulaMl : fluidOuncesFromMl(formulaMl))}
-      />
+      {TOTALS.filter((total) => total === 'formulaMl' || days.some((day) => day[total] > 0)).map((total) => (
+        <DailyBars
+          key={total}
+          title={t(`charts:total.${total}`, { unit: t(`units:name.${volumeUnit}`) })}
+          tone={TOTAL_TYPES[total]}
+          days={days}
+          amountOf={(day) => (total === 'breastMs' ? day[total] / MINUTE : inUnit(day[total]))}
+        />
+      ))}
       <DailyBars title={t('charts:sleep')} tone="sleep" days={days} amountOf={({ sleepMs }) => sleepMs / HOUR} />
       {days.some((day) => !day.logged) && (
         <Txt variant="caption" tone="faint">

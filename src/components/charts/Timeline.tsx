@@ -9,7 +9,8 @@ import { currentRegion } from '../../i18n/region';
 import Panel from '../ui/Panel';
 import Txt from '../ui/Txt';
 import AxisLabels from './AxisLabels';
-import TimelineMark, { MARKED_TYPES } from './TimelineMark';
+import { lanesOf } from './lanes';
+import TimelineMark from './TimelineMark';
 import TimelineRow, { clockText } from './TimelineRow';
 
 interface TimelineProps {
@@ -30,13 +31,13 @@ export default function Timeline({ days }: TimelineProps) {
         {t('charts:timeline')}
       </Txt>
       <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {MARKED_TYPES.map((type) => (
-          <View key={type} className="flex-row items-center gap-1">
-            <Svg width={14} height={14} viewBox={`0 ${type === 'sleep' ? 16 : 2} 14 14`}>
-              <TimelineMark type={type} from={type === 'sleep' ? 0 : 0.5} to={1} />
+        {lanesOf(days).map(({ lane, title }) => (
+          <View key={title} className="flex-row items-center gap-1">
+            <Svg width={14} height={14} viewBox={`0 ${lane.type === 'sleep' ? 16 : 2} 14 14`}>
+              <TimelineMark lane={lane} from={lane.type === 'sleep' ? 0 : 0.5} to={1} />
             </Svg>
             <Txt variant="caption" tone="muted">
-              {t(`events:type.${type}`)}
+              {title}
             </Txt>
           </View>
         ))}

@@ -7,12 +7,14 @@ import type { DaySummary } from '../../../domain/totals/days';
 import { CLOCK_MINUTES } from '../../../domain/totals/sleep';
 import { roundTo } from '../../../domain/units/convert';
 import { dayText, timeText } from '../../i18n/dates';
+import { feedLengthText } from '../../i18n/describeFeeds';
 import { volumeText } from '../../i18n/measures';
 import type { Region } from '../../i18n/region';
 import { useSettings } from '../../store/store';
 import { palette } from '../../theme/tokens';
 import Txt from '../ui/Txt';
-import TimelineMark, { MARKED_TYPES, TRACK_HEIGHT, type MarkedType } from './TimelineMark';
+import { lanesOf } from './lanes';
+import TimelineMark, { TRACK_HEIGHT } from './TimelineMark';
 
 interface TimelineRowProps {
   summary: DaySummary;
@@ -20,11 +22,6 @@ interface TimelineRowProps {
 }
 
 export const clockText = (minute: number, region: Region) => timeText(minute * MINUTE, 'UTC', region);
-
-function marksOf({ sleeps, moments }: DaySummary, type: MarkedType): { from: number; to?: number }[] {
-  if (type === 'sleep') return sleeps.map((piece) => ({ from: piece.fromMinute, to: piece.toMinute }));
-  return moments.filter((moment) => moment.type === type).map(({ minute }) => ({ from: minute }));
-}
 
 export default function TimelineRow({ summary, region }: TimelineRowProps) {
   const { t } = useTranslation();
@@ -38,25 +35,26 @@ export default function TimelineRow({ summary, region }: TimelineRowProps) {
     );
   }
 
-  const lanes = MARKED_TYPES.map((type) => ({ type, marks: marksOf(summary, type) })).filter(({ marks }) => marks[0]);
-  const parts = lanes.map(({ type, marks }) => {
+  const lanes = lanesOf([summary]);
+  const parts = lanes.map(({ title, marks }) => {
     const times = marks.map(({ from, to }) =>
       to === undefined
         ? clockText(from, region)
         : t('charts:span', { from: clockText(from, region), to: clockText(to, region) }),
     );
-    return t('charts:trackPart', { type: t(`events:type.${type}`), times: times.join(', ') });
+    return t('charts:trackPart', { type: title, times: times.join(', ') });
   });
-  const totals = {
-    day,
-    formula: volumeText(summary.formulaMl, volumeUnit),
-    hours: roundTo(summary.sleepMs / HOUR, 10),
-  };
+  const { formulaMl, sleepMs, otherMilkMl, breastMs } = summary;
+  const totals = [
+    t('charts:dayTotals', { day, formula: volumeText(formulaMl, volumeUnit), hours: roundTo(sleepMs / HOUR, 10) }),
+    otherMilkMl > 0 && t('charts:dayOtherMilk', { amount: volumeText(otherMilkMl, volumeUnit) }),
+    breastMs > 0 && t('charts:dayBreast', { length: feedLengthText(breastMs / 1000) }),
+  ];
 
   return (
     <View className="gap-1">
-      <Txt variant="caption" tone="muted" figures>
-        {t('charts:dayTotals', totals)}
+      <Txt variant="caption" tone="muted">
+        {totals.filter(Boolean).join(', ')}
       </Txt>
       <View
         role="img"
@@ -68,9 +66,9 @@ export default function TimelineRow({ summary, region }: TimelineRowProps) {
           {['25%', '50%', '75%'].map((x) => (
             <Line key={x} x1={x} x2={x} y1={0} y2={TRACK_HEIGHT} stroke={palette.line} />
           ))}
-          {lanes.flatMap(({ type, marks }) =>
+          {lanes.flatMap(({ lane, title, marks }) =>
             marks.map(({ from, to = from }, index) => (
-              <TimelineMark key={`${type} ${index}`} type={type} from={from / CLOCK_MINUTES} to={to / CLOCK_MINUTES} />
+              <TimelineMark key={`${title} ${index}`} lane={lane} from={from / CLOCK_MINUTES} to={to / CLOCK_MINUTES} />
             )),
           )}
         </Svg>

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { withFormulaChange } from '../../../domain/entries/bottles';
 import { SEXES, type Child } from '../../../domain/records/child';
 import { checkChild } from '../../../domain/records/childForm';
 import { useAction } from '../../hooks/useAction';
@@ -66,7 +67,10 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
     if (found[0]?.path.startsWith('medicines')) return setRefusal({ path: found[0].path });
     if (!child)
       return found[0]?.path === 'formulaName' ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0 });
-    const saved = await saveRecord('children', { from: isNew ? null : from, to: child });
+    const saved = await saveRecord('children', {
+      from: isNew ? null : from,
+      to: withFormulaChange(from, child, Date.now()),
+    });
     toastSaved(t('children:saved', { name: saved.record.name }), isNew ? undefined : saved);
     release();
     if (!isNew) return navigation.goBack();

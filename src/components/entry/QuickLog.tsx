@@ -6,11 +6,12 @@ import type { EventType } from '../../../domain/records/event';
 import { useNow } from '../../hooks/useNow';
 import { useOneTap } from '../../hooks/useOneTap';
 import { agoText } from '../../i18n/dates';
-import { volumeText } from '../../i18n/measures';
+import { lastBreastfeedText } from '../../i18n/describeFeeds';
 import { toastSaved } from '../../services/toast';
-import { logWetDiaper, repeatBottle, useQuickLogEntries } from '../../store/entries';
-import { useSettings } from '../../store/store';
+import { logWetDiaper, useQuickLogEntries } from '../../store/entries';
 import Shortcut from './parts/Shortcut';
+import RepeatBottle from './RepeatBottle';
+import RunningBreastfeeds from './RunningBreastfeeds';
 import RunningSleep from './RunningSleep';
 import TypeTiles from './TypeTiles';
 
@@ -22,15 +23,9 @@ interface QuickLogProps {
 export default function QuickLog({ child }: QuickLogProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { volumeUnit } = useSettings();
   const entries = useQuickLogEntries(child.id).currentData;
-  const bottle = entries?.latest.bottle;
-  const amount = bottle ? volumeText(bottle.volumeMl, volumeUnit) : '';
   const { name } = child;
 
-  const onRepeatBottle = useOneTap(async () => {
-    if (bottle) toastSaved(t('forms:saved.repeatedBottle', { amount, name }), await repeatBottle(child, bottle));
-  });
   const onWetDiaper = useOneTap(async () =>
     toastSaved(t('forms:saved.wetDiaper', { name }), await logWetDiaper(child)),
   );
@@ -41,6 +36,7 @@ export default function QuickLog({ child }: QuickLogProps) {
     const last = entries.latest[type];
     if (!last) return t('forms:quick.never');
     if (type === 'sleep' && !last.endAt) return t('forms:quick.asleep');
+    if (last.type === 'breastfeed') return lastBreastfeedText(last, now);
     return agoText(Date.parse(last.endAt ?? last.startAt), now);
   }
 
@@ -49,6 +45,7 @@ export default function QuickLog({ child }: QuickLogProps) {
       {entries?.running.map((sleep) => (
         <RunningSleep key={sleep.id} sleep={sleep} childName={name} now={now} />
       ))}
+      <RunningBreastfeeds child={child} />
       <TypeTiles childId={child.id} detailOf={sinceLast} />
       {/* The diaper comes first, so that it stays in place when a first bottle brings its button. */}
       <View className="flex-row flex-wrap gap-2">
@@ -60,16 +57,7 @@ export default function QuickLog({ child }: QuickLogProps) {
           className="basis-[8.25rem]"
           onPress={onWetDiaper}
         />
-        {bottle && (
-          <Shortcut
-            icon="repeat"
-            tone="bottle"
-            label={t('forms:quick.repeatBottle')}
-            detail={[amount, bottle.productName].filter(Boolean).join(' · ')}
-            onPress={onRepeatBottle}
-            className="basis-[11rem]"
-          />
-        )}
+        <RepeatBottle child={child} />
       </View>
     </View>
   );

@@ -6,8 +6,10 @@ import type { Links } from '../../../domain/entries/exposures';
 import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import type { DiaryEvent } from '../../../domain/records/event';
 import type { Day } from '../../../domain/time/calendar';
+import { useMealMark } from '../../hooks/useMealMark';
 import { describeEvent, eventTimeText } from '../../i18n/describeEvent';
 import { useSettings } from '../../store/store';
+import AllergenMark from '../allergens/AllergenMark';
 import ErrorBoundary from '../shell/ErrorBoundary';
 import Icon from '../ui/Icon';
 import IconDisc from '../ui/IconDisc';
@@ -29,11 +31,14 @@ interface EventRowProps {
 function EventRow({ event, links, day, childName, onOpen }: EventRowProps) {
   const { t } = useTranslation();
   const { title, figure, summary, ties } = describeEvent(event, useSettings(), links);
+  const mark = useMealMark(event);
   const time = eventTimeText(event, day);
   const photos = event.photoIds.length > 0 && t('events:photos', { count: event.photoIds.length });
   return (
     <Tap
-      aria-label={[title, childName, time, figure, summary, ...ties, event.note, photos].filter(Boolean).join(', ')}
+      aria-label={[title, childName, time, figure, summary, ...ties, mark, event.note, photos]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpen(event.id)}
       className="flex-row items-center gap-3 rounded-entry border border-divider bg-card p-3 pr-4"
     >
@@ -57,6 +62,7 @@ function EventRow({ event, links, day, childName, onOpen }: EventRowProps) {
             {tie}
           </Txt>
         ))}
+        <AllergenMark text={mark} />
         {event.note ? (
           <Txt tone="faint" numberOfLines={1}>
             {event.note}

@@ -9,6 +9,10 @@ export default `
   CREATE TABLE unreadable (id TEXT PRIMARY KEY NOT NULL, looks_newer INTEGER NOT NULL, tried_format INTEGER);
 
   CREATE INDEX events_by_reaction ON events (data ->> 'reactionId') WHERE deleted = 0 AND type = 'medicine';
+  CREATE INDEX events_timed ON events (child_id)
+    WHERE deleted = 0 AND type = 'breastfeed' AND data ->> 'timer' IS NOT NULL;
+  CREATE INDEX events_food_details ON events (child_id, data ->> 'foodDetails', start_ms)
+    WHERE deleted = 0 AND type = 'meal' AND data ->> 'foodDetails' IS NOT NULL;
 
   -- The draft of an edit names the copy that it started from, where that copy is still at hand.
   UPDATE drafts SET data = json_set(drafts.data, '$.from', json(events.data)) FROM events

@@ -82,23 +82,6 @@ export default {
   },
   diaper: { kind: 'What was in it', stool: 'Stool (any that apply)' },
   mood: { label: 'Mood' },
-  bottle: {
-    unit: 'Unit',
-    more: 'More',
-    less: 'Less',
-    product: 'Product',
-    isFormula: 'Formula',
-    isFormulaDetail: 'Counts toward the daily formula total',
-  },
-  meal: {
-    again: 'Have a recent meal again',
-    repeat: 'Repeat {{foods}}',
-    foods: 'In this meal',
-    food: 'Food',
-    placeholder: 'One food, or several with commas',
-    addFood: 'Add food',
-    suggestions: 'Recent and frequent',
-  },
   sleep: {
     justWoke: 'Just woke',
     stillAsleep: 'Still asleep',

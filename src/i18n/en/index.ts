@@ -8,6 +8,7 @@ import content from './content';
 import devices from './devices';
 import documents from './documents';
 import events from './events';
+import feeds from './feeds';
 import forms from './forms';
 import growth from './growth';
 import history from './history';
@@ -35,6 +36,7 @@ export default {
   devices,
   documents,
   events,
+  feeds,
   forms,
   growth,
   history,

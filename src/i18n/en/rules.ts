@@ -18,6 +18,8 @@ export default {
   endBeforeStart: 'The end is before the start.',
   sleepTooLong: 'A sleep cannot be longer than 24 hours.',
   noMeasure: 'Enter at least one measure.',
+  notMinutes: 'Minutes must be a number from 0 to {{limit}}.',
+  noMinutes: 'Enter the minutes of at least one side.',
   noAllergen: 'Add at least one allergen.',
   bornInFuture: 'The birth date is in the future.',
   rangeTooLong: 'A report can cover at most 366 days.',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EVENT_TRAITS } from '../../../domain/eventTypes';
 import type { DiaryEvent } from '../../../domain/records/event';
 import LinkedEntries from '../../components/events/LinkedEntries';
+import MealMarks from '../../components/events/MealMarks';
 import PhotoGallery from '../../components/photos/PhotoGallery';
 import UnsettledNotice from '../../components/sync/UnsettledNotice';
 import Button from '../../components/ui/Button';
@@ -17,7 +18,7 @@ import Screen from '../../components/ui/Screen';
 import Txt from '../../components/ui/Txt';
 import type { ScreenProps } from '../../config/routes';
 import { useAction } from '../../hooks/useAction';
-import { eventFields } from '../../i18n/describeEvent';
+import { eventFields, typeTitle } from '../../i18n/describeEvent';
 import { dosesText } from '../../i18n/reactionText';
 import { toastSaved } from '../../services/toast';
 import { useChild } from '../../store/children';
@@ -34,7 +35,7 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
   const query = useEvent(route.params.eventId);
   const { event, links } = query.currentData ?? {};
   const child = useChild(event?.childId);
-  const title = t(event ? `events:type.${event.type}` : 'events:entry');
+  const title = event ? typeTitle(event) : t('events:entry');
 
   const remove = useAction(async (doomed: DiaryEvent) => {
     const doses = links?.doses ?? [];
@@ -102,6 +103,7 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
                   </View>
                 ))}
               </Panel>
+              <MealMarks event={found.event} listed={child?.allergens} />
               <LinkedEntries {...found} />
               <PhotoGallery ids={found.event.photoIds} />
             </>

@@ -31,9 +31,23 @@ test('the night before the first day is listed and counted from midnight, and an
     ]),
   );
   expect(text).toContain('Allergens Milk, Egg');
-  expect(text).toMatch(/120 ml 5 h 30 min 1 0 0 0 Sat\b[^N]+No entries/);
+  expect(text).toMatch(/120 ml 5 h 30 min 0 0 0 1 0 0 Sat\b[^N]+No entries/);
   expect(text).toMatch(/Sleep 8 h 30 min .* Bottle 120 ml/);
   expect(text).not.toContain('77 ml');
+});
+
+test('each milk and the breast have their own totals, and a parent’s meal is labelled and not counted', async () => {
+  const events = [
+    at('bottle', '05-01T06:00', { secondVolumeMl: 30, secondIsFormula: false }),
+    at('breastfeed', '05-01T07:00', { rightSeconds: 300 }),
+    at('medicine', '05-01T08:00'),
+    at('meal', '05-01T09:00', { foods: ['Fried egg'], byParent: true }),
+  ];
+  const text = textOf(await markupOf(events, { types: ['meal', 'bottle', 'medicine', 'breastfeed'] }));
+  expect(text).toMatch(
+    /Other milk or drink At the breast Meals Bottles Medicines Breastfeeds .* 120 ml 30 ml 15 min 0 1 1 1 /,
+  );
+  expect(text).toMatch(/Parent’s meal Fried egg · Listed allergen: Egg .*no mark can still hold/);
 });
 
 test('a type that was left out is in neither table', async () => {

@@ -1,13 +1,14 @@
+import { COUNTED_TYPES, TOTAL_TYPES, TOTALS } from '../../../domain/eventTypes';
 import { INKS } from '../../../domain/paper';
 import type { Child } from '../../../domain/records/child';
-import type { DiaryEvent, EventType } from '../../../domain/records/event';
+import type { DiaryEvent } from '../../../domain/records/event';
 import type { Report } from '../../../domain/records/report';
 import { dayOf } from '../../../domain/time/calendar';
 import { countOf, startDayOf, type DaySummary } from '../../../domain/totals/days';
 import type { LinksById } from '../../db/reactions';
 import { ageText, dayText, durationText } from '../../i18n/dates';
 import { describeEvent, eventTimeText, type UnitChoice } from '../../i18n/describeEvent';
-import type words from '../../i18n/en/reports';
+import { feedLengthText, mealMark } from '../../i18n/describeFeeds';
 import { t } from '../../i18n/i18n';
 import { volumeText } from '../../i18n/measures';
 import { currentRegion, type Region } from '../../i18n/region';
@@ -35,6 +36,8 @@ const CSS = `
   .grid th { padding: 3pt 4pt; border-bottom: 1pt solid ${INKS.black}; }
   .grid td { padding: 2pt 4pt; }
   .grid .opens td { border-top: 0.5pt solid ${INKS.rule}; }
+  .totals { table-layout: auto; font-size: 8.5pt; white-space: nowrap; }
+  .totals th { white-space: normal; overflow-wrap: normal; vertical-align: bottom; }
   .grid .figure { text-align: right; }
   .grid .again { color: ${INKS.grey}; }
   .entries .opens .date { font-weight: bold; }
@@ -42,20 +45,26 @@ const CSS = `
 `;
 
 interface Column {
-  name: keyof typeof words.pdf.column;
-  type: EventType;
-  /** Without it, the column counts the day's entries of its type. */
-  text?: (day: DaySummary, units: UnitChoice) => string;
+  title: string;
+  text: (day: DaySummary) => string | number;
 }
 
-const COLUMNS: Column[] = [
-  { name: 'formula', type: 'bottle', text: (day, { volumeUnit }) => volumeText(day.formulaMl, volumeUnit) },
-  { name: 'sleep', type: 'sleep', text: (day) => durationText(day.sleepMs) },
-  { name: 'bottles', type: 'bottle' },
-  { name: 'meals', type: 'meal' },
-  { name: 'diapers', type: 'diaper' },
-  { name: 'symptoms', type: 'symptom' },
-];
+/** The totals of the report's types, then their counts. A total other than formula comes only where there is any. */
+function columnsOf({ report: { types }, days }: ReportContent, { volumeUnit }: UnitChoice): Column[] {
+  const hasAny = (amountOf: (day: DaySummary) => number) => days.some((day) => amountOf(day) > 0);
+  const totals = TOTALS.filter(
+    (total) => types.includes(TOTAL_TYPES[total]) && (total === 'formulaMl' || hasAny((day) => day[total])),
+  ).map((total): Column => ({
+    title: t(`reports:pdf.column.${total}`),
+    text: (day) => (total === 'breastMs' ? feedLengthText(day[total] / 1000) : volumeText(day[total], volumeUnit)),
+  }));
+  const sleep: Column = { title: t('reports:pdf.column.sleepMs'), text: (day) => durationText(day.sleepMs) };
+  const counts = COUNTED_TYPES.filter((type) => types.includes(type)).map((type): Column => ({
+    title: t(`reports:pdf.column.${type}`),
+    text: (day) => countOf(day, type),
+  }));
+  return [...totals, ...(types.includes('sleep') ? [sleep] : []), ...counts];
+}
 
 function factsTable({ child, report }: ReportContent, now: number, region: Region) {
   const { birthDate, allergens, formulaName } = child;
@@ -82,19 +91,20 @@ function factsTable({ child, report }: ReportContent, now: number, region: Regio
   </table>`;
 }
 
-function totalsTable({ report, days }: ReportContent, units: UnitChoice, region: Region) {
-  const columns = COLUMNS.filter(({ type }) => report.types.includes(type));
+function totalsTable(content: ReportContent, units: UnitChoice, region: Region) {
+  const { days } = content;
+  const columns = columnsOf(content, units);
   if (columns.length === 0) return null;
   const cells = (day: DaySummary) =>
     day.logged
-      ? columns.map(({ type, text }) => html`<td class="figure">${text?.(day, units) ?? countOf(day, type)}</td>`)
+      ? columns.map(({ text }) => html`<td class="figure">${text(day)}</td>`)
       : html`<td class="figure again" colspan="${columns.length}">${t('reports:pdf.noEntries')}</td>`;
   return html`<h2>${t('reports:pdf.totals')}</h2>
-    <table class="grid">
+    <table class="grid totals">
       <thead>
         <tr>
           <th>${t('reports:pdf.date')}</th>
-          ${columns.map(({ name }) => html`<th class="figure">${t(`reports:pdf.column.${name}`)}</th>`)}
+          ${columns.map(({ title }) => html`<th class="figure">${title}</th>`)}
         </tr>
       </thead>
       ${days.map(
@@ -109,7 +119,7 @@ function totalsTable({ report, days }: ReportContent, units: UnitChoice, region:
 }
 
 /** Every row has its date, so that a page can be read by itself. */
-function entriesTable({ entries, links }: ReportContent, units: UnitChoice, region: Region) {
+function entriesTable({ entries, links, child }: ReportContent, units: UnitChoice, region: Region) {
   const days = entries.map(startDayOf);
   const rows = entries.map((event, index) => {
     const { title, figure, summary, ties } = describeEvent(event, units, links[event.id]);
@@ -120,22 +130,24 @@ function entriesTable({ entries, links }: ReportContent, units: UnitChoice, regi
       <td>${eventTimeText(event, undefined, region)}</td>
       <td class="${event.type}">${title}</td>
       <td>
-        ${[figure, summary, photos].filter(Boolean).join(' · ')} ${ties.map((tie) => html`<div>${tie}</div>`)}
+        ${[figure, summary, mealMark(event, child.allergens), photos].filter(Boolean).join(' · ')}
+        ${ties.map((tie) => html`<div>${tie}</div>`)}
         ${event.note && html`<div class="note" dir="auto">${event.note}</div>`}
       </td>
     </tr>`;
   });
   return html`<table class="grid entries">
-    <thead>
-      <tr>
-        <th style="width: 14%">${t('reports:pdf.date')}</th>
-        <th style="width: 21%">${t('reports:pdf.time')}</th>
-        <th style="width: 11%">${t('reports:pdf.type')}</th>
-        <th>${t('reports:pdf.details')}</th>
-      </tr>
-    </thead>
-    ${rows}
-  </table>`;
+      <thead>
+        <tr>
+          <th style="width: 14%">${t('reports:pdf.date')}</th>
+          <th style="width: 21%">${t('reports:pdf.time')}</th>
+          <th style="width: 13%">${t('reports:pdf.type')}</th>
+          <th>${t('reports:pdf.details')}</th>
+        </tr>
+      </thead>
+      ${rows}
+    </table>
+    ${child.allergens.length > 0 && entries.some(({ type }) => type === 'meal') && html`<p class="aside">${t('reports:pdf.marksNote')}</p>`}`;
 }
 
 export function reportDocument(content: ReportContent, units: UnitChoice, now: number): PaperDocument {

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { stepVolume } from '../../../../domain/units/amounts';
+import { secondMilkFields } from '../../../../domain/entries/bottles';
 import type { VolumeUnit } from '../../../../domain/units/convert';
 import type { EntryForm } from '../../../hooks/useEntryForm';
-import { changeSettings, useSettings } from '../../../store/store';
-import ProductPicker from '../../content/ProductPicker';
+import { volumeText } from '../../../i18n/measures';
+import { useSettings } from '../../../store/store';
+import Button from '../../ui/Button';
 import IconButton from '../../ui/IconButton';
 import Segmented from '../../ui/Segmented';
-import Toggle from '../../ui/Toggle';
 import Txt from '../../ui/Txt';
 import { amountField } from '../parts/amountField';
-import Figure from '../parts/Figure';
-import FormPart from '../parts/FormPart';
+import MilkAmount from './feeds/MilkAmount';
+import MilkProduct from './feeds/MilkProduct';
 
 const UNITS = ['ml', 'floz'] as const;
 
@@ -22,56 +22,69 @@ interface BottleBodyProps {
 
 export default function BottleBody({ form }: BottleBodyProps) {
   const { t } = useTranslation();
-  const { volumeUnit } = useSettings();
-  const amount = amountField(form, 'volumeMl', volumeUnit);
-  const step = (direction: 1 | -1) => amount.setMetric(stepVolume(amount.metric ?? 0, volumeUnit, direction));
+  const { volumeUnit: usualUnit } = useSettings();
+  const { fields, volumeUnit: unit = usualUnit } = form;
+  const [first, second] = [amountField(form, 'volumeMl', unit), amountField(form, 'secondVolumeMl', unit)];
+  const hasSecond = (fields.secondIsFormula ?? fields.secondVolumeMl) !== undefined;
 
-  function switchUnit(unit: VolumeUnit) {
-    amount.rereadIn(unit);
-    changeSettings({ volumeUnit: unit });
+  function switchUnit(next: VolumeUnit) {
+    first.rereadIn(next);
+    second.rereadIn(next);
+    form.showVolumesIn(next);
+  }
+
+  function removeSecond() {
+    second.type({ text: '' });
+    form.set(secondMilkFields());
   }
 
   return (
     <>
-      <FormPart path="volumeMl" error={amount.error}>
-        <View className="flex-row flex-wrap items-end justify-between gap-2">
-          <Txt variant="label" tone="muted">
-            {t('forms:measure.volumeMl')}
-          </Txt>
+      <MilkAmount
+        milk="first"
+        amount={first}
+        unit={unit}
+        beside={
           <Segmented
-            label={t('forms:bottle.unit')}
+            label={t('feeds:bottle.unit')}
             options={UNITS.map((value) => ({ value, label: t(`units:name.${value}`) }))}
-            value={volumeUnit}
+            value={unit}
             onChange={switchUnit}
           />
-        </View>
-        <View className="flex-row flex-wrap items-center gap-3">
-          <IconButton filled icon="minus" label={t('forms:bottle.less')} onPress={() => step(-1)} />
-          <Figure
-            large
-            label={t('forms:measure.volumeMl')}
-            unit={t(`units:name.${amount.shown.unit}`)}
-            text={amount.shown.text}
-            invalid={Boolean(amount.error)}
-            onChange={(text) => amount.type({ text })}
-          />
-          <IconButton filled icon="plus" label={t('forms:bottle.more')} onPress={() => step(1)} />
-        </View>
-      </FormPart>
-      <FormPart path="productName">
-        <ProductPicker
-          label={t('forms:bottle.product')}
-          value={{ id: form.fields.productId, name: form.fields.productName }}
-          error={form.error('productName')}
-          onChange={({ id, name }) => form.set({ productId: id, productName: name })}
-        />
-      </FormPart>
-      <Toggle
-        label={t('forms:bottle.isFormula')}
-        detail={t('forms:bottle.isFormulaDetail')}
-        value={form.fields.isFormula ?? false}
-        onChange={(isFormula) => form.set({ isFormula })}
+        }
       />
+      <MilkProduct milk="first" form={form} value={fields} onChange={form.set} />
+      {hasSecond ? (
+        <View className="gap-4 border-t border-line pt-2">
+          <MilkAmount
+            milk="second"
+            amount={second}
+            unit={unit}
+            beside={<IconButton icon="close" label={t('feeds:bottle.removeSecond')} onPress={removeSecond} />}
+          />
+          <MilkProduct
+            milk="second"
+            form={form}
+            value={{
+              productId: fields.secondProductId,
+              productName: fields.secondProductName,
+              isFormula: fields.secondIsFormula,
+            }}
+            onChange={(product) => form.set(secondMilkFields({ ...product, volumeMl: fields.secondVolumeMl }))}
+          />
+          {first.metric !== undefined && second.metric !== undefined && (
+            <Txt variant="title" tone="bottle">
+              {t('feeds:bottle.total', { amount: volumeText(first.metric + second.metric, unit) })}
+            </Txt>
+          )}
+        </View>
+      ) : (
+        <Button
+          icon="plus"
+          label={t('feeds:bottle.addSecond')}
+          onPress={() => form.set({ secondIsFormula: !fields.isFormula })}
+        />
+      )}
     </>
   );
 }

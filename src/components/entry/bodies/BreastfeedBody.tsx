@@ -1,10 +1,14 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BREAST_SIDES } from '../../../../domain/records/event';
-import { parseTypedNumber } from '../../../../domain/units/typedNumber';
+import { timingOf } from '../../../../domain/entries/breastfeed';
+import { same } from '../../../../domain/records/joinValues';
 import type { EntryForm } from '../../../hooks/useEntryForm';
-import Figure from '../parts/Figure';
-import FormPart from '../parts/FormPart';
+import { useEvent } from '../../../store/events';
+import BreastTimer from './feeds/BreastTimer';
+import StartTimer from './feeds/StartTimer';
+import TypedMinutes from './feeds/TypedMinutes';
 
 interface BreastfeedBodyProps {
   form: EntryForm<'breastfeed'>;
@@ -12,18 +16,23 @@ interface BreastfeedBodyProps {
 
 export default function BreastfeedBody({ form }: BreastfeedBodyProps) {
   const { t } = useTranslation();
-  return BREAST_SIDES.map((side) => {
-    const path = `${side}Seconds` as const;
+  const { start, from, follow } = form;
+  const wasTimed = from?.type === 'breastfeed' && from.timer !== undefined;
+  const stored = useEvent(wasTimed ? start.id : skipToken).currentData?.event;
+  const live = wasTimed && stored?.type === 'breastfeed' ? stored : undefined;
+
+  // The timer is the stored entry, which this form's buttons and the other phone both move.
+  useEffect(() => {
+    if (live && from?.type === 'breastfeed' && !same(timingOf(live), timingOf(from))) follow(timingOf(live));
+  }, [live, from, follow]);
+
+  if (wasTimed) {
     return (
-      <FormPart key={side} path={path} label={t(`events:field.${side}`)} error={form.error(path)}>
-        <Figure
-          label={t(`events:field.${side}`)}
-          unit={t('forms:time.minutes')}
-          text={String((form.fields[path] ?? 0) / 60 || '')}
-          invalid={Boolean(form.error(path))}
-          onChange={(text) => form.set({ [path]: (parseTypedNumber(text, { whole: true }) ?? 0) * 60 })}
-        />
-      </FormPart>
+      <>
+        <BreastTimer feed={from} childName={start.child.name} form={form} />
+        <TypedMinutes form={form} label={t('feeds:breastfeed.orTypeToEnd')} />
+      </>
     );
-  });
+  }
+  return start.original ? <TypedMinutes form={form} /> : <StartTimer form={form} />;
 }

@@ -1,0 +1,94 @@
+import { fold, spellingKey } from '../fold';
+import type { FoodDetail } from '../records/event';
+import { LIST_PUNCTUATION, splitList } from '../splitList';
+import { allergenKey, allergensIn, findAllergen, NAMES, type CatalogueAllergen } from './catalogue';
+
+/** A profile that lists the group is told of each of these. A tag of the group never stands for one of them. */
+const MEMBERS: Partial<Record<string, CatalogueAllergen[]>> = {
+  'Tree nuts': allergensIn('nuts').filter((nut) => nut !== 'Coconut' && nut !== 'Chestnut'),
+  Crustaceans: ['Shrimp', 'Crab', 'Lobster'],
+  Gluten: ['Wheat', 'Barley', 'Rye'],
+};
+
+/** Straight after one of these words, the allergen's name is another food's: "oat milk", "water chestnut". */
+const NOT_AFTER: Partial<Record<CatalogueAllergen, RegExp>> = {
+  Milk: /^(oat|soy|soya|soja|rice|almond|cashew|coconut|hazelnut|macadamia|nut|pea|hemp|plant|breast|mother's|vegan)$/,
+  Chestnut: /^water$/,
+  Pea: /^chick$/,
+};
+const NOT_BEFORE: Partial<Record<CatalogueAllergen, RegExp>> = {
+  Egg: /^(plants?|replacer|substitute)$/,
+  Crab: /^apples?$/,
+  Beef: /^tomato(es)?$/,
+};
+
+const BREAKS = `${LIST_PUNCTUATION}.:!?/&+"“”。`;
+/** Scripts that put no spaces between words: Thai, Lao, Myanmar, Khmer, kana and Chinese characters. */
+const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
+
+/** The words of a text. Each break is a word too, so that no phrase runs across "rice, milk". */
+const wordsOf = (text: string): string[] =>
+  [...spellingKey(text)]
+    .map((character) => (BREAKS.includes(character) ? ' , ' : character))
+    .join('')
+    .split(/[\s\u2010-\u2015-]+/)
+    .filter(Boolean);
+
+/** Whether the words from `start` up to `end` are said to be left out: "no egg", "egg-free". */
+const isLeftOut = (words: string[], start: number, end: number) =>
+  /^(no|non|without)$/.test(words[start - 1] ?? '') || (words[end] === 'free' && words[end + 1] !== 'range');
+
+const PHRASES = NAMES.map(([name, label]) => ({ phrase: wordsOf(fold(name)), label })).sort(
+  (a, b) => b.phrase.length - a.phrase.length,
+);
+
+/** The longest name wins, so "sweet potato" is not Potato. */
+function catalogueNamedIn(text: string): CatalogueAllergen[] {
+  const words = wordsOf(fold(text));
+  const named: CatalogueAllergen[] = [];
+  for (let at = 0; at < words.length;) {
+    const found = PHRASES.find(({ phrase }) => phrase.every((word, index) => word === words[at + index]));
+    const end = at + (found?.phrase.length ?? 1);
+    if (found && !isLeftOut(words, at, end)) {
+      const { label } = found;
+      if (!NOT_AFTER[label]?.test(words[at - 1] ?? '') && !NOT_BEFORE[label]?.test(words[end] ?? '')) named.push(label);
+    }
+    at = end;
+  }
+  return named;
+}
+
+const singular = (word: string) => word.replace(/(ies|y)$/, 'i').replace(/(...)(es|e|s)$/, '$1');
+
+/** For an allergen in the user's own words. A food typed without marks may be it; one with other marks is not. */
+function hasOwnWords(text: string, name: string): boolean {
+  if (UNSPACED.test(name)) return spellingKey(text).includes(spellingKey(name));
+  const [words, phrase] = [wordsOf(text), wordsOf(name)];
+  const matches = (word = '', wanted: string) => [wanted, fold(wanted)].map(singular).includes(singular(word));
+  return words.some(
+    (_, at) =>
+      phrase.length > 0 &&
+      phrase.every((wanted, index) => matches(words[at + index], wanted)) &&
+      !isLeftOut(words, at, at + phrase.length),
+  );
+}
+
+/** The names that a listed allergen stands for, without its remark: "milk (baked is fine)" is milk. */
+const namesOf = (allergen: string) => splitList(allergen).map((piece) => piece.replace(/\s*[([（【].*/, '') || piece);
+
+/**
+ * Those of a profile's allergens that one of the foods names in whole words, or is tagged with. It knows no recipes:
+ * a food that gives none may still hold any of them.
+ */
+export function listedAllergensIn(foods: FoodDetail[], listed: string[]): string[] {
+  if (listed.length === 0) return [];
+  const tags = foods.flatMap(({ allergens = [] }) => allergens);
+  const texts = [...foods.map(({ food }) => food), ...tags];
+  const found = new Set<string>([...texts.flatMap(catalogueNamedIn), ...tags.map(allergenKey)]);
+  const isFound = (name: string) => {
+    const label = findAllergen(name);
+    if (!label) return texts.some((text) => hasOwnWords(text, name));
+    return [label, ...(MEMBERS[label] ?? [])].some((one) => found.has(one));
+  };
+  return listed.filter((allergen) => found.has(allergenKey(allergen)) || namesOf(allergen).some(isFound));
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { nextMilks } from '../../../domain/entries/bottles';
+import type { Child } from '../../../domain/records/child';
+import { totalMl } from '../../../domain/records/eventParts';
+import { useOneTap } from '../../hooks/useOneTap';
+import { volumeText } from '../../i18n/measures';
+import { toastSaved } from '../../services/toast';
+import { repeatBottle } from '../../store/entries';
+import { useBottleToRepeat } from '../../store/feeds';
+import { useSettings } from '../../store/store';
+import Shortcut from './parts/Shortcut';
+
+interface RepeatBottleProps {
+  child: Child;
+}
+
+export default function RepeatBottle({ child }: RepeatBottleProps) {
+  const { t } = useTranslation();
+  const { volumeUnit } = useSettings();
+  const last = useBottleToRepeat(child.id).currentData;
+  const milks = last ? nextMilks(child, last) : [];
+  const amount = volumeText(totalMl(milks), volumeUnit);
+  const repeat = useOneTap(async () => {
+    if (last)
+      toastSaved(t('forms:saved.repeatedBottle', { amount, name: child.name }), await repeatBottle(child, last));
+  });
+  if (!last) return null;
+
+  const products = milks.flatMap(({ productName }) => productName || []).join(' + ');
+  return (
+    <Shortcut
+      icon="repeat"
+      tone="bottle"
+      label={t('forms:quick.repeatBottle')}
+      detail={[amount, products].filter(Boolean).join(' · ')}
+      onPress={repeat}
+      className="basis-[11rem]"
+    />
+  );
+}
