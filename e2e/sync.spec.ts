@@ -4,6 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { aCard, aChild, anEvent } from '../test/records';
 import { button, doubleTheText, expectAccessible, field, restoreDiary, shown } from './support/app';
+import { saveEntry } from './support/entries';
 import { expect, test } from './support/fixtures';
 import { choosePhotos, sidewaysPhoto, storedPhotos } from './support/photo';
 import { signIn } from './support/signIn';
@@ -92,7 +93,10 @@ test('a phone with unsynced entries for a deleted child says so, and exports the
   const child = aChild();
   const other = await twoPhones({ page, newPhone, server }, { children: [child] });
   await cutOff(other);
-  await restoreDiary(other, { events: [anEvent(child, 'meal', { foods: ['Mango'] })] });
+  await other.goto('/today');
+  await button(other, 'Log meal').click();
+  await field(other, 'Food').fill('Mango');
+  await saveEntry(other);
   await deleteChild(page, child);
   await reconnect(other);
 
@@ -117,13 +121,21 @@ test('a card changed on two phones is set side by side, and the choice reaches b
   const child = aChild({ allergens: ['Peanut'] });
   const [card, event] = [aCard(child), anEvent(child, 'bottle')];
   const other = await twoPhones({ page, newPhone, server }, { children: [child], events: [event], cards: [card] });
-  const updatedAt = new Date().toISOString();
   await cutOff(other);
-  await restoreDiary(other, {
-    cards: [{ ...card, updatedAt, allergens: ['Peanut', 'Egg'], medication: 'In the red bag' }],
-    events: [{ ...event, updatedAt, volumeMl: 150 }],
-  });
-  await restoreDiary(page, { cards: [{ ...card, updatedAt, allergens: ['Peanut', 'Sesame'] }] });
+  await other.goto(`/entry/${event.id}`);
+  await button(other, 'Edit').click();
+  await field(other, 'Amount').fill('150');
+  await saveEntry(other);
+  for (const [phone, allergen, medication] of [
+    [other, 'Egg', 'In the red bag'],
+    [page, 'Sesame', ''],
+  ]) {
+    await phone.goto(`/cards/edit/${child.id}/${card.id}`);
+    await button(phone, allergen).click();
+    await field(phone, 'Medication').fill(medication);
+    await button(phone, 'Save').click();
+    await expect(button(phone, 'Share image')).toBeVisible();
+  }
   await page.goto(`/entry/${event.id}`);
   await button(page, 'Delete').click();
   await expect(button(page, 'Undo')).toBeVisible();
