@@ -1,4 +1,4 @@
-// The browser tests, then the server's tests on PostgreSQL. Arguments go to Playwright, and then only it runs.
+// The browser tests, then every test that starts a server, on PostgreSQL. Arguments go to Playwright, and then only it runs.
 import { buildStale } from './lib/builds.mjs';
 import { installMissing } from './lib/install.mjs';
 import { startPostgres } from './lib/postgres.mjs';
@@ -8,9 +8,18 @@ import { runTool } from './lib/run.mjs';
 const args = process.argv.slice(2);
 const withPostgres = args.length === 0;
 
-requirePrograms(['chromium', 'pdftotext', 'tesseract', ...(withPostgres ? ['initdb'] : [])]);
+requirePrograms([
+  'chromium',
+  'firefox-esr',
+  'WebKitWebDriver',
+  'Xvfb',
+  'pdftotext',
+  'tesseract',
+  ...(withPostgres ? ['initdb'] : []),
+]);
 await installMissing({ dev: true });
 await buildStale();
 const env = withPostgres ? { TEST_DATABASE_URL: process.env.TEST_DATABASE_URL || (await startPostgres()) } : {};
 await runTool('@playwright/test', ['test', ...args], { env });
-if (withPostgres) await runTool('jest', ['server/', 'src/services/sync/', '--selectProjects', 'node'], { env });
+if (withPostgres)
+  await runTool('jest', ['--selectProjects', 'node', '--findRelatedTests', 'test/standIns/database.ts'], { env });

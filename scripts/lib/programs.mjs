@@ -18,6 +18,9 @@ export function findProgram(name) {
 /** Each program's Debian package, and the setting that makes it unnecessary. */
 const PROGRAMS = {
   chromium: { debian: 'chromium', setting: 'CHROMIUM' },
+  'firefox-esr': { debian: 'firefox-esr', setting: 'FIREFOX' },
+  WebKitWebDriver: { debian: 'webkit2gtk-driver' },
+  Xvfb: { debian: 'xvfb' },
   pdftotext: { debian: 'poppler-utils' },
   tesseract: { debian: 'tesseract-ocr' },
   initdb: { debian: 'postgresql', setting: 'TEST_DATABASE_URL' },
