@@ -14,7 +14,8 @@ test('in Firefox, an entry outlives a reload, and a card with a photo gives its 
   server,
 }) => {
   test.slow();
-  const control = (name) => page.locator(`[aria-label="${name}"]`);
+  // Not on a covered screen: Puppeteer waits on its first match, even once that screen has been replaced.
+  const control = (name) => page.locator(`[aria-label="${name}"]:not([aria-hidden="true"] *)`);
   const press = (name) => control(name).click();
   const entry = () => page.locator('[aria-label^="Mood,"][aria-label*="Happy"]').wait();
 

@@ -43,6 +43,7 @@ export async function firefoxPhone({}, use, testInfo) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   await use({ page, downloaded });
+  if (testInfo.status !== 'passed') await page.screenshot({ path: testInfo.outputPath('firefox.png') });
   await browser.close();
   expect(errors).toEqual([]);
 }
