@@ -13,6 +13,8 @@ test.each([
   ['egg free-range', ['Egg']],
   ['chicken egg', ['Egg']],
   ['chicken, egg', ['Egg', 'Chicken']],
+  ['goat milk', ['Milk']],
+  ['buttermilk pancake', ['Milk']],
   ['almond milk', ['Tree nuts']],
   ['egg-free cake with milk', ['Milk']],
   ['パン【wheat、egg】', ['Egg', 'Wheat']],
@@ -33,6 +35,7 @@ test.each([
   'chick peas',
   'pear',
   'dairy-free spread',
+  'dairy-free milk',
   'cake without egg',
   'toast',
 ])('%s names none', (food) => expect(marks(food)).toEqual([]));

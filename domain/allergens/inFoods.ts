@@ -12,15 +12,28 @@ const MEMBERS: Partial<Record<string, CatalogueAllergen[]>> = {
 
 /** Straight after one of these words, the allergen's name is another food's: "oat milk", "water chestnut". */
 const NOT_AFTER: Partial<Record<CatalogueAllergen, RegExp>> = {
-  Milk: /^(oat|soy|soya|soja|rice|almond|cashew|coconut|hazelnut|macadamia|nut|pea|hemp|plant|breast|mother's|vegan)$/,
-  Chestnut: /^water$/,
-  Pea: /^chick$/,
+  Milk: /\b(oat|soy|soya|soja|rice|almond|cashew|coconut|hazelnut|macadamia|nut|pea|hemp|plant|breast|mother's|vegan|dairy free|non dairy)$/,
+  Chestnut: /\bwater$/,
+  Pea: /\bchick$/,
 };
 const NOT_BEFORE: Partial<Record<CatalogueAllergen, RegExp>> = {
   Egg: /^(plants?|replacer|substitute)$/,
   Crab: /^apples?$/,
   Beef: /^tomato(es)?$/,
 };
+
+/** Single words that hold an allergen's name and mean it. */
+const COMPOUNDS = Object.entries({
+  buttermilk: 'Milk',
+  milkshake: 'Milk',
+  eggy: 'Egg',
+  eggnog: 'Egg',
+  wholewheat: 'Wheat',
+  oatmeal: 'Oat',
+  soymilk: 'Soy',
+  cornflakes: 'Corn',
+  popcorn: 'Corn',
+} as const);
 
 const BREAKS = `${LIST_PUNCTUATION}.:!?/&+"“”。`;
 /** Scripts that put no spaces between words: Thai, Lao, Myanmar, Khmer, kana and Chinese characters. */
@@ -38,9 +51,9 @@ const wordsOf = (text: string): string[] =>
 const isLeftOut = (words: string[], start: number, end: number) =>
   /^(no|non|without)$/.test(words[start - 1] ?? '') || (words[end] === 'free' && words[end + 1] !== 'range');
 
-const PHRASES = NAMES.map(([name, label]) => ({ phrase: wordsOf(fold(name)), label })).sort(
-  (a, b) => b.phrase.length - a.phrase.length,
-);
+const PHRASES = [...NAMES, ...COMPOUNDS]
+  .map(([name, label]) => ({ phrase: wordsOf(fold(name)), label }))
+  .sort((a, b) => b.phrase.length - a.phrase.length);
 
 /** The longest name wins, so "sweet potato" is not Potato. */
 function catalogueNamedIn(text: string): CatalogueAllergen[] {
@@ -51,7 +64,8 @@ function catalogueNamedIn(text: string): CatalogueAllergen[] {
     const end = at + (found?.phrase.length ?? 1);
     if (found && !isLeftOut(words, at, end)) {
       const { label } = found;
-      if (!NOT_AFTER[label]?.test(words[at - 1] ?? '') && !NOT_BEFORE[label]?.test(words[end] ?? '')) named.push(label);
+      if (!NOT_AFTER[label]?.test(words.slice(0, at).join(' ')) && !NOT_BEFORE[label]?.test(words[end] ?? ''))
+        named.push(label);
     }
     at = end;
   }

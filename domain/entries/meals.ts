@@ -8,13 +8,13 @@ import type { EntryProblem } from './check';
 import { distinct, foodsIn, withFoods } from './foods';
 import { isoOf, type EntryValues } from './values';
 
-export type RecentMeal = Pick<EventOf<'meal'>, 'foods' | 'byParent'>;
+export type PastMeal = Pick<EventOf<'meal'>, 'foods' | 'byParent'>;
 type Values = EntryValues<'meal'>;
 
 const MEALS_OFFERED = 3;
 
 /** The profile's last three different meals, then the parent's, in the one place or more that is left. */
-export function mealsToRepeat(recent: RecentMeal[]): RecentMeal[] {
+export function mealsToRepeat(recent: PastMeal[]): PastMeal[] {
   const mealsBy = (parent: boolean) =>
     distinct(
       recent.filter(({ foods, byParent = false }) => foods.length > 0 && byParent === parent),

@@ -31,10 +31,11 @@ export function allergenMark(foods: FoodDetail[], listed: string[]): string | un
 export const mealMark = (event: DiaryEvent, listed: string[] = []): string | undefined =>
   event.type === 'meal' ? allergenMark(foodsOf(event), listed) : undefined;
 
-function productText({ productName, isFormula }: Milk): string {
-  if (isFormula) return productName || t('events:formula');
-  return productName ? t('feeds:bottle.notFormula', { name: productName }) : t('feeds:bottle.other');
-}
+export const milkName = ({ productName, isFormula }: Milk): string =>
+  productName || t(isFormula ? 'events:formula' : 'feeds:bottle.other');
+
+const productText = (milk: Milk): string =>
+  milk.productName && !milk.isFormula ? t('feeds:bottle.notFormula', { name: milk.productName }) : milkName(milk);
 
 export function bottleWording(bottle: EventOf<'bottle'>, { volumeUnit }: UnitChoice): Wording {
   const milks = milksOf(bottle);

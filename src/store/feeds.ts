@@ -1,5 +1,5 @@
 import { isForgotten, moveTimer, type Breastfeed, type Timing } from '../../domain/entries/breastfeed';
-import type { RecentMeal } from '../../domain/entries/meals';
+import type { PastMeal } from '../../domain/entries/meals';
 import { lastUpTo } from '../../domain/entries/times';
 import type { EventOf, EventType, FoodDetail } from '../../domain/records/event';
 import type { Reader } from '../db/connection';
@@ -14,7 +14,7 @@ const RECENT = 60;
 /** What the Bottle, Meal and Breastfeed forms offer from earlier entries. Lists are newest first. */
 export interface EarlierFeeds {
   bottles: EventOf<'bottle'>[];
-  meals: RecentMeal[];
+  meals: PastMeal[];
   tags: FoodDetail[];
   breastfeed?: Breastfeed;
 }

@@ -4,6 +4,7 @@ import { nextMilks } from '../../../domain/entries/bottles';
 import type { Child } from '../../../domain/records/child';
 import { totalMl } from '../../../domain/records/eventParts';
 import { useOneTap } from '../../hooks/useOneTap';
+import { milkName } from '../../i18n/describeFeeds';
 import { volumeText } from '../../i18n/measures';
 import { toastSaved } from '../../services/toast';
 import { repeatBottle } from '../../store/entries';
@@ -27,7 +28,7 @@ export default function RepeatBottle({ child }: RepeatBottleProps) {
   });
   if (!last) return null;
 
-  const products = milks.flatMap(({ productName }) => productName || []).join(' + ');
+  const products = milks.length > 1 ? milks.map(milkName).join(' + ') : milks[0]?.productName;
   return (
     <Shortcut
       icon="repeat"

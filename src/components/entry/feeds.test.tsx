@@ -90,7 +90,7 @@ describe('breastfeed', () => {
   });
 
   test.each([
-    ['left running overnight', '02:00', /left running on the left/],
+    ['left running overnight', '02:00', /on the left for over 2 hours/],
     ['from a phone whose clock is ahead', '12:20', /clock that is ahead/],
   ])('a timer %s asks for its minutes', async (_, since, words) => {
     await start('12:00', [timed(since, { rightSeconds: 125 })]);
@@ -176,6 +176,12 @@ describe('bottle', () => {
     await press('Formula A');
     await save();
     await screen.findByText('120 ml · Formula A');
+  });
+
+  test('Repeat names a milk that has no product, beside one that has', async () => {
+    const second = { secondProductName: 'Expressed', secondVolumeMl: 30, secondIsFormula: false };
+    await start('12:00', [bottle('08:00', { productName: undefined, ...second })]);
+    expect(await screen.findByText('150 ml · Formula + Expressed')).toBeTruthy();
   });
 
   test('0 ml is saved and never offered again', async () => {

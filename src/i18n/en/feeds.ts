@@ -11,6 +11,7 @@ export default {
     tile: '{{ago}} · {{side}}',
     orType: 'Or type the minutes',
     orTypeToEnd: 'Or type the minutes, which ends the timer',
+    typeToEnd: 'Type the minutes, which ends the timer',
     minutes: '{{side}} minutes',
     lastSide: 'Last side',
     endedOn: 'Ended on the {{side}}',
@@ -26,7 +27,7 @@ export default {
     howLong: 'How long was this breastfeed?',
     doubt: {
       forgotten:
-        'The timer was left running on the {{side}}. That stretch counts for nothing until it has its minutes.',
+        'The timer has been on the {{side}} for over 2 hours. That stretch counts for nothing until it has its minutes.',
       otherClock:
         'The timer is on the {{side}}, set by a clock that is ahead of this phone’s. End it on that phone, or type the minutes.',
     },
@@ -65,7 +66,7 @@ export default {
     total: '{{amount}} in all',
     milk: '{{amount}} {{product}}',
     notFormula: '{{name}} (not formula)',
-    other: 'not formula',
+    other: 'Other milk or drink',
   },
   meal: {
     again: 'Have a recent meal again',

@@ -38,6 +38,7 @@ const CSS = `
   .grid .opens td { border-top: 0.5pt solid ${INKS.rule}; }
   .totals { table-layout: auto; font-size: 8.5pt; white-space: nowrap; }
   .totals th { white-space: normal; overflow-wrap: normal; vertical-align: bottom; }
+  .grid.totals th, .grid.totals td { padding-left: 3pt; padding-right: 3pt; }
   .grid .figure { text-align: right; }
   .grid .again { color: ${INKS.grey}; }
   .entries .opens .date { font-weight: bold; }

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { timingOf } from '../../../../domain/entries/breastfeed';
+import { doubtAbout, timingOf } from '../../../../domain/entries/breastfeed';
 import { same } from '../../../../domain/records/joinValues';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import { useEvent } from '../../../store/events';
@@ -30,7 +30,10 @@ export default function BreastfeedBody({ form }: BreastfeedBodyProps) {
     return (
       <>
         <BreastTimer feed={from} childName={start.child.name} form={form} />
-        <TypedMinutes form={form} label={t('feeds:breastfeed.orTypeToEnd')} />
+        <TypedMinutes
+          form={form}
+          label={t(`feeds:breastfeed.${doubtAbout(from, form.now) ? 'typeToEnd' : 'orTypeToEnd'}`)}
+        />
       </>
     );
   }

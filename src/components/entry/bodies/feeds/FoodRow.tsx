@@ -1,3 +1,4 @@
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { amountPath, retagged, tagsPath } from '../../../../../domain/entries/me
 import { EVENT_LIMITS, type FoodDetail } from '../../../../../domain/records/event';
 import { foodFields, foodsOf } from '../../../../../domain/records/eventParts';
 import type { EntryForm } from '../../../../hooks/useEntryForm';
+import { RevealerContext } from '../../../../hooks/useReveal';
 import { allergenMark } from '../../../../i18n/describeFeeds';
 import AllergenMark from '../../../allergens/AllergenMark';
 import AllergenPicker from '../../../allergens/AllergenPicker';
@@ -36,6 +38,16 @@ export default function FoodRow({ form, index, open, onToggle }: FoodRowProps) {
   const tags = allergens.length > 0 && t('feeds:meal.taggedAlone', { tags: allergens.join(', ') });
   const summary = [amount, tags].filter(Boolean).join(' · ') || t('feeds:meal.noDetails');
 
+  const whole = useRef<View>(null);
+  const head = useRef<View>(null);
+  const { reveal } = useContext(RevealerContext);
+  useEffect(() => {
+    if (!open) return;
+    reveal(whole.current);
+    // Where it does not all fit, its name stays in sight.
+    reveal(head.current);
+  }, [open, reveal]);
+
   const replaceWith = (...next: FoodDetail[]) =>
     form.set(foodFields([...details.slice(0, index), ...next, ...details.slice(index + 1)]));
 
@@ -46,60 +58,62 @@ export default function FoodRow({ form, index, open, onToggle }: FoodRowProps) {
   }
 
   return (
-    <FormPart urgent={open}>
-      <View className={`rounded-entry border bg-card ${mark ? 'border-caution' : 'border-line'}`}>
-        <View className="flex-row items-center pr-1">
-          <Tap
-            aria-label={t('feeds:meal.details', { food })}
-            accessibilityHint={[summary, mark].filter(Boolean).join('. ')}
-            aria-expanded={expanded}
-            onPress={() => onToggle(!open)}
-            className="min-h-14 flex-1 flex-row items-center gap-2 py-2 pl-4"
-          >
-            <View className="flex-1 gap-0.5">
-              <Txt variant="title">{food}</Txt>
-              <Txt variant="caption" tone="muted">
-                {summary}
-              </Txt>
-            </View>
-            <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
-          </Tap>
-          <IconButton icon="close" tone="muted" label={t('common:remove', { name: food })} onPress={remove} />
-        </View>
-        <AllergenMark text={mark} className="px-4 pb-2.5" />
-        {expanded && (
-          <View className="gap-4 px-4 pb-4 pt-1">
-            <FormPart path={amountPath(food)}>
-              <TextField
-                label={t('feeds:meal.amount')}
-                placeholder={t('feeds:meal.amountPlaceholder')}
-                value={amount ?? ''}
-                limit={EVENT_LIMITS.foodAmount}
-                error={amountError}
-                onFocus={() => onToggle(true)}
-                onChangeText={(text) => replaceWith({ ...detail, amount: text || undefined })}
-              />
-            </FormPart>
-            <FormPart path={tagsPath(food)}>
-              <AllergenPicker
-                label={t('feeds:meal.tags')}
-                first={child.allergens}
-                value={allergens}
-                onChange={(next) => replaceWith(retagged(detail, next, earlier.tags, Date.now()))}
-                typed={form.texts?.[tagsPath(food)] ?? ''}
-                onTyped={(text) => {
-                  onToggle(true);
-                  form.typeText(tagsPath(food), text);
-                }}
-                error={tagsError}
-              />
-            </FormPart>
-            <Txt variant="caption" tone="faint">
-              {t('feeds:meal.tagsRemembered')}
+    <View
+      ref={whole}
+      collapsable={false}
+      className={`rounded-entry border bg-card ${mark ? 'border-caution' : 'border-line'}`}
+    >
+      <View ref={head} collapsable={false} className="flex-row items-center pr-1">
+        <Tap
+          aria-label={t('feeds:meal.details', { food })}
+          accessibilityHint={[summary, mark].filter(Boolean).join('. ')}
+          aria-expanded={expanded}
+          onPress={() => onToggle(!open)}
+          className="min-h-14 flex-1 flex-row items-center gap-2 py-2 pl-4"
+        >
+          <View className="flex-1 gap-0.5">
+            <Txt variant="title">{food}</Txt>
+            <Txt variant="caption" tone="muted">
+              {summary}
             </Txt>
           </View>
-        )}
+          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
+        </Tap>
+        <IconButton icon="close" tone="muted" label={t('common:remove', { name: food })} onPress={remove} />
       </View>
-    </FormPart>
+      <AllergenMark text={mark} className="px-4 pb-2.5" />
+      {expanded && (
+        <View className="gap-4 px-4 pb-4 pt-1">
+          <FormPart path={amountPath(food)}>
+            <TextField
+              label={t('feeds:meal.amount')}
+              placeholder={t('feeds:meal.amountPlaceholder')}
+              value={amount ?? ''}
+              limit={EVENT_LIMITS.foodAmount}
+              error={amountError}
+              onFocus={() => onToggle(true)}
+              onChangeText={(text) => replaceWith({ ...detail, amount: text || undefined })}
+            />
+          </FormPart>
+          <FormPart path={tagsPath(food)}>
+            <AllergenPicker
+              label={t('feeds:meal.tags')}
+              first={child.allergens}
+              value={allergens}
+              onChange={(next) => replaceWith(retagged(detail, next, earlier.tags, Date.now()))}
+              typed={form.texts?.[tagsPath(food)] ?? ''}
+              onTyped={(text) => {
+                onToggle(true);
+                form.typeText(tagsPath(food), text);
+              }}
+              error={tagsError}
+            />
+          </FormPart>
+          <Txt variant="caption" tone="faint">
+            {t('feeds:meal.tagsRemembered')}
+          </Txt>
+        </View>
+      )}
+    </View>
   );
 }

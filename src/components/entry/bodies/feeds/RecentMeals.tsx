@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addFoods, mealsToRepeat, type RecentMeal } from '../../../../../domain/entries/meals';
+import { addFoods, mealsToRepeat, type PastMeal } from '../../../../../domain/entries/meals';
 import { sameSpelling } from '../../../../../domain/fold';
 import { foodFields, foodsOf } from '../../../../../domain/records/eventParts';
 import type { EntryForm } from '../../../../hooks/useEntryForm';
@@ -17,12 +17,12 @@ export default function RecentMeals({ form }: RecentMealsProps) {
   const { meals: recent, tags } = form.start.earlier;
   const meals = useMemo(() => mealsToRepeat(recent), [recent]);
   const details = foodsOf(form.fields);
-  const isHeld = ({ foods }: RecentMeal) => addFoods(details, foods, []).length === details.length;
+  const isHeld = ({ foods }: PastMeal) => addFoods(details, foods, []).length === details.length;
   const { byParent } = form.fields;
-  const isChosen = (meal: RecentMeal) => isHeld(meal) && (!meal.byParent || Boolean(byParent));
+  const isChosen = (meal: PastMeal) => isHeld(meal) && (!meal.byParent || Boolean(byParent));
 
   /** A parent's meal is repeated only as the parent's. It and one of the profile's own take each other's place. */
-  function repeat(meal: RecentMeal) {
+  function repeat(meal: PastMeal) {
     const changesEater = Boolean(meal.byParent) !== Boolean(byParent);
     const others = meals.filter(
       (other) => changesEater && Boolean(other.byParent) === Boolean(byParent) && isChosen(other),
