@@ -41,7 +41,7 @@ test('Acceptance check 6: the timeline matches three days of sleep, and a night 
   await expect(page.getByText(/^\d+ \w+: /)).toHaveText([
     '10 Mar: no entries',
     '9 Mar: 0 ml formula, 2 h sleep',
-    '8 Mar: 540 ml formula, 14.5 h sleep',
+    '8 Mar: 540 ml formula, 14.5 h sleep, 120 ml other milk or drink',
     '7 Mar: 0 ml formula, 4.5 h sleep',
     '6 Mar: no entries',
     '5 Mar: no entries',
