@@ -73,6 +73,17 @@ test('a crash in mid-restore, with part of it on disk, leaves the diary as it wa
   });
 });
 
+test('a reload while the database is busy waits for its files', async ({ page }) => {
+  await logOneEntry(page);
+  const busy = page.waitForEvent('console', (message) => message.text() === 'stalled');
+  await stallAfterWriting(page, 1);
+  await button(page, 'Log meal').click();
+  await field(page, 'Note').fill('A draft');
+  await busy;
+  await page.reload();
+  await expect(entries(page)).toHaveText([/Diaper/]);
+});
+
 test('full storage refuses a restore and a save, keeps the form, and loses nothing', async ({
   page,
   context,
