@@ -14,6 +14,8 @@ export async function listChildren(sql: Reader): Promise<Child[]> {
   );
 }
 
+export const findChild = async (sql: Reader, id: string) => (await listChildren(sql)).find((child) => child.id === id);
+
 /** Marks all that belongs to a deleted child as deleted. The child's own deletion is what syncs, so these need not. */
 export async function cascadeChildDeletion(sql: Writer, childId: string, now: number): Promise<void> {
   for (const kind of RECORD_KINDS.filter((each) => each !== 'children')) {

@@ -3,7 +3,7 @@ import { formOf, type CardForm, type CardIdentity } from '../../domain/cards/for
 import { CARD_LIMITS, type AllergyCard } from '../../domain/records/card';
 import type { Child } from '../../domain/records/child';
 import { allCards, cardsOfChild, latestWeight, readCardUse, recordCardUse } from '../db/cards';
-import { listChildren } from '../db/children';
+import { findChild } from '../db/children';
 import { findRecord } from '../db/records';
 import { findRival } from '../db/syncConflicts';
 import { cardTitle } from '../i18n/cardText';
@@ -35,7 +35,7 @@ export const readForSharing = ({ id, childId }: AllergyCard) =>
   readDiary(async (sql) => ({
     card: await findRecord(sql, 'cards', id),
     unsettled: (await findRival(sql, 'cards', id)) !== null,
-    child: (await listChildren(sql)).find((child) => child.id === childId),
+    child: await findChild(sql, childId),
     weight: await latestWeight(sql, childId),
   }));
 
@@ -74,7 +74,7 @@ export interface CardSitting extends CardDraft {
 
 /** What the editor opens on: the card or a new one, with any unsaved changes laid over it. Null if the card is gone. */
 export async function openCard(childId: string, cardId: string | undefined): Promise<CardSitting | null> {
-  const child = await readDiary((sql) => findRecord(sql, 'children', childId));
+  const child = await readDiary((sql) => findChild(sql, childId));
   const card = cardId ? await readCard(cardId) : undefined;
   if (!child || card === null || (card && card.childId !== child.id)) return null;
   const fresh = card ? formOf(card) : await newCardForm(child);

@@ -6,11 +6,11 @@ import { lastUpTo } from '../../domain/entries/times';
 import { isoOf, newValues, valuesOf, type EntryValues } from '../../domain/entries/values';
 import type { Child } from '../../domain/records/child';
 import type { DiaryEvent, EventType } from '../../domain/records/event';
+import { findChild } from '../db/children';
 import type { Reader } from '../db/connection';
 import { findDraft, type DraftKey } from '../db/drafts';
 import { latestEvents } from '../db/events';
 import { feedsBefore, lastDoses, type FeedsBefore } from '../db/reactions';
-import { findRecord } from '../db/records';
 import { t } from '../i18n/i18n';
 import { currentRegion } from '../i18n/region';
 import { onDiarySwitch } from '../services/currentDiary';
@@ -114,7 +114,7 @@ export function openEntry({ childId, event, type = event?.type }: EntryRequest):
   const now = Date.now();
   hideToast();
   readDiary(async (sql) => {
-    const child = await findRecord(sql, 'children', childId);
+    const child = await findChild(sql, childId);
     const original = event ?? (type === 'breastfeed' ? await breastfeedUnderWay(sql, childId, now) : undefined);
     return child && { opening: newId(), child, form: type && (await readStart(sql, child, type, now, original)) };
   }).then(
