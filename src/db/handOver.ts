@@ -12,18 +12,25 @@ import { countRows, IN_LIST, ofEachKind, putHoldings, selectHoldings } from './s
 
 // Moving one diary's contents into another, and what would be lost with a diary.
 
+/** A record that is not deleted, or whose deletion is one side of a conflict. */
+export const STILL_WANTED = '(deleted = 0 OR rival IS NOT NULL)';
+
+/** A draft whose child, entry or card has been deleted has no form to open in. */
+const RESUMABLE = `NOT EXISTS (SELECT 1 FROM children WHERE id = drafts.child_id AND NOT ${STILL_WANTED})
+  AND NOT EXISTS (SELECT 1 FROM events WHERE id = slot AND NOT ${STILL_WANTED})
+  AND NOT EXISTS (SELECT 1 FROM cards WHERE 'card ' || id = slot AND NOT ${STILL_WANTED})`;
+
 /** What the server does not have. `photoFiles` are the photos that the device has. */
 export async function countOnlyHere(sql: Reader, photoFiles: Set<string>) {
   const photos = (await photosInUse(sql)).filter(({ id, state }) => state !== 'uploaded' && photoFiles.has(id));
-  const [drafts] = await sql.all<{ total: number }>(`SELECT count(*) AS total FROM drafts WHERE ${NOT_AN_ATTEMPT}`);
+  const [drafts] = await sql.all<{ total: number }>(
+    `SELECT count(*) AS total FROM drafts WHERE ${NOT_AN_ATTEMPT} AND ${RESUMABLE}`,
+  );
   return {
     changes: (await countRows(sql, RECORD_KINDS, "sync_state != 'synced'")) + photos.length,
     drafts: drafts?.total ?? 0,
   };
 }
-
-/** A record that is not deleted, or whose deletion is one side of a conflict. */
-export const STILL_WANTED = '(deleted = 0 OR rival IS NOT NULL)';
 
 const PAGE = 2000;
 

@@ -261,6 +261,23 @@ describe('at sign-out a synced diary', () => {
     expect([hasFile(diary), await others(), keychain.size, await tokensOnServer()]).toEqual([false, [], 0, 0]);
   });
 
+  test('leaves the device, though it has drafts of a child, an entry and a card that were deleted', async () => {
+    const deleted = { deleted: true };
+    const [sibling, meal, card] = [aChild(deleted), anEvent(child, 'meal', deleted), aCard(child, deleted)];
+    await put('children', [sibling]);
+    await put('events', [meal]);
+    await put('cards', [card]);
+    for (const [{ id }, slot] of [
+      [sibling, 'meal'],
+      [child, meal.id],
+      [child, `card ${card.id}`],
+    ]) {
+      await diary.write((sql) => putDraft(sql, { childId: id, slot }, {}, [], 1));
+    }
+    await signOut();
+    expect(hasFile(diary)).toBe(false);
+  });
+
   test('stays for a draft, which is said before and after, with a way to erase it', async () => {
     await diary.write((sql) => putDraft(sql, { childId: child.id, slot: 'meal' }, {}, [], 1));
     choose('Sign out');
