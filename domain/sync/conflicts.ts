@@ -1,6 +1,7 @@
 import { sameAllergen, uniqueAllergens } from '../allergens/catalogue';
+import type { Edit } from '../records/edit';
 import type { AnyRecord } from '../records/kinds';
-import { isDeleted, revisionOf, verdict, type Copy } from './copies';
+import { isDeleted, isRestored, revisionOf, verdict, type Copy } from './copies';
 
 /** One side of a conflict. A purged side takes the words of the other, marked as deleted. */
 export type Side = Copy & { record: AnyRecord };
@@ -40,9 +41,10 @@ export function inConflict(sides: Side[], received: string[]): Holding {
 }
 
 /** `both`: it came from another device, and has changes from this one. */
-export type Origin = 'here' | 'elsewhere' | 'both';
+export type Origin = 'here' | 'elsewhere' | 'both' | 'backup';
 
 export function originOf(side: Copy, received: string[]): Origin {
+  if (isRestored(side)) return 'backup';
   if (received.includes(revisionOf(side))) return 'elsewhere';
   return received.some((revision) => side.lineage.includes(revision)) ? 'both' : 'here';
 }
@@ -69,6 +71,9 @@ const allergensOf = (record: AnyRecord) => ('allergens' in record ? record.aller
 
 const allAllergens = (records: AnyRecord[]) => uniqueAllergens(records.flatMap(allergensOf));
 
+const lacking = (record: AnyRecord, names: string[]) =>
+  names.filter((name) => !allergensOf(record).some((each) => sameAllergen(each, name)));
+
 /** The record with the allergens of all its sides, since leaving one out is the dangerous mistake. */
 export function withAllergensOf<Record extends AnyRecord>(record: Record, sides: Side[]): Record {
   if (!('allergens' in record) || sides.length === 0) return record;
@@ -78,8 +83,13 @@ export function withAllergensOf<Record extends AnyRecord>(record: Record, sides:
 /** The allergens that keeping `chosen` would lose. */
 export function allergensLeftOut(chosen: Side, sides: Side[]): string[] {
   if (isDeleted(chosen)) return [];
-  const kept = allergensOf(chosen.record);
-  return allAllergens(sides.map((side) => side.record)).filter(
-    (name) => !kept.some((each) => sameAllergen(each, name)),
-  );
+  return lacking(chosen.record, allAllergens(sides.map((side) => side.record)));
+}
+
+/** Whether an edit takes away what another copy still has, and so still shows: the record, or one of its allergens. */
+export function isHeldBack({ from, to }: Edit<AnyRecord>, others: Side[]): boolean {
+  const living = others.filter((side) => !isDeleted(side));
+  if (to.deleted) return living.length > 0;
+  const removed = from ? lacking(to, allergensOf(from)) : [];
+  return living.some(({ record }) => lacking(record, removed).length < removed.length);
 }

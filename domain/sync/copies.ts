@@ -28,7 +28,7 @@ export const isDeleted = ({ record }: Pick<Copy, 'record'>) => record?.deleted ?
 
 const isBasedOn = (copy: Copy, other: Copy) => copy.lineage.includes(revisionOf(other));
 
-const isRestored = ({ lineage }: Copy) => lineage.startsWith(RESTORED, 2 * REVISION_BYTES + 1);
+export const isRestored = ({ lineage }: Copy) => lineage.startsWith(RESTORED, 2 * REVISION_BYTES + 1);
 
 const isLater = ({ record }: Copy, other: Copy) =>
   Boolean(record && other.record && record.updatedAt > other.record.updatedAt);

@@ -1,7 +1,7 @@
 import { applyEdit, type Edit } from '../../domain/records/edit';
 import { sameRecord } from '../../domain/records/join';
 import { childIdOf, nextUpdatedAt, type RecordKind, type RecordOf } from '../../domain/records/kinds';
-import { inConflict, sidesOf, type Side } from '../../domain/sync/conflicts';
+import { inConflict, isHeldBack, sidesOf, type Side } from '../../domain/sync/conflicts';
 import { joinLineages, revisionOf } from '../../domain/sync/copies';
 import type { Writer } from './connection';
 import { notePhotos } from './photos';
@@ -18,6 +18,8 @@ export interface Change<Record> {
   before: Record | null;
   /** The edit met another change to the same thing, and both are kept for the user to choose. */
   clashed: boolean;
+  /** The record was in conflict already, and another of its copies keeps something that the edit took away. */
+  heldBack?: boolean;
 }
 
 /** The copy as a new revision of itself. */
@@ -53,7 +55,9 @@ export async function saveChange<Kind extends RecordKind>(
   const target = sides.find(({ record }) => from && sameRecord(record, from)) ?? sides[0]!;
   const before = target.record as RecordOf[Kind];
   const { mine, rival } = applyEdit(kind, edit, before);
-  if (!rival && sameRecord(mine, before)) return { saved: before, before, clashed: false };
+  const others = sides.filter((side) => side !== target);
+  const heldBack = isHeldBack(edit, others);
+  if (!rival && sameRecord(mine, before)) return { saved: before, before, clashed: false, heldBack };
 
   const latest = Math.max(...sides.map(({ record }) => Date.parse(record.updatedAt)));
   const saved = { ...mine, updatedAt: nextUpdatedAt(latest, now) };
@@ -66,8 +70,8 @@ export async function saveChange<Kind extends RecordKind>(
     ? [{ ...target, record: saved, lineage: newLineage() }, sameRecord(rival, before) ? target : revised(target, rival)]
     : [revised(target, saved)];
   const received = held.rivals?.received ?? (row?.own ? [] : [revisionOf(target)]);
-  await putHoldings(sql, kind, [inConflict([...outcome, ...sides.filter((side) => side !== target)], received)]);
+  await putHoldings(sql, kind, [inConflict([...outcome, ...others], received)]);
   await notePhotos(sql, kind, [saved], 'pending');
   await settleTheAgreed(sql, now);
-  return { saved, before, clashed: rival !== null };
+  return { saved, before, clashed: rival !== null, heldBack };
 }

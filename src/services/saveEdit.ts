@@ -43,6 +43,7 @@ export async function saveEdit<Kind extends RecordKind>(
   return {
     record: changes[0]!.saved,
     clashed,
+    heldBack: changes.some(({ heldBack }) => heldBack),
     undo: () => diary.write((sql) => saveChanges(sql, kind, undoing, now())),
   };
 }

@@ -26,6 +26,8 @@ export const hideToast = () => Toast.hide();
 export interface Outcome {
   /** It met another change to the same thing, and the user must choose between them. */
   clashed?: boolean;
+  /** What it took away is still in another copy, which is yet to be chosen or dropped. */
+  heldBack?: boolean;
   /** Takes the change back, and leaves whatever else has changed since. */
   undo?: () => Promise<Outcome>;
 }
@@ -39,7 +41,7 @@ function toastClash(): void {
 }
 
 /** Confirms a change to the diary with a tick and a toast, which offers Undo when there is one. */
-export function toastSaved(message: string, { clashed, undo }: Outcome = {}): void {
+export function toastSaved(message: string, { clashed, heldBack, undo }: Outcome = {}): void {
   if (clashed) return toastClash();
   tick();
   const run = () => {
@@ -49,5 +51,5 @@ export function toastSaved(message: string, { clashed, undo }: Outcome = {}): vo
       () => toast(t('common:undoFailed'), { failed: true }),
     );
   };
-  toast(message, { action: undo && { label: t('common:undo'), run } });
+  toast(heldBack ? t('sync:heldBack') : message, { action: undo && { label: t('common:undo'), run } });
 }

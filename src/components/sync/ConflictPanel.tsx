@@ -22,7 +22,7 @@ interface ConflictPanelProps {
   paused: boolean;
 }
 
-const ORIGINS = ['here', 'both', 'elsewhere'];
+const ORIGINS = ['here', 'backup', 'both', 'elsewhere'];
 
 /** One record's copies side by side, with only what differs between them. */
 export default function ConflictPanel({ conflict, paused }: ConflictPanelProps) {
@@ -66,6 +66,7 @@ export default function ConflictPanel({ conflict, paused }: ConflictPanelProps) 
         <Txt variant="title" heading={2}>
           {title}
         </Txt>
+        {rows.length === 0 && !photosDiffer && <Txt tone="muted">{t('sync:screen.unseen')}</Txt>}
         <ErrorText message={keep.error} />
       </View>
       <View className="flex-row flex-wrap gap-2">

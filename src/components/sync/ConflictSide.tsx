@@ -24,7 +24,7 @@ export default function ConflictSide({ side, what, origin, fields, photoIds, pau
   const { deleted, updatedAt } = side.record;
   const action = t(deleted ? 'sync:screen.keepDeleted' : 'sync:screen.keep');
   return (
-    <View className="grow basis-28 gap-3 rounded-entry bg-sheet p-3">
+    <View className="max-w-full grow basis-[7rem] gap-3 rounded-entry bg-sheet p-3">
       <View>
         <Txt variant="strong">{origin}</Txt>
         {Date.parse(updatedAt) > 0 && (

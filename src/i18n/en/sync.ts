@@ -28,6 +28,7 @@ export default {
   conflicts_one: '{{count}} item has changes that clash. Choose the copy to keep.',
   conflicts_other: '{{count}} items have changes that clash. Choose the copies to keep.',
   clashed: 'This clashes with a change that was made meanwhile. Both are kept until you choose.',
+  heldBack: 'Not gone yet: another copy still has it, until you choose which to keep.',
   unsettled: {
     events: 'This entry is unsettled: it has changes that clash. Choose the copy to keep.',
     children:
@@ -57,11 +58,18 @@ export default {
   screen: {
     title: 'Sync conflicts',
     intro: 'These have changes that clash. Keep one copy of each; it then replaces the other on every device.',
+    introNoAccount: 'These have changes that clash. Keep one copy of each; it then replaces the other.',
+    unseen: 'The copies differ only in a detail that is not shown here, such as the seconds of a time.',
     none: 'Nothing to settle',
     noneMessage: 'When something is changed on two devices at once, both copies appear here.',
     more_one: '{{count}} more will appear as you settle these.',
     more_other: '{{count}} more will appear as you settle these.',
-    origin: { here: 'This device', elsewhere: 'Another device', both: 'Another device, with changes from here' },
+    origin: {
+      here: 'This device',
+      elsewhere: 'Another device',
+      both: 'Another device, with changes from here',
+      backup: 'From a backup',
+    },
     numbered: '{{origin}}, copy {{number}}',
     changed: 'Changed {{moment}}',
     deleted: 'Deleted',

@@ -23,9 +23,9 @@ export default function CardEditorScreen({ route }: ScreenProps<'CardEditor'>) {
       title={t(cardId ? 'cards:editCard' : 'cards:newCard')}
       child={child}
       sitting={sitting}
-      onSaved={({ record, clashed }) => {
+      onSaved={({ record, clashed, heldBack }) => {
         // An untouched form does not bring back a card that was deleted meanwhile.
-        if (!record.deleted) toastSaved(t('cards:saved'), { clashed });
+        if (!record.deleted) toastSaved(t('cards:saved'), { clashed, heldBack });
         navigation.dispatch(StackActions.popTo('Card', { cardId: sitting.identity.id }));
       }}
     />

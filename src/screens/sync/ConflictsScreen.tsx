@@ -12,11 +12,13 @@ import Section from '../../components/ui/Section';
 import Txt from '../../components/ui/Txt';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { useToReview } from '../../store/conflicts';
+import { useSession } from '../../store/session';
 
 const MOST_SHOWN = 20;
 
 export default function ConflictsScreen() {
   const { t } = useTranslation();
+  const { account } = useSession();
   const toReview = useToReview();
   // When a conflict is settled, or one arrives, another's buttons come to stand under the finger.
   const paused = useJustChanged(toReview.currentData?.conflicts.map(joinLineages).join());
@@ -28,7 +30,9 @@ export default function ConflictsScreen() {
             {conflicts.length + refused.length === 0 && (
               <EmptyState icon="check" title={t('sync:screen.none')} message={t('sync:screen.noneMessage')} />
             )}
-            {conflicts.length > 0 && <Txt tone="muted">{t('sync:screen.intro')}</Txt>}
+            {conflicts.length > 0 && (
+              <Txt tone="muted">{t(account ? 'sync:screen.intro' : 'sync:screen.introNoAccount')}</Txt>
+            )}
             {conflicts.slice(0, MOST_SHOWN).map((conflict) => (
               <Contained key={conflict[0]?.id}>
                 <ConflictPanel conflict={conflict} paused={paused} />

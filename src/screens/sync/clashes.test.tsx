@@ -5,6 +5,7 @@ import { edit, press, save, type, valueOf } from '../../../test/entryForms';
 import { aCard, aChild, anEvent } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { valuesOf } from '../../../domain/entries/values';
+import { RESTORED } from '../../../domain/sync/copies';
 import { putDraft } from '../../db/drafts';
 import { findRecord, newLineage } from '../../db/records';
 import { listConflicts } from '../../db/syncConflicts';
@@ -12,6 +13,8 @@ import { receiveCopies } from '../../db/syncInbox';
 import { selectHoldings } from '../../db/syncRows';
 import { currentDiary } from '../../services/currentDiary';
 import { rootNavigation } from '../../services/navigation';
+import { openCard } from '../../store/cards';
+import { store } from '../../store/store';
 
 const ada = aChild({ allergens: ['Milk'] });
 const stored = (kind, { id }) => currentDiary().read((sql) => findRecord(sql, kind, id));
@@ -90,6 +93,56 @@ test('amounts that round to the same ounces show their difference', async () => 
   await arrives('events', bottle, { volumeMl: 119 }, { apart: true });
   await press('Review');
   for (const text of ['4 fl oz (118 ml)', '4 fl oz (119 ml)']) await screen.findByText(text);
+});
+
+describe('with a profile in conflict', () => {
+  const withEgg = { ...ada, allergens: ['Milk', 'Egg'] };
+
+  async function openUnsettled() {
+    await renderApp('today', { children: [withEgg] });
+    await arrives('children', ada, { allergens: ['Milk', 'Sesame'] }, { apart: true });
+  }
+
+  test("a new card, and a meal's marks, have the allergens of both copies", async () => {
+    await openUnsettled();
+    const { values } = await openCard(ada.id, undefined);
+    expect(values.allergens.map(({ name }) => name)).toEqual(['Milk', 'Sesame', 'Egg']);
+    await press('Log meal');
+    await waitFor(() =>
+      expect(store.getState().entrySheet.content?.child.allergens).toEqual(['Milk', 'Sesame', 'Egg']),
+    );
+  });
+
+  test("taking off the other copy's allergen does not claim that it has gone", async () => {
+    await openUnsettled();
+    await open('ChildEditor', { childId: ada.id });
+    await screen.findByText(/This profile is unsettled/);
+    await press('Egg');
+    await press('Save');
+    await screen.findByText(/^Not gone yet/);
+  });
+});
+
+test('deleting a card in conflict says that the other copy stays, and can be undone', async () => {
+  const card = aCard(ada, { allergens: ['Milk'], medication: 'Mine' });
+  await renderApp(`cards/${card.id}`, { children: [ada], cards: [card] });
+  await arrives('cards', card, { medication: 'Theirs' }, { apart: true });
+  await screen.findByText(/This card has changes that clash/);
+  await press('Delete');
+  await screen.findByText(/^Not gone yet/);
+  await press('Undo');
+  await screen.findByText('Undone');
+  expect((await conflicts())[0].map(({ record }) => record.deleted)).toEqual([false, false]);
+});
+
+test('with no account, a conflict speaks of no other device, and says when its difference is not shown', async () => {
+  const mood = anEvent(ada, 'mood', { startAt: '2026-05-01T10:00:01Z' });
+  await renderApp('conflicts', { children: [ada], events: [mood] });
+  const restored = { kind: 'events', id: mood.id, childId: ada.id, lineage: `${newLineage()} ${RESTORED}` };
+  const record = { ...mood, startAt: '2026-05-01T10:00:02.000Z' };
+  await act(() => currentDiary().write((sql) => receiveCopies(sql, [{ ...restored, record }], Date.now())));
+  for (const text of ['From a backup', /differ only in a detail/]) await screen.findByText(text);
+  expect(screen.queryByText(/Another device|every device/)).toBeNull();
 });
 
 describe('a bad row', () => {
