@@ -22,6 +22,8 @@ export function accountFailureText(error: unknown): string {
   if (error instanceof NoPasskeyError) return t('account:failed.noPasskey');
   if (error instanceof DeviceFullError) return t('account:failed.deviceFull', { limit: DIARIES_PER_DEVICE });
   if (!(error instanceof ApiError)) return t('account:failed.device');
+  // Every call of this app's is known to a server of its own release.
+  if (error.status === 404 && error.code === 'notFound') return t('account:failed.serverOutdated');
   if (error.status === 429) {
     return t('account:failed.tooOften', { count: Math.ceil((error.retryAfterMs ?? 1) / 60_000) });
   }

@@ -84,6 +84,7 @@ export default {
     unreachable: 'The server could not be reached. Check the connection, then try again.',
     timeout: 'The server took too long to answer. Try again.',
     server: 'The server could not do that just now. Try again in a moment.',
+    serverOutdated: 'The server is older than this app. Ask whoever runs it to update it.',
     device: 'This device could not store that, and the diary is as it was. Check its free space, then try again.',
     deviceFull:
       'This device already holds the diaries of {{limit}} other accounts. Sign in to one of them, let it sync, and sign out again to make room.',

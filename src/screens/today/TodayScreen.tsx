@@ -15,6 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCurrentDay } from '../../hooks/useNow';
 import { dayText } from '../../i18n/dates';
 import { useChildren, useSelectedChild } from '../../store/children';
+import { useUnfetched } from '../../store/firstSync';
 import { useSession } from '../../store/session';
 import { syncOrSayWhy } from '../../store/sync';
 
@@ -25,6 +26,7 @@ export default function TodayScreen() {
   const child = useSelectedChild();
   const today = useCurrentDay();
   const { account } = useSession();
+  const unfetched = useUnfetched();
   const refresh = useAction(syncOrSayWhy);
   const refreshControl = account ? (
     <PullToRefresh refreshing={refresh.busy} onRefresh={() => refresh.run()} />
@@ -33,7 +35,7 @@ export default function TodayScreen() {
   if (!child) {
     return (
       <Screen eyebrow={dayText(today, 'long')} title={t('common:today')} refreshControl={refreshControl}>
-        <SyncNotice />
+        {!unfetched && <SyncNotice />}
         <Loaded query={children}>{() => <NoChildren />}</Loaded>
       </Screen>
     );
