@@ -58,13 +58,14 @@ export function afterReceiving(held: Holding | undefined, theirs: Copy): Holding
   if (!held || held.synced) return taken;
 
   const copies = [held.shown, ...(held.rivals?.others ?? [])];
-  const standing = copies.filter((copy) => verdict(copy, theirs) !== 'server');
+  // One that a copy here was built on is no news, and settles nothing.
+  if (copies.some((copy) => verdict(copy, theirs) === 'device')) return held;
+  const standing = copies.filter((copy) => verdict(copy, theirs) === 'conflict');
   if (standing.length === 0) return taken;
-  if (standing.every((copy) => verdict(copy, theirs) === 'conflict')) standing.push(theirs);
-  if (standing.length === 1) return { shown: standing[0]!, rivals: null, synced: false };
 
-  const isNews = standing.includes(theirs) && !copies.some((copy) => revisionOf(copy) === revisionOf(theirs));
-  return inConflict(sidesOf(standing), [...(held.rivals?.received ?? []), ...(isNews ? [revisionOf(theirs)] : [])]);
+  const isKnown = copies.some((copy) => revisionOf(copy) === revisionOf(theirs));
+  const received = [...(held.rivals?.received ?? []), ...(isKnown ? [] : [revisionOf(theirs)])];
+  return inConflict(sidesOf([...standing, theirs]), received);
 }
 
 const allergensOf = (record: AnyRecord) => ('allergens' in record ? record.allergens : []);

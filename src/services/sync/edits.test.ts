@@ -5,6 +5,7 @@ import { newDevice, syncInTurn } from '../../../test/devices';
 import { aCard, aChild, anEvent } from '../../../test/records';
 import { startStandIn } from '../../../test/standIns/server';
 import { listChildren } from '../../db/children';
+import { writeFact } from '../../db/facts';
 import { listHeldChildren } from '../../db/syncConflicts';
 
 const [home, clinic] = [
@@ -190,6 +191,14 @@ describe('a conflict', () => {
     await b.edit('events', event, { note: 'From B' });
     expect(await b.conflicts()).toEqual([]);
     await expectOnBoth('events', event, { note: 'From B' });
+  });
+
+  test('stays after Undo when the copy that was turned down is pulled again', async () => {
+    const conflict = await theConflict();
+    await b.keep(conflict, conflict[1]);
+    await b.undoKeep(conflict, conflict[1]);
+    await b.diary.write((sql) => writeFact(sql, 'syncCursor', null));
+    expect(summary(await theConflict(), 'note')).toEqual(summary(conflict, 'note'));
   });
 
   test('comes back with Undo, also once the choice has synced', async () => {
