@@ -137,7 +137,9 @@ test('Today opens the card that was used last, with no network', async ({ page, 
   await page.goto('/today');
   await button(page, 'Allergy cards').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Holiday');
-  for (const tap of ['All cards', 'Nursery', 'Back']) await button(page, tap).click();
+  for (const tap of ['All cards', 'Nursery']) await button(page, tap).click();
+  await expect(button(page, 'Share image')).toBeVisible();
+  await button(page, 'Back').click();
   // The full-screen card, two screens down, follows once the use is stored.
   await expect(page.locator('h1', { hasText: 'Holiday' })).toHaveCount(0);
 
