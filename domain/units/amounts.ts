@@ -51,6 +51,7 @@ const UNITS: Record<Unit, UnitRules> = {
 /** A stored value as a form shows it in `unit`. */
 export function amountIn(unit: Unit, metric: number | undefined): TypedAmount {
   if (metric === undefined) return { unit, text: '' };
+  if (unit === 'kg') return { unit, text: String(roundTo(metric, 1000)) };
   if (unit === 'lb') {
     const { pounds, ounces } = poundsAndOunces(metric);
     return { unit, text: String(pounds), ounces: ounces ? String(ounces) : '' };

@@ -9,14 +9,29 @@ export type VolumeUnit = 'ml' | 'floz';
 /** Rounds to the nearest `1 / parts`. */
 export const roundTo = (value: number, parts: number): number => Math.round(value * parts) / parts;
 
-/** To the nearest 0.01 kg, which is fine enough for whole and half ounces to read back as typed. */
-export const kgFromPounds = (pounds: number, ounces = 0): number =>
-  roundTo((pounds * OUNCES_PER_POUND + ounces) * KG_PER_OUNCE, 100);
+const nearestTenthOrQuarter = (exact: number): number => {
+  const [tenths, quarters] = [roundTo(exact, 10), roundTo(exact, 4)];
+  return Math.abs(quarters - exact) < Math.abs(tenths - exact) ? quarters : tenths;
+};
 
-/** Pounds and ounces, to the half ounce. */
+const isWholeTenGrams = (kg: number) => roundTo(kg, 100) === kg;
+
+/**
+ * Whole and half ounces are stored to 0.01 kg, so 12 lb is 5.44 kg. Finer ones are stored to the gram, and a tenth of a
+ * gram off where that would pass for the coarser kind.
+ */
+export function kgFromPounds(pounds: number): number {
+  const ounces = roundTo(pounds * OUNCES_PER_POUND, 1000);
+  if (Number.isInteger(ounces * 2)) return roundTo(ounces * KG_PER_OUNCE, 100);
+  const kg = roundTo(ounces * KG_PER_OUNCE, 1000);
+  return isWholeTenGrams(kg) ? roundTo(kg + 0.0001, 10_000) : kg;
+}
+
+/** Pounds and ounces, as finely as the weight was stored: to the half ounce, or to the tenth or quarter. */
 export function poundsAndOunces(kg: number): { pounds: number; ounces: number } {
-  const ounces = roundTo(kg / KG_PER_OUNCE, 2);
-  return { pounds: Math.floor(ounces / OUNCES_PER_POUND), ounces: ounces % OUNCES_PER_POUND };
+  const exact = kg / KG_PER_OUNCE;
+  const ounces = isWholeTenGrams(kg) ? roundTo(exact, 2) : nearestTenthOrQuarter(exact);
+  return { pounds: Math.floor(ounces / OUNCES_PER_POUND), ounces: roundTo(ounces % OUNCES_PER_POUND, 100) };
 }
 
 /** Decimal pounds, not rounded, for a chart's axis. */
@@ -29,8 +44,4 @@ export const inchesFromCm = (cm: number): number => roundTo(cm / CM_PER_INCH, 10
 export const mlFromFluidOunces = (ounces: number): number => Math.round(ounces * ML_PER_FLUID_OUNCE);
 
 /** US fluid ounces, to the nearest tenth or quarter, so that both read back as typed. */
-export function fluidOuncesFromMl(ml: number): number {
-  const exact = ml / ML_PER_FLUID_OUNCE;
-  const [tenths, quarters] = [roundTo(exact, 10), roundTo(exact, 4)];
-  return Math.abs(quarters - exact) < Math.abs(tenths - exact) ? quarters : tenths;
-}
+export const fluidOuncesFromMl = (ml: number): number => nearestTenthOrQuarter(ml / ML_PER_FLUID_OUNCE);

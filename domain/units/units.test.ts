@@ -96,6 +96,16 @@ describe('reading back', () => {
     const ounces = steps(0, 15.5, 2).map((text) => (text === '0' ? '' : text));
     readsBack('weightKg', fc.record({ unit: fc.constant('lb'), text: steps(1, 329, 1), ounces }));
   });
+  test('pounds with every tenth and quarter of an ounce', () => {
+    const typed = [10, 4].flatMap((parts) =>
+      Array.from({ length: 40 * 16 * parts }, (_, step) => ({
+        unit: 'lb',
+        text: String(1 + Math.floor(step / parts / 16)),
+        ounces: String((step % (16 * parts)) / parts || ''),
+      })),
+    );
+    expect(typed.map((amount) => amountIn('lb', readAmount('weightKg', amount).metric))).toEqual(typed);
+  });
   test('fluid ounces in tenths and quarters', () =>
     readsBack('volumeMl', inUnit('floz', fc.oneof(steps(0, 33, 10), steps(0, 33, 4)))));
   test('inches in hundredths', () => readsBack('heightCm', inUnit('in', steps(8, 86, 100))));

@@ -32,12 +32,17 @@ export default function GrowthBody({ form }: GrowthBodyProps) {
   const { t } = useTranslation();
   // A clinic may measure in other units than home does, so this switch lasts for one entry.
   const [units, setUnits] = useState(useSettings().units);
+  const [keptInPounds, setKeptInPounds] = useState(false);
   const { childId, startAt, atVisit = false } = form.fields;
   const previous = usePreviousGrowth({ childId, atMs: Date.parse(startAt), exceptId: form.start.id }).data;
-  const rows = MEASURES.map((row) => ({ ...row, amount: amountField(form, row.measure, row[units]) }));
+  const rows = MEASURES.map((row) => {
+    const unit = keptInPounds && row.imperial === 'lb' ? row.imperial : row[units];
+    return { ...row, unit, amount: amountField(form, row.measure, unit) };
+  });
 
   function switchUnits(next: UnitSystem) {
     rows.forEach((row) => row.amount.rereadIn(row[next]));
+    setKeptInPounds(rows.some((row) => row.amount.staysInPounds));
     setUnits(next);
   }
 
@@ -56,7 +61,7 @@ export default function GrowthBody({ form }: GrowthBodyProps) {
         value={units}
         onChange={switchUnits}
       />
-      {rows.map(({ measure, amount, [units]: unit }) => (
+      {rows.map(({ measure, amount, unit }) => (
         <FormPart key={measure} path={measure} error={amount.error} fix={amount.fix}>
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <Txt variant="label" tone="muted">

@@ -14,6 +14,7 @@ export function amountField(form: AmountForm, measure: Measure, unit: Unit) {
   const metric = reading ? (reading.ok ? reading.metric : undefined) : form.fields[measure];
   // Text that is no amount cannot be converted, so it stays as it was typed, unit and all.
   const shown = typed && (typed.unit === unit || !reading?.ok) ? typed : amountIn(unit, metric);
+  const staysInPounds = Boolean(typed?.ounces?.trim()) && !reading?.ok;
   const problem = form.problem(measure);
   const setMetric = (value: number) => form.typeAmount(measure, amountIn(unit, value));
   const { meant } = problem ?? {};
@@ -23,9 +24,11 @@ export function amountField(form: AmountForm, measure: Measure, unit: Unit) {
     metric,
     setMetric,
     type: (change: Partial<TypedAmount>) => form.typeAmount(measure, { ...shown, ...change }),
+    /** Refused pounds with ounces are two numbers, which no other unit can take over. */
+    staysInPounds,
     /** Lets a refused number, such as 120 fl oz, be read again in the unit that was meant. */
     rereadIn(next: Unit) {
-      if (typed && !reading?.ok) form.typeAmount(measure, { unit: next, text: typed.text });
+      if (typed && !reading?.ok && !staysInPounds) form.typeAmount(measure, { unit: next, text: typed.text });
     },
     error: problem && amountProblemText(problem, measure, shown.unit),
     fix:
