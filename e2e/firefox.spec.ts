@@ -16,7 +16,12 @@ test('in Firefox, an entry outlives a reload, and a card with a photo gives its 
   test.slow();
   // Not on a covered screen: Puppeteer waits on its first match, even once that screen has been replaced.
   const control = (name) => page.locator(`[aria-label="${name}"]:not([aria-hidden="true"] *)`);
-  const press = (name) => control(name).click();
+  async function press(name) {
+    // Puppeteer does not look whether anything covers a control.
+    await control(name).wait();
+    await page.waitForSelector('[data-second-tap-shield]', { hidden: true });
+    await control(name).click();
+  }
   const entry = () => page.locator('[aria-label^="Mood,"][aria-label*="Happy"]').wait();
 
   await page.goto(`${server.url}/child`);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { FUMBLE_MS } from './useOneTap';
+import { FUMBLE_MS } from '../services/device/secondTapZone';
 
 /** True from each change of `value` until a second tap would no longer be a fumble. */
 export function useJustChanged(value: string | undefined): boolean {

@@ -1,11 +1,9 @@
 import { useRef } from 'react';
 
+import { FUMBLE_MS } from '../services/device/secondTapZone';
 import { toast } from '../services/toast';
 import { saveFailureText } from '../store/records';
 import { useAction } from './useAction';
-
-/** Taps closer together than this are a fumble, not two bottles. */
-export const FUMBLE_MS = 600;
 
 /** For a button that saves at once: a burst of taps saves one entry, and a failure is told in a toast. */
 export function useOneTap(work: () => Promise<unknown>): () => void {

@@ -7,6 +7,7 @@ import DialogHost from '../components/shell/DialogHost';
 import ToastHost from '../components/shell/ToastHost';
 import Trouble from '../components/shell/Trouble';
 import OutOfSight from '../components/ui/OutOfSight';
+import { useSecondTapGuard } from '../services/device/secondTap';
 import { useQuestion } from '../store/dialog';
 import { useLaunchPhase } from '../store/startup/launch';
 import RootNavigator from './RootNavigator';
@@ -16,6 +17,7 @@ export default function Shell() {
   // A deferred render pauses often, and a browser starts the database's worker only in such a pause.
   const phase = useDeferredValue(useLaunchPhase(), 'starting');
   const asking = useQuestion() !== null;
+  const guard = useSecondTapGuard();
   const waiting = phase === 'starting' || phase === 'opening';
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export default function Shell() {
     return <Trouble reason={phase} onRetry={phase === 'unopened' ? reloadAppAsync : undefined} />;
   }
   return (
-    <>
+    <View collapsable={false} className="flex-1" {...guard}>
       <View collapsable={false} className="flex-1" aria-hidden={asking} pointerEvents={waiting ? 'none' : 'auto'}>
         <OutOfSight when={asking}>
           <RootNavigator />
@@ -35,6 +37,6 @@ export default function Shell() {
         <ToastHost />
       </View>
       <DialogHost />
-    </>
+    </View>
   );
 }

@@ -32,7 +32,7 @@ export default function EntrySheet({ children }: PropsWithChildren) {
     Keyboard.dismiss();
     if (open || phase === 'aside') return;
     restoreFocus.current?.();
-    // Until then the sheet catches the rest of a burst of taps on Save, which would land on the tab bar.
+    // By then it has slid away.
     const timer = setTimeout(removeEntrySheet, motionMs.usual);
     return () => clearTimeout(timer);
   }, [open, phase]);
@@ -45,7 +45,7 @@ export default function EntrySheet({ children }: PropsWithChildren) {
       {content && (
         <View
           key={content.opening}
-          pointerEvents={phase === 'aside' ? 'none' : 'auto'}
+          pointerEvents={open ? 'auto' : 'none'}
           className="absolute inset-0"
           style={{ opacity: phase === 'aside' ? 0 : 1 }}
         >

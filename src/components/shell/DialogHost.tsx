@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { takesPress } from '../../services/device/secondTap';
 import { useQuestion } from '../../store/dialog';
 import Button from '../ui/Button';
 import Txt from '../ui/Txt';
@@ -34,7 +35,12 @@ export default function DialogHost() {
             </View>
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} className="absolute inset-0 bg-deep/80" />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => takesPress(event) && dismiss()}
+          className="absolute inset-0 bg-deep/80"
+        />
       </View>
     </Overlay>
   );

@@ -1,6 +1,8 @@
 import type { Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 
+import { takesPress } from '../../services/device/secondTap';
+
 export interface TapProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => void;
   /** For a choice: whether it is the chosen one. Said to screen readers in the way that suits the role. */
@@ -26,7 +28,7 @@ export default function Tap({ role = 'button', chosen, onPress, className = '', 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={(event) => takesPress(event, rest['aria-label']) && onPress?.()}
       className={`active:opacity-70 ${className}`}
       {...(chosen !== undefined && stateOf(role, chosen))}
       {...keys}

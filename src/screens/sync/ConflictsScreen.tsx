@@ -20,7 +20,7 @@ export default function ConflictsScreen() {
   const { t } = useTranslation();
   const { account } = useSession();
   const toReview = useToReview();
-  // When a conflict is settled, or one arrives, another's buttons come to stand under the finger.
+  // A conflict can arrive by sync under a finger on its way down, with no first tap for the app's guard to go by.
   const paused = useJustChanged(toReview.currentData?.conflicts.map(joinLineages).join());
   return (
     <Screen title={t('sync:screen.title')} width="form">

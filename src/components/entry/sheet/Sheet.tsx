@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDismissKey } from '../../../hooks/useDismissKey';
 import { useKeyboardFrame, useRoomAboveKeyboard } from '../../../hooks/useKeyboard';
+import { takesPress } from '../../../services/device/secondTap';
 import { motionMs, widths } from '../../../theme/tokens';
 import { hiddenWhen } from '../../ui/hiddenWhen';
 
@@ -32,7 +33,7 @@ function Handle() {
 
 interface SheetProps {
   label: string;
-  /** False slides it away. It goes on catching taps until it is unmounted. */
+  /** False slides it away. */
   open: boolean;
   /** Its height where the window has room, at the usual text size. */
   height: number;
@@ -70,7 +71,7 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={dismiss}
+        onPress={(event) => takesPress(event) && dismiss()}
         className={`absolute inset-0 ${open ? 'bg-deep/80' : 'bg-transparent'}`}
       />
       <View
