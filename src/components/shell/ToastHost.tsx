@@ -1,38 +1,59 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { useRoomAboveKeyboard } from '../../hooks/useKeyboard';
 import type { ToastExtras } from '../../services/toast';
-import { motionMs } from '../../theme/tokens';
+import { motionMs, widths } from '../../theme/tokens';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import Txt from '../ui/Txt';
+import { useToastPlace } from './useToastPlace';
 
-function ToastBar({ text1, isVisible, hide, props: { failed, action } }: ToastConfigParams<ToastExtras>) {
+/** Clears the tab bar, and a form's footer. */
+const ABOVE_THE_BAR = 88;
+const GUTTER = 16;
+
+function ToastBar({ text1, hide, props: { failed, action } }: ToastConfigParams<ToastExtras>) {
   const { t } = useTranslation();
-  if (!isVisible) return null;
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const side = Math.max(GUTTER + insets.left, GUTTER + insets.right, (width - widths.form) / 2);
+  const bottom = (useRoomAboveKeyboard() ?? height) - insets.bottom - ABOVE_THE_BAR;
+  const room = { left: side, top: insets.top + 4, right: width - side, bottom };
+  const { bar, place } = useToastPlace(room);
+  const { left, right } = place ?? room;
+  const narrow = right - left < room.right - room.left;
+
   return (
-    <View className="w-full max-w-form px-4" pointerEvents="box-none">
-      <View className="flex-row items-center rounded-entry border border-line bg-chosen py-1 pl-4">
-        <Icon name={failed ? 'alert-outline' : 'check'} tone={failed ? 'danger' : 'ink'} />
-        <Txt announced role={failed ? 'alert' : 'status'} tone={failed ? 'danger' : 'ink'} className="flex-1 py-2 pl-3">
-          {text1}
-        </Txt>
-        {action && <Button kind="quiet" label={action.label} onPress={action.run} className="-mr-3" />}
-        <IconButton icon="close" tone="muted" label={t('common:dismiss')} onPress={() => hide()} />
+    <View
+      pointerEvents="box-none"
+      className="w-full"
+      style={{ height: place && bottom - place.top, paddingLeft: left, paddingRight: width - right }}
+    >
+      <View
+        ref={bar}
+        className="flex-row flex-wrap items-center justify-end rounded-entry border border-line bg-chosen py-1 pl-1"
+      >
+        <View className="max-w-full grow basis-[6rem] flex-row items-center gap-3 py-1 pl-3">
+          {!narrow && <Icon name={failed ? 'alert-outline' : 'check'} tone={failed ? 'danger' : 'ink'} />}
+          <Txt announced role={failed ? 'alert' : 'status'} tone={failed ? 'danger' : 'ink'} className="flex-1">
+            {text1}
+          </Txt>
+        </View>
+        {action && <Button kind="quiet" label={action.label} onPress={action.run} className={narrow ? '' : '-mr-3'} />}
+        {!(narrow && action) && (
+          <IconButton icon="close" tone="muted" label={t('common:dismiss')} onPress={() => hide()} />
+        )}
       </View>
     </View>
   );
 }
 
-const config: ToastConfig = { bar: (params) => <ToastBar {...params} /> };
-
-/** Clears the tab bar, and a form's footer. */
-const ABOVE_THE_BAR = 88;
+const config: ToastConfig = { bar: (params) => params.isVisible && <ToastBar key={params.text1} {...params} /> };
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();

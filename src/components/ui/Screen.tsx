@@ -9,6 +9,7 @@ import Contained from './Contained';
 import FormScroll from './FormScroll';
 import { hiddenWhen } from './hiddenWhen';
 import IconButton from './IconButton';
+import KeepClear from './KeepClear';
 import { PinContext } from './MainAction';
 import OutOfSight from './OutOfSight';
 import Txt from './Txt';
@@ -73,13 +74,15 @@ export default function Screen(props: ScreenProps) {
             className={`min-h-18 flex-row items-center gap-1 py-3 pr-5 ${back ? 'pl-2' : 'pl-5'} ${cramped ? 'hidden' : ''} ${column}`}
           >
             {back && (
-              <IconButton
-                icon="arrow-left"
-                label={t('common:back')}
-                onPress={() =>
-                  navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: 'Tabs' }] })
-                }
-              />
+              <KeepClear>
+                <IconButton
+                  icon="arrow-left"
+                  label={t('common:back')}
+                  onPress={() =>
+                    navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: 'Tabs' }] })
+                  }
+                />
+              </KeepClear>
             )}
             <View className="flex-1">
               {eyebrow ? (
@@ -93,7 +96,7 @@ export default function Screen(props: ScreenProps) {
                 </Txt>
               )}
             </View>
-            {actions}
+            {actions ? <KeepClear className="flex-row items-center gap-1">{actions}</KeepClear> : null}
           </View>
           {scroll ? (
             <FormScroll
@@ -109,7 +112,7 @@ export default function Screen(props: ScreenProps) {
           )}
           {footer ? (
             <View className="border-t border-divider">
-              <View className={`gap-2 px-5 py-3 ${column}`}>{footer}</View>
+              <KeepClear className={`gap-2 px-5 py-3 ${column}`}>{footer}</KeepClear>
             </View>
           ) : null}
         </View>
