@@ -6,6 +6,7 @@ import { minuteOf } from '../time/picking';
 import type { TypedAmount } from '../units/amounts';
 import type { VolumeUnit } from '../units/convert';
 import { nextBottle } from './bottles';
+import type { Span } from './times';
 import { isChange, type Given } from './given';
 
 type Common = Pick<DiaryEvent, 'childId' | 'startAt' | 'timeZone' | 'note' | 'photoIds'>;
@@ -33,6 +34,11 @@ export interface EntryValues<Type extends EventType = EventType> {
 }
 
 export const isoOf = (ms: number): string => new Date(ms).toISOString();
+
+export const timesOf = ({ start, end }: Span) => ({
+  startAt: isoOf(start),
+  endAt: end === undefined ? undefined : isoOf(end),
+});
 
 export const valuesOf = (event: DiaryEvent): EntryValues => ({ fields: event, typed: {}, from: event });
 

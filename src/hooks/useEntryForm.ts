@@ -12,6 +12,7 @@ import { toastSaved } from '../services/toast';
 import { moveEntrySheet, type EntryStart } from '../store/entrySheet';
 import { saveRecord } from '../store/records';
 import { changeSettings } from '../store/store';
+import { askAboutDate } from './askAboutDate';
 import { useEntryDraft } from './useEntryDraft';
 import { confirmDiscard } from './useLeaveGuard';
 import { useNow } from './useNow';
@@ -41,7 +42,7 @@ const isAboutTime = ({ path }: EntryProblem) => path.endsWith('startAt') || path
 
 export function useEntryForm(start: EntryStart) {
   const { id, child, initial, original } = start;
-  const [values, setValues] = useState(initial);
+  const [values, setValues] = useState(start.resumed?.values ?? initial);
   const [refusal, setRefusal] = useState<{ path: string; at: number }>();
   const [unfinished, setUnfinished] = useState<{ path: string; told: boolean }>();
   const writing = useRef(false);
@@ -100,14 +101,20 @@ export function useEntryForm(start: EntryStart) {
   }
 
   /** Throws when the diary cannot be written, and the form then stays as it is. */
-  async function save(held = values) {
+  async function save(entered = values) {
     if (draft.isReleased() || writing.current) return;
     const at = Date.now();
     if (unfinished && !unfinished.told) {
       setUnfinished({ ...unfinished, told: true });
       return setRefusal({ path: unfinished.path, at });
     }
-    const checked = checkEntry(held, { ...context, now: at });
+    const check = (these: EntryValues) => checkEntry(these, { ...context, now: at });
+    const question = check(entered).event && askAboutDate(entered.fields, start, at);
+    const fields = question ? await question : entered.fields;
+    if (!fields) return;
+    if (question) change(() => ({ fields }));
+    const held = { ...entered, fields };
+    const checked = check(held);
     if (!checked.event) return setRefusal({ path: checked.problems[0]?.path ?? '', at });
     function done() {
       if (held.volumeUnit) changeSettings({ volumeUnit: held.volumeUnit });

@@ -8,7 +8,9 @@ import type { Child } from '../../domain/records/child';
 import type { DiaryEvent, EventType } from '../../domain/records/event';
 import { findChild } from '../db/children';
 import type { Reader } from '../db/connection';
-import { findDraft, type DraftKey } from '../db/drafts';
+import type { DraftKey } from '../db/drafts';
+import { quickLogEntries } from '../db/entries';
+import { entryDrafts, entrySlot, type EntryDraft } from '../db/entryDrafts';
 import { latestEvents } from '../db/events';
 import { feedsBefore, lastDoses, type FeedsBefore } from '../db/reactions';
 import { t } from '../i18n/i18n';
@@ -31,7 +33,10 @@ export interface EntryStart {
   /** The event being edited. */
   original?: DiaryEvent;
   draftKey: DraftKey;
-  draft?: EntryValues;
+  /** Earlier drafts of this type, or of this edit, newest first. */
+  drafts: EntryDraft[];
+  /** The draft that the form opens on. */
+  resumed?: EntryDraft;
   earlier: EarlierFeeds;
   /** The profile's recent symptoms, the most frequent first. */
   usualSigns: Sign[];
@@ -77,10 +82,10 @@ onDiarySwitch(() => {
 
 async function readStart(sql: Reader, child: Child, type: EventType, now: number, original?: DiaryEvent) {
   const childId = child.id;
-  const draftKey = { childId, slot: original?.id ?? type };
+  const draftKey = { childId, slot: entrySlot(original?.id ?? type, newId()) };
   const untilMs = lastUpTo(now);
-  const [draft, earlier, reactions, doses] = await Promise.all([
-    findDraft<EntryValues>(sql, draftKey),
+  const [drafts, earlier, reactions, doses] = await Promise.all([
+    entryDrafts(sql, childId),
     readEarlierFeeds(sql, childId, type, untilMs),
     type === 'symptom' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_REACTIONS }) : [],
     type === 'symptom' || type === 'medicine' ? lastDoses(sql, childId, untilMs) : [],
@@ -93,7 +98,7 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
       : newValues({ type, child, now, zone: currentRegion().zone, bottles: earlier.bottles }),
     original,
     draftKey,
-    draft: draft?.values,
+    drafts: drafts.filter(({ values, event }) => values.fields.type === type && event?.id === original?.id),
     earlier,
     usualSigns: rankSigns(reactions),
     lastDoses: doses,
@@ -104,19 +109,31 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
 
 export interface EntryRequest {
   childId: string;
-  /** With neither a type nor an event, the sheet offers the seven types. */
+  /** With neither a type nor an event, the sheet offers the profile's types. */
   type?: EventType;
   /** The event to edit. */
   event?: DiaryEvent;
+  /** The draft to carry on with. */
+  resumed?: EntryDraft;
+  /** A new entry, even while one of its type is running. */
+  another?: boolean;
 }
 
-export function openEntry({ childId, event, type = event?.type }: EntryRequest): void {
+/** The sleep or breastfeed that is running, which its tile opens. */
+async function underWay(sql: Reader, childId: string, type: EventType | undefined, now: number) {
+  if (type === 'breastfeed') return breastfeedUnderWay(sql, childId, now);
+  if (type === 'sleep') return (await quickLogEntries(sql, { childId, atMs: lastUpTo(now) })).running.at(-1);
+}
+
+export function openEntry({ childId, event, type = event?.type, resumed, another }: EntryRequest): void {
   const now = Date.now();
   hideToast();
   readDiary(async (sql) => {
     const child = await findChild(sql, childId);
-    const original = event ?? (type === 'breastfeed' ? await breastfeedUnderWay(sql, childId, now) : undefined);
-    return child && { opening: newId(), child, form: type && (await readStart(sql, child, type, now, original)) };
+    if (!child) return null;
+    const original = event ?? (resumed || another ? undefined : await underWay(sql, childId, type, now));
+    const form = type && { ...(await readStart(sql, child, type, now, original)), resumed };
+    return { opening: newId(), child, form };
   }).then(
     (content) => content && store.dispatch(slice.actions.shown(content)),
     () => toast(t('common:loadFailed'), { failed: true }),

@@ -24,9 +24,7 @@ export default function CallRow({ contact }: CallRowProps) {
         <Txt variant="title" tone="muted">
           {[contact.name, contact.relationship].filter(Boolean).join(' · ')}
         </Txt>
-        <Txt variant="headline" figures>
-          {contact.phone}
-        </Txt>
+        <Txt variant="headline">{contact.phone}</Txt>
       </View>
       <IconDisc icon="phone" tone="action" size={48} />
     </Tap>

@@ -28,9 +28,7 @@ export default function SeverityCounts({ counts }: SeverityCountsProps) {
                 <Txt tone="muted" className="shrink">
                   {t('charts:severity', words)}
                 </Txt>
-                <Txt variant="strong" figures>
-                  {count}
-                </Txt>
+                <Txt variant="strong">{count}</Txt>
               </View>
               <View className="h-2 rounded-full bg-field">
                 <View className="h-2 rounded-full bg-symptom" style={{ width: `${(count / most) * 100}%` }} />

@@ -6,6 +6,7 @@ import type { ScrollView } from 'react-native';
 import { withFormulaChange } from '../../../domain/entries/bottles';
 import { SEXES, type Child } from '../../../domain/records/child';
 import { checkChild } from '../../../domain/records/childForm';
+import { tilesOf } from '../../../domain/tiles';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useCurrentDay } from '../../hooks/useNow';
@@ -29,6 +30,7 @@ import ErrorText from '../ui/ErrorText';
 import Panel from '../ui/Panel';
 import Screen from '../ui/Screen';
 import TextField from '../ui/TextField';
+import TileChoice from './TileChoice';
 
 interface ChildFormProps {
   stored: Child;
@@ -167,6 +169,7 @@ export default function ChildForm({ stored, isNew }: ChildFormProps) {
           onChange={([photoId]) => change({ photoId })}
         />
       </Panel>
+      <TileChoice value={tilesOf(values, today)} onChange={(tiles) => change({ tiles })} />
       {!isNew && (
         <Button kind="danger" icon="trash-can-outline" label={t('common:delete')} onPress={() => action.run(remove)} />
       )}

@@ -50,7 +50,7 @@ export default function PharmacyResults({ title, origin, reply }: PharmacyResult
         {pharmacies.map(({ id, name, addressLine, stocks, km }, index) => (
           <View key={id} role="listitem" className="-mt-px flex-row items-start gap-3 border-t border-divider p-4">
             <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-ink px-1">
-              <Txt variant="label" tone="on-action" figures>
+              <Txt variant="label" tone="on-action">
                 {index + 1}
               </Txt>
             </View>
@@ -59,9 +59,7 @@ export default function PharmacyResults({ title, origin, reply }: PharmacyResult
                 <Txt variant="strong" className="shrink">
                   {name}
                 </Txt>
-                <Txt variant="strong" figures>
-                  {distanceText(km)}
-                </Txt>
+                <Txt variant="strong">{distanceText(km)}</Txt>
               </View>
               <Txt tone="muted" selectable>
                 {addressLine}

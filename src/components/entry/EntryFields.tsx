@@ -26,7 +26,7 @@ interface EntryFieldsProps {
   ref: Ref<EntryFieldsHandle>;
 }
 
-/** What the seven forms share: the time, the note, the photos and Save, around the type's own body. */
+/** What the forms share: the time, the note, the photos and Save, around the type's own body. */
 function EntryFields({ start, title, ref }: EntryFieldsProps) {
   const { t } = useTranslation();
   const { form, refusal, save, close, draft, resume } = useEntryForm(start);

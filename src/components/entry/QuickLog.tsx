@@ -3,27 +3,31 @@ import { View } from 'react-native';
 
 import type { Child } from '../../../domain/records/child';
 import type { EventType } from '../../../domain/records/event';
-import { useNow } from '../../hooks/useNow';
+import { tilesOf } from '../../../domain/tiles';
+import { useCurrentDay, useNow } from '../../hooks/useNow';
 import { useOneTap } from '../../hooks/useOneTap';
 import { agoText } from '../../i18n/dates';
 import { lastBreastfeedText } from '../../i18n/describeFeeds';
 import { toastSaved } from '../../services/toast';
 import { logWetDiaper, useQuickLogEntries } from '../../store/entries';
+import KeepClear from '../ui/KeepClear';
 import Shortcut from './parts/Shortcut';
 import RepeatBottle from './RepeatBottle';
 import RunningBreastfeeds from './RunningBreastfeeds';
 import RunningSleep from './RunningSleep';
 import TypeTiles from './TypeTiles';
+import UnfinishedEntries from './UnfinishedEntries';
 
 interface QuickLogProps {
   child: Child;
 }
 
-/** Today's ways to log: running sleeps, the seven tiles, and the entries that one tap saves. */
+/** Today's ways to log: running timers, the profile's tiles, the entries that one tap saves, and drafts. */
 export default function QuickLog({ child }: QuickLogProps) {
   const { t } = useTranslation();
   const now = useNow();
   const entries = useQuickLogEntries(child.id).currentData;
+  const tiles = tilesOf(child, useCurrentDay());
   const { name } = child;
 
   const onWetDiaper = useOneTap(async () =>
@@ -42,23 +46,28 @@ export default function QuickLog({ child }: QuickLogProps) {
 
   return (
     <View className="gap-2">
-      {entries?.running.map((sleep) => (
-        <RunningSleep key={sleep.id} sleep={sleep} childName={name} now={now} />
-      ))}
-      <RunningBreastfeeds child={child} />
-      <TypeTiles childId={child.id} detailOf={sinceLast} />
-      {/* The diaper comes first, so that it stays in place when a first bottle brings its button. */}
-      <View className="flex-row flex-wrap gap-2">
-        <Shortcut
-          icon="plus"
-          tone="diaper"
-          label={t('forms:quick.wetDiaper')}
-          aria-label={t('forms:quick.addWetDiaper')}
-          className="basis-[8.25rem]"
-          onPress={onWetDiaper}
-        />
-        <RepeatBottle child={child} />
-      </View>
+      <KeepClear className="gap-2">
+        {entries?.running.map((sleep) => (
+          <RunningSleep key={sleep.id} sleep={sleep} childName={name} now={now} />
+        ))}
+        <RunningBreastfeeds child={child} />
+        <TypeTiles childId={child.id} types={tiles} detailOf={sinceLast} />
+        {/* The diaper comes first, so that it stays in place when a first bottle brings its button. */}
+        <View className="flex-row flex-wrap gap-2">
+          {tiles.includes('diaper') && (
+            <Shortcut
+              icon="plus"
+              tone="diaper"
+              label={t('forms:quick.wetDiaper')}
+              aria-label={t('forms:quick.addWetDiaper')}
+              className="basis-[8.25rem]"
+              onPress={onWetDiaper}
+            />
+          )}
+          {tiles.includes('bottle') && <RepeatBottle child={child} />}
+        </View>
+      </KeepClear>
+      <UnfinishedEntries childId={child.id} now={now} />
     </View>
   );
 }

@@ -38,8 +38,8 @@ export default function RunningSleep({ sleep, childName, now }: RunningSleepProp
       className="flex-row flex-wrap items-center gap-3 rounded-entry py-3 pl-4 pr-3"
       style={{ backgroundColor: wash('sleep') }}
     >
-      <View className="grow basis-[9rem] gap-0.5">
-        <Txt variant="title" tone="sleep" figures>
+      <View className="grow basis-[7.5rem] gap-0.5">
+        <Txt variant="title" tone="sleep">
           {overdue ? t('forms:quick.overdue') : t('forms:quick.sleeping', { length: durationText(now - span.start) })}
         </Txt>
         <Txt tone="muted">{t('forms:quick.since', { when: when.filter(Boolean).join(', ') })}</Txt>

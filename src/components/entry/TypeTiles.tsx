@@ -1,25 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { EVENT_TRAITS } from '../../../domain/eventTypes';
-import { EVENT_TYPES, type EventType } from '../../../domain/records/event';
+import type { EventType } from '../../../domain/records/event';
 import { openEntry } from '../../store/entrySheet';
 import Tile from './parts/Tile';
 import TileGrid from './parts/TileGrid';
 
 interface TypeTilesProps {
   childId: string;
+  types: EventType[];
   detailOf?: (type: EventType) => string;
 }
 
-/** A tile for each type, which opens its form. */
-export default function TypeTiles({ childId, detailOf }: TypeTilesProps) {
+/** A tile for each of these types, which opens its form. */
+export default function TypeTiles({ childId, types, detailOf }: TypeTilesProps) {
   const { t } = useTranslation();
   return (
     <TileGrid label={t('forms:quick.group')}>
-      {EVENT_TYPES.map((type) => (
+      {types.map((type) => (
         <Tile
           key={type}
-          columns={3}
+          columns={types.length === 4 ? 2 : 3}
+          wide
           icon={EVENT_TRAITS[type].icon}
           tone={type}
           label={t(`events:type.${type}`)}

@@ -48,13 +48,9 @@ function EventRow({ event, links, day, childName, onOpen }: EventRowProps) {
           <Txt variant="title" className="shrink">
             {childName ? `${title} · ${childName}` : title}
           </Txt>
-          {figure ? (
-            <Txt variant="title" figures>
-              {figure}
-            </Txt>
-          ) : null}
+          {figure ? <Txt variant="title">{figure}</Txt> : null}
         </View>
-        <Txt tone="muted" figures numberOfLines={3}>
+        <Txt tone="muted" numberOfLines={3}>
           {summary ? `${time} · ${summary}` : time}
         </Txt>
         {ties.map((tie) => (

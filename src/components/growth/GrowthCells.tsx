@@ -11,7 +11,7 @@ interface GrowthCellsProps extends Pick<TxtProps, 'variant' | 'tone'> {
 export default function GrowthCells({ date, measures, ...look }: GrowthCellsProps) {
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-1">
-      <Txt figures className="grow basis-[6rem]" {...look}>
+      <Txt className="grow basis-[6rem]" {...look}>
         {date}
       </Txt>
       <View className="max-w-full grow-[3] basis-[14rem] flex-row gap-1">

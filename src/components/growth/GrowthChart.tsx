@@ -59,7 +59,7 @@ export default function GrowthChart({ entries, measure, axis }: GrowthChartProps
         <Txt variant="title" heading={2} className="shrink">
           {t('growth:chartTitle', { measure: name, unit: t(`units:name.${unit}`) })}
         </Txt>
-        <Txt variant="title" tone="growth" figures>
+        <Txt variant="title" tone="growth">
           {latest}
         </Txt>
       </View>

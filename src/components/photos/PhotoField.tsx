@@ -31,7 +31,7 @@ export default function PhotoField({ label, ...options }: PhotoFieldProps) {
         <Txt variant="label" tone="muted">
           {label}
         </Txt>
-        <Txt variant="caption" tone="muted" figures aria-live="polite">
+        <Txt variant="caption" tone="muted" aria-live="polite">
           {intake.adding ? t('photos:adding') : count}
         </Txt>
       </View>

@@ -28,7 +28,7 @@ export default function ConflictSide({ side, what, origin, fields, photoIds, pau
       <View>
         <Txt variant="strong">{origin}</Txt>
         {Date.parse(updatedAt) > 0 && (
-          <Txt variant="caption" tone="muted" figures>
+          <Txt variant="caption" tone="muted">
             {t('sync:screen.changed', { moment: momentText(updatedAt) })}
           </Txt>
         )}

@@ -73,7 +73,7 @@ export default function TextField({
         </Txt>
       ) : null}
       {limit !== undefined && length > limit * COUNT_FROM && (
-        <Txt variant="caption" tone={length > limit ? 'danger' : 'faint'} figures className="text-right">
+        <Txt variant="caption" tone={length > limit ? 'danger' : 'faint'} className="text-right">
           {t('common:count', { length, limit })}
         </Txt>
       )}

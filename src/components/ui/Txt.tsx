@@ -15,17 +15,18 @@ const VARIANTS = {
   caption: 'font-regular text-xs',
   chart: 'font-medium text-chart',
   screenTitle: 'font-bold text-2xl web:text-[min(1.5rem,32px)] web:leading-tight',
+  longTitle: 'font-bold text-base web:text-[min(1rem,21px)] web:leading-tight',
   eyebrow: 'font-regular text-sm web:text-[min(0.875rem,18px)] web:leading-normal',
   tab: 'font-semibold text-xs web:text-[min(0.75rem,16px)] web:leading-snug',
 } as const;
 
 /** The bars at the top and bottom grow by a third at most, so that large text leaves room for the content. */
-const BAR_VARIANTS: (keyof typeof VARIANTS)[] = ['screenTitle', 'eyebrow', 'tab'];
+const BAR_VARIANTS: (keyof typeof VARIANTS)[] = ['screenTitle', 'longTitle', 'eyebrow', 'tab'];
 
 export interface TxtProps extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
-  /** Digits of equal width, for times and amounts. */
+  /** Digits of equal width, only for numbers that stand in a column. Elsewhere 150 would read as "1 50". */
   figures?: boolean;
   /** Makes it a heading of this level. A screen's title is 1. */
   heading?: 1 | 2 | 3;

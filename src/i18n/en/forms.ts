@@ -29,6 +29,7 @@ export default {
     offerEdit: 'You have unsaved changes to this entry.',
     resume: 'Resume',
     drop: 'Delete draft',
+    dropped: 'Draft deleted',
   },
   quick: {
     group: 'Quick log',
@@ -58,6 +59,13 @@ export default {
     when: '{{day}} {{time}}',
     skipped: 'The clocks skipped {{clock}} that day, so the time moved forward.',
   },
+  oddDate: {
+    title: 'Is {{day}} right?',
+    beforeBirth: 'That is before {{name}} was born, on {{born}}.',
+    farBack: 'That is five years ago or more.',
+    use: 'Use {{day}}',
+    keep: 'Keep {{day}}',
+  },
   problem: {
     inFuture: 'This time is in the future. It can be up to 15 minutes ahead.',
     endInFuture: 'The end is in the future. Leave it empty while it is still going on.',
@@ -83,6 +91,7 @@ export default {
   diaper: { kind: 'What was in it', stool: 'Stool (any that apply)' },
   mood: { label: 'Mood' },
   sleep: {
+    another: 'Log a different sleep',
     justWoke: 'Just woke',
     stillAsleep: 'Still asleep',
     length: 'Slept {{length}}',

@@ -97,7 +97,7 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
                     <Txt variant="label" tone="muted">
                       {label}
                     </Txt>
-                    <Txt variant="reading" figures selectable>
+                    <Txt variant="reading" selectable>
                       {value}
                     </Txt>
                   </View>

@@ -8,6 +8,8 @@ import type { EntryForm } from '../../../hooks/useEntryForm';
 import { durationText } from '../../../i18n/dates';
 import { shortWhenText } from '../../../i18n/entryText';
 import { useSleepsAround } from '../../../store/entries';
+import { openEntry } from '../../../store/entrySheet';
+import Button from '../../ui/Button';
 import Chip from '../../ui/Chip';
 import Notice from '../../ui/Notice';
 import Txt from '../../ui/Txt';
@@ -21,6 +23,7 @@ export default function SleepBody({ form }: SleepBodyProps) {
   const { t } = useTranslation();
   const { fields, now } = form;
   const { childId } = fields;
+  const { original, initial } = form.start;
   const span = spanOf(fields);
   const { start, end } = span;
   const overdue = isOverdue(span, now);
@@ -57,6 +60,14 @@ export default function SleepBody({ form }: SleepBodyProps) {
           </Txt>
         )}
       </EndTime>
+      {original && !original.endAt && fields === initial.fields && (
+        <Button
+          kind="quiet"
+          icon="plus"
+          label={t('forms:sleep.another')}
+          onPress={() => openEntry({ childId, type: 'sleep', another: true })}
+        />
+      )}
       {overlapped && !form.problem('endAt') && (
         <Notice
           tone="caution"

@@ -21,10 +21,10 @@ interface FormKind<Type extends EventType> {
 const FORMS: { [Type in EventType]: FormKind<Type> } = {
   diaper: { Body: DiaperBody, height: 720 },
   symptom: { Body: SymptomBody, height: 960 },
-  sleep: { Body: SleepBody, height: 780 },
+  sleep: { Body: SleepBody, height: 700 },
   meal: { Body: MealBody, height: 960 },
   bottle: { Body: BottleBody, height: 860 },
-  mood: { Body: MoodBody, height: 700 },
+  mood: { Body: MoodBody, height: 620 },
   growth: { Body: GrowthBody, height: 960 },
   medicine: { Body: MedicineBody, height: 860 },
   breastfeed: { Body: BreastfeedBody, height: 860 },

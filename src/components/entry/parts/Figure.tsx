@@ -35,7 +35,6 @@ export default function Figure({ label, unit, text, large, invalid, onChange }: 
         placeholder="–"
         placeholderTextColor={palette.faint}
         className={`w-0 flex-1 rounded-entry px-2 text-center font-bold text-ink ${large ? 'min-h-18 text-4xl' : 'min-h-14 text-2xl'}`}
-        style={{ fontVariant: ['tabular-nums'] }}
       />
       <Txt variant="strong" tone="muted">
         {unit}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { inLikelyYear } from '../../../../domain/entries/oddDates';
 import { likelySpan, spanOf } from '../../../../domain/entries/times';
-import { isoOf } from '../../../../domain/entries/values';
-import { MINUTE } from '../../../../domain/time/calendar';
+import { isoOf, timesOf } from '../../../../domain/entries/values';
+import { HOUR, MINUTE } from '../../../../domain/time/calendar';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import { agoText, zoneText } from '../../../i18n/dates';
 import { whenText } from '../../../i18n/entryText';
@@ -12,6 +13,8 @@ import MomentFields from './MomentFields';
 import QuickTimes from './QuickTimes';
 
 const STALE_MS = 15 * MINUTE;
+/** Less far ahead than this, the day or month is the likelier slip. */
+const WRONG_YEAR_MS = 180 * 24 * HOUR;
 
 interface StartTimeProps {
   form: EntryForm;
@@ -24,12 +27,11 @@ export default function StartTime({ form }: StartTimeProps) {
   const span = spanOf(fields);
   const error = form.error('startAt');
 
-  const likely = error ? likelySpan(span, zone, now) : undefined;
-  const fix = likely && {
-    label: whenText(likely.start, zone, now),
-    apply: () =>
-      form.set({ startAt: isoOf(likely.start), endAt: likely.end === undefined ? undefined : isoOf(likely.end) }),
-  };
+  const isYearAhead = span.start - now > WRONG_YEAR_MS;
+  const likely = error
+    ? (likelySpan(span, zone, now) ?? (isYearAhead ? inLikelyYear(span, { zone, now }) : undefined))
+    : undefined;
+  const fix = likely && { label: whenText(likely.start, zone, now), apply: () => form.set(timesOf(likely)) };
   // A new form that was left open keeps its time, so its age is made hard to miss.
   const stale =
     !form.start.original && fields.startAt === form.start.initial.fields.startAt && now - span.start >= STALE_MS;

@@ -18,7 +18,7 @@ export default function Step({ text, caption, name, tone, chosen, className = ''
     <Tap
       aria-label={name ?? text}
       chosen={chosen}
-      className={`min-h-13 min-w-12 grow items-center justify-center rounded-entry border px-0.5 py-1.5 ${className}`}
+      className={`min-h-13 min-w-12 grow items-center justify-center rounded-entry border py-1.5 ${className}`}
       style={{ backgroundColor: chosen ? wash(tone) : undefined, borderColor: chosen ? palette[tone] : 'transparent' }}
       {...described}
       {...rest}

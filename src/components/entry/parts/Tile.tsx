@@ -6,7 +6,10 @@ import Icon, { type IconName } from '../../ui/Icon';
 import Tap, { type TapProps } from '../../ui/Tap';
 import Txt from '../../ui/Txt';
 
-const LARGE_TEXT = 1.2;
+const GUTTERS = 32;
+
+/** The least width that keeps a label's words whole. A browser scales the class with its text; a phone, the number. */
+const LEAST = { usual: { look: 'min-w-[4.5rem]', width: 72 }, wide: { look: 'min-w-[5.5rem]', width: 88 } };
 
 interface TileProps extends Omit<TapProps, 'children' | 'style'> {
   label: string;
@@ -15,16 +18,20 @@ interface TileProps extends Omit<TapProps, 'children' | 'style'> {
   tone: Tone;
   /** How many share a row, while there is room. */
   columns: number;
+  /** For labels as long as "Breastfeed". */
+  wide?: boolean;
 }
 
 /** A large target in a TileGrid. For a choice give `chosen` and the role `radio`. */
-export default function Tile({ label, detail, icon, tone, columns, chosen, ...rest }: TileProps) {
-  const { fontScale } = useWindowDimensions();
+export default function Tile({ label, detail, icon, tone, columns, wide, chosen, ...rest }: TileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const least = LEAST[wide ? 'wide' : 'usual'];
+  const fitting = Math.max(1, Math.floor((width - GUTTERS) / (least.width * fontScale)));
   const { id, described } = useDetail(detail);
   return (
     <View
-      className="min-w-[4.5rem] grow p-1"
-      style={{ flexBasis: `${Math.floor(100 / (fontScale > LARGE_TEXT ? 2 : columns))}%` }}
+      className={`grow p-1 ${least.look}`}
+      style={{ flexBasis: `${Math.floor(100 / Math.min(columns, fitting))}%` }}
     >
       <Tap
         aria-label={label}

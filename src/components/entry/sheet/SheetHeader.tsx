@@ -35,7 +35,7 @@ export default function SheetHeader({ title, childName, type, onClose }: SheetHe
         <Txt variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
         </Txt>
-        <Txt tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Txt variant="eyebrow" tone="muted">
           {t('forms:forChild', { name: childName })}
         </Txt>
       </View>
