@@ -1,6 +1,6 @@
 import { sameAllergen, uniqueAllergens } from '../allergens/catalogue';
 import type { Edit } from '../records/edit';
-import type { AnyRecord } from '../records/kinds';
+import { recordSchemas, type AnyRecord } from '../records/kinds';
 import { isDeleted, isRestored, revisionOf, verdict, type Copy } from './copies';
 
 /** One side of a conflict. A purged side takes the words of the other, marked as deleted. */
@@ -85,6 +85,20 @@ export function withAllergensOf<Record extends AnyRecord>(record: Record, sides:
 export function allergensLeftOut(chosen: Side, sides: Side[]): string[] {
   if (isDeleted(chosen)) return [];
   return lacking(chosen.record, allAllergens(sides.map((side) => side.record)));
+}
+
+/** `chosen` with those allergens after all, each with its note. Null where that is more than a record holds. */
+export function withLeftOut(chosen: Side, sides: Side[]): Side | null {
+  const added = allergensLeftOut(chosen, sides);
+  const notesOf = ({ record }: Side) => ('allergenNotes' in record ? record.allergenNotes : []);
+  const notes = added.flatMap(
+    (name) => sides.flatMap(notesOf).find(({ allergen }) => sameAllergen(allergen, name)) ?? [],
+  );
+  const { data: record } = recordSchemas[chosen.kind].safeParse({
+    ...withAllergensOf(chosen.record, sides),
+    allergenNotes: [...notesOf(chosen), ...notes],
+  });
+  return record ? { ...chosen, record } : null;
 }
 
 /** Whether an edit takes away what another copy still has, and so still shows: the record, or one of its allergens. */

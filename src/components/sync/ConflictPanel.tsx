@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { photoIdsOf } from '../../../domain/records/kinds';
-import { allergensLeftOut, type Side } from '../../../domain/sync/conflicts';
+import { allergensLeftOut, withLeftOut, type Side } from '../../../domain/sync/conflicts';
 import { revisionOf } from '../../../domain/sync/copies';
 import { useAction } from '../../hooks/useAction';
 import { differences, recordTitle } from '../../i18n/describeCopy';
@@ -44,17 +44,25 @@ export default function ConflictPanel({ conflict, paused }: ConflictPanelProps) 
     return alike.length > 1 ? t('sync:screen.numbered', { origin, number: alike.indexOf(side) + 1 }) : origin;
   }
 
-  const mayLeaveOut = (names: string[]) =>
-    names.length === 0 ||
-    ask({
-      title: t('sync:screen.dropTitle', { names: names.join(', ') }),
+  /** Gives the copy to keep, or null for none yet. */
+  async function askAboutAllergens(side: Side): Promise<Side | null> {
+    const names = allergensLeftOut(side, conflict).join(', ');
+    if (!names) return side;
+    const fuller = withLeftOut(side, conflict);
+    return ask({
+      title: t('sync:screen.dropTitle', { names }),
       message: t('sync:screen.dropMessage'),
-      choices: [{ label: t('sync:screen.dropConfirm'), value: true, kind: 'danger' }],
+      choices: [
+        ...(fuller ? [{ label: t('sync:screen.keepToo', { names }), value: fuller, kind: 'main' } as const] : []),
+        { label: t('sync:screen.dropConfirm'), value: side, kind: 'danger' },
+      ],
     });
+  }
 
   const keep = useAction(async (side: Side) => {
-    if (!(await mayLeaveOut(allergensLeftOut(side, conflict)))) return;
-    const outcome = await keepCopy(conflict, side);
+    const chosen = await askAboutAllergens(side);
+    if (!chosen) return;
+    const outcome = await keepCopy(conflict, chosen);
     if (outcome) toastSaved(t('sync:screen.settled'), outcome);
     else toast(t('sync:screen.overtaken'), { failed: true });
   });

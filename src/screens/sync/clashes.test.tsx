@@ -87,6 +87,22 @@ test('a card with other words under Medication is unsettled, and both are kept',
   expect((await conflicts())[0].map(({ record }) => record.medication)).toEqual(['Mine', 'Theirs']);
 });
 
+test('the allergen that only the other copy lists can be kept too, with its note', async () => {
+  const card = aCard(ada, { allergens: ['Milk', 'Egg'], medication: 'Mine' });
+  const allergenNotes = [{ allergen: 'Sesame', note: 'Oil too' }];
+  await renderApp('today', { children: [ada], cards: [card] });
+  await arrives('cards', card, { allergens: ['Milk', 'Sesame'], allergenNotes, medication: 'Theirs' }, { apart: true });
+  await press('Review');
+  await pressOnceOffered('Keep this: Nursery, This device');
+  await press('Keep Sesame too');
+  await screen.findByText('Nothing to settle');
+  expect(await stored('cards', card)).toMatchObject({
+    allergens: ['Milk', 'Egg', 'Sesame'],
+    allergenNotes,
+    medication: 'Mine',
+  });
+});
+
 test('amounts that round to the same ounces show their difference', async () => {
   const bottle = anEvent(ada, 'bottle', { volumeMl: 118 });
   await renderApp('today', { children: [ada], events: [bottle] }, { units: 'imperial', volumeUnit: 'floz' });
