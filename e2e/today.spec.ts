@@ -97,6 +97,7 @@ test.describe('a second tap', () => {
     await openToday(page, usual);
     await button(page, 'Log bottle').click();
     await button(sheet(page), 'More').click({ clickCount: 3 });
+    await button(page, '5 min ago').hover();
     const { x, y, width, height } = await button(page, '5 min ago').boundingBox();
     await page.touchscreen.tap(x + width - 4, y + height / 2);
     await page.touchscreen.tap(x + width + 6, y + height / 2);
