@@ -17,7 +17,7 @@ export const STILL_WANTED = '(deleted = 0 OR rival IS NOT NULL)';
 
 /** A draft whose child, entry or card has been deleted has no form to open in. */
 const RESUMABLE = `NOT EXISTS (SELECT 1 FROM children WHERE id = drafts.child_id AND NOT ${STILL_WANTED})
-  AND NOT EXISTS (SELECT 1 FROM events WHERE id = slot AND NOT ${STILL_WANTED})
+  AND NOT EXISTS (SELECT 1 FROM events WHERE id = substr(slot, 1, instr(slot || ' ', ' ') - 1) AND NOT ${STILL_WANTED})
   AND NOT EXISTS (SELECT 1 FROM cards WHERE 'card ' || id = slot AND NOT ${STILL_WANTED})`;
 
 /** What the server does not have. `photoFiles` are the photos that the device has. */

@@ -8,6 +8,7 @@ import { aCard, aChild, anEvent } from '../../test/records';
 import { databases, sqliteHooks } from '../../test/standIns/expoSqlite';
 import { startStandIn } from '../../test/standIns/server';
 import { findDraft, putDraft } from '../db/drafts';
+import { entrySlot } from '../db/entryDrafts';
 import { newLineage, putRecords, selectRecords } from '../db/records';
 import { attemptKey } from '../db/reports';
 import { listConflicts } from '../db/syncConflicts';
@@ -270,6 +271,7 @@ describe('at sign-out a synced diary', () => {
     for (const [{ id }, slot] of [
       [sibling, 'meal'],
       [child, meal.id],
+      [child, entrySlot(meal.id, randomUUID())],
       [child, `card ${card.id}`],
     ]) {
       await diary.write((sql) => putDraft(sql, { childId: id, slot }, {}, [], 1));

@@ -267,6 +267,13 @@ describe('meal', () => {
     expect(await newest()).not.toHaveProperty('foodDetails');
   });
 
+  test('an adult is not asked about a breastfeeding parent', async () => {
+    await renderApp('today', { children: [aChild({ birthDate: '1990-01-01' })] });
+    await openForm('meal');
+    expect(screen.getByLabelText('Food')).toBeTruthy();
+    expect(screen.queryByLabelText('Parent’s meal')).toBeNull();
+  });
+
   test('a parent’s meal is labelled, and is neither repeated nor counted as the child’s', async () => {
     await start('12:00', [meal('08:00', ['Pear'])]);
     await openForm('meal');

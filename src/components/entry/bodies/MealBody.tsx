@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { foodsIn, foodsSoFar, rankFoods, suggestFoods, withFoods } from '../../../../domain/entries/foods';
 import { addFoods, refusalOfFoods } from '../../../../domain/entries/meals';
 import { foodFields, foodsOf } from '../../../../domain/records/eventParts';
+import { isAdult } from '../../../../domain/tiles';
 import type { EntryForm } from '../../../hooks/useEntryForm';
+import { useCurrentDay } from '../../../hooks/useNow';
 import { allergenMark } from '../../../i18n/describeFeeds';
 import { problemText } from '../../../i18n/problemText';
 import AllergenMark from '../../allergens/AllergenMark';
@@ -30,6 +32,7 @@ export default function MealBody({ form }: MealBodyProps) {
   const { typedFood = '', start } = form;
   const { child, earlier } = start;
   const { foods = [], byParent = false } = form.fields;
+  const adult = isAdult(child, useCurrentDay());
   const [opened, setOpened] = useState<string>();
   const details = foodsOf(form.fields);
   const typed = foodsIn(typedFood);
@@ -58,12 +61,14 @@ export default function MealBody({ form }: MealBodyProps) {
   return (
     <>
       {!start.original && <RecentMeals form={form} />}
-      <Toggle
-        label={t('feeds:meal.parents')}
-        detail={t('feeds:meal.parentsDetail')}
-        value={byParent}
-        onChange={(on) => form.set({ byParent: on || undefined })}
-      />
+      {(byParent || !adult) && (
+        <Toggle
+          label={t('feeds:meal.parents')}
+          detail={t('feeds:meal.parentsDetail')}
+          value={byParent}
+          onChange={(on) => form.set({ byParent: on || undefined })}
+        />
+      )}
       <FormPart path="foods">
         <TextField
           label={t('feeds:meal.food')}
