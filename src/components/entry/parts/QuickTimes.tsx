@@ -49,7 +49,12 @@ export default function QuickTimes({ form }: QuickTimesProps) {
             onPress={() => moveTo((way === 'ago' ? clock() : start) - minutes * MINUTE)}
           />
         ))}
-        <Step tone={type} text={t('common:yesterday')} chosen={day === shiftDay(today, -1)} onPress={() => form.set({ startAt: isoOf(onYesterday(start, zone, clock())) })} />
+        <Step
+          tone={type}
+          text={t('common:yesterday')}
+          chosen={day === shiftDay(today, -1)}
+          onPress={() => form.set({ startAt: isoOf(onYesterday(start, zone, clock())) })}
+        />
       </Strip>
       {onOtherDay === start && (
         <Txt role="status" tone="caution">
