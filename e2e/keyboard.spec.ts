@@ -1,7 +1,7 @@
 import { EVENT_TYPES } from '../domain/records/event';
-import { aCard, aChild } from '../test/records';
+import { aCard, aChild, anEvent } from '../test/records';
 import { aReport } from '../test/reports';
-import { button, field, restoreDiary } from './support/app';
+import { button, field, restoreDiary, shown } from './support/app';
 import { openToday, sheet } from './support/entries';
 import { expect, withServer } from './support/fixtures';
 import { asPhone } from './support/keyboard';
@@ -195,4 +195,34 @@ test('with the keyboard up, a drag, the backdrop and Escape each ask before drop
   await ways.backdrop();
   await button(page, 'Discard').click();
   await expect(page.locator('[role=dialog]')).toHaveCount(0);
+});
+
+test('a phone that is turned with its keyboard up still shows the field and Save', async ({ page }) => {
+  const phone = await asPhone(page, { width: 412, height: 830, keyboard: 335, browser: 'Chrome' });
+  await openToday(page);
+  await button(page, 'Log bottle').click();
+  await field(page, 'Amount').click();
+  await phone.openKeyboard();
+  await phone.expectInSight(button(page, 'Save'), 'Save, upright');
+
+  await page.setViewportSize({ width: 915, height: 150 });
+  await phone.expectInSight(field(page, 'Amount'), 'Amount, sideways');
+  await phone.expectInSight(button(page, 'Save'), 'Save, sideways');
+  await page.setViewportSize({ width: 915, height: 330 });
+  await phone.expectInSight(button(sheet(page), 'Close'), 'Close, once the keyboard has gone');
+});
+
+test('a window that was made smaller is not taken for a keyboard', async ({ page }) => {
+  const phone = await asPhone(page, PHONES[3]);
+  await page.goto('/sign-in');
+  await phone.expectInSight(button(page, 'Send code'), 'Send code');
+  await page.setViewportSize({ width: PHONES[3].width, height: 600 });
+  await phone.expectInSight(button(page, 'Send code'), 'Send code, in the smaller window');
+  const place = await button(page, 'Send code').boundingBox();
+
+  await page.clock.install();
+  await field(page, 'E-mail').click();
+  await page.clock.runFor(1000);
+  await phone.expectInSight(button(page, 'Send code'), 'Send code, while typing');
+  expect(await button(page, 'Send code').boundingBox()).toEqual(place);
 });

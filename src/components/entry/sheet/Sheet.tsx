@@ -23,10 +23,13 @@ function Ground({ style }: BottomSheetBackgroundProps) {
   return <View style={style} pointerEvents="none" className="rounded-t-sheet border-t border-line bg-sheet" />;
 }
 
+const handleHeight = (cramped: boolean) => (cramped ? 0 : HANDLE_HEIGHT);
+
 function Handle() {
+  const { cramped } = useKeyboardFrame();
   return (
-    <View className="items-center pt-3" style={{ height: HANDLE_HEIGHT }}>
-      <View className="h-1 w-8 rounded-full bg-edge" />
+    <View className="items-center overflow-hidden" style={{ height: handleHeight(cramped) }}>
+      <View className="mt-3 h-1 w-8 rounded-full bg-edge" />
     </View>
   );
 }
@@ -45,7 +48,7 @@ interface SheetProps {
 export default function Sheet({ label, open, height, onDismiss, children }: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const { bottom } = useKeyboardFrame();
+  const { bottom, cramped } = useKeyboardFrame();
   const room = useRoomAboveKeyboard();
   const { width, fontScale } = useWindowDimensions();
   const dismiss = () => void (open && onDismiss());
@@ -63,7 +66,7 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
   // It slides away by its own height, so it must not grow when the keyboard leaves with it.
   const laidOutHeight = useRef(0);
   const [leavingHeight, setLeavingHeight] = useState<number>();
-  const top = insets.top + GAP_ABOVE;
+  const top = insets.top + (cramped ? 0 : GAP_ABOVE);
   const side = Math.max(insets.left, insets.right, (width - widths.form) / 2);
   return (
     // The sheet's whole container gives way to the keyboard, so any text input works in it and Save stays in sight.
@@ -110,7 +113,7 @@ export default function Sheet({ label, open, height, onDismiss, children }: Shee
             onAccessibilityEscape={dismiss}
             className="flex-1"
             // The library eases its content to a new height, and Save would be under the keyboard meanwhile.
-            style={{ paddingBottom: bottom, maxHeight: room && room - top - HANDLE_HEIGHT }}
+            style={{ paddingBottom: bottom, maxHeight: room && room - top - handleHeight(cramped) }}
           >
             {children}
           </View>
