@@ -226,3 +226,21 @@ test('a window that was made smaller is not taken for a keyboard', async ({ page
   await phone.expectInSight(button(page, 'Send code'), 'Send code, while typing');
   expect(await button(page, 'Send code').boundingBox()).toEqual(place);
 });
+
+test('the History search keeps the focus when its results get shorter', async ({ page }) => {
+  await openToday(page, (ada) => Array.from({ length: 20 }, () => anEvent(ada, 'bottle')));
+  await page.goto('/history');
+  const phone = await asPhone(page, PHONES[3]);
+  const search = field(page, 'Search');
+  await shown(page, / ml$/).first().waitFor();
+  const { y } = await search.boundingBox();
+  await search.hover();
+  await page.mouse.wheel(0, 16);
+  await expect.poll(async () => (await search.boundingBox()).y).toBe(y - 16);
+
+  await search.click();
+  await phone.openKeyboard();
+  await page.keyboard.type('zz');
+  await phone.expectInSight(page.getByText('No entries match.'), 'The answer');
+  await expect(search).toBeFocused();
+});

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 
 import type { HistoryFilter, HistoryKey } from '../../store/insights';
 import HistoryPage, { type PageMark } from './HistoryPage';
@@ -47,7 +47,8 @@ export default function HistoryList({ filter, header, empty }: HistoryListProps)
       maxToRenderPerBatch={1}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // In a browser `keyboardDismissMode` acts on any scroll, also the one that a shorter list of results causes.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerClassName="px-5 pb-6"
     />
   );
