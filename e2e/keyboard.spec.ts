@@ -244,3 +244,9 @@ test('the History search keeps the focus when its results get shorter', async ({
   await phone.expectInSight(page.getByText('No entries match.'), 'The answer');
   await expect(search).toBeFocused();
 });
+
+test('every tab is in sight in a browser that is held sideways', async ({ page }) => {
+  const phone = await asPhone(page, { width: 844, height: 290 });
+  await openToday(page);
+  for (const tab of ['Today', 'More']) await phone.expectInSight(button(page.getByRole('navigation'), tab), tab);
+});

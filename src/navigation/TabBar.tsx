@@ -24,7 +24,8 @@ interface TabBarProps extends BottomTabBarProps {
 export default function TabBar({ state, navigation, insets, rail, onAdd }: TabBarProps) {
   const { t } = useTranslation();
   const { typing } = useKeyboardFrame();
-  const slot = `min-h-16 items-center justify-center ${rail ? '' : 'flex-1'}`;
+  // A rail's places close up in a low window, such as a browser's on a phone that is held sideways.
+  const slot = `items-center justify-center ${rail ? 'max-h-16 grow' : 'min-h-16 flex-1'}`;
 
   const tabs = state.routes.map((route, index) => {
     const name = route.name as keyof TabParamList;
