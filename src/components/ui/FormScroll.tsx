@@ -34,6 +34,12 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
       part?.measureLayout(content.current, (_left, partTop, _width, partHeight) => use(partTop, partHeight));
     }
 
+    function scrollTo(y: number) {
+      if (viewport.current.height === 0 || y === viewport.current.top) return;
+      viewport.current.top = y;
+      scroller.current?.scrollTo({ y, animated: false });
+    }
+
     /** Shows up to `below` of what follows the part too, where there is room. */
     function reveal(part: View | null, below = 0) {
       measure(part, (partTop, ownHeight) => {
@@ -41,10 +47,7 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
         const partHeight = ownHeight + Math.max(0, Math.min(below, height - ownHeight - 2 * MARGIN));
         const margin = Math.max(0, Math.min(MARGIN, (height - partHeight) / 2));
         // Of a part taller than the window, the end is shown, where its error is.
-        const y = Math.max(0, Math.min(top, partTop - margin), partTop + partHeight + margin - height);
-        if (height === 0 || y === top) return;
-        viewport.current.top = y;
-        scroller.current?.scrollTo({ y, animated: false });
+        scrollTo(Math.max(0, Math.min(top, partTop - margin), partTop + partHeight + margin - height));
       });
     }
 
@@ -53,10 +56,15 @@ export default function FormScroll({ className, ref, children, ...rest }: FormSc
       const { whole, box } = focused.current;
       measure(box, (boxTop, boxHeight) => {
         const { top, height, typing } = viewport.current;
-        // Within a text that is taller than the window, the platform follows the caret.
-        if (boxHeight > height && boxTop < top + height && boxTop + boxHeight > top) return;
+        if (boxHeight > height) {
+          // Within a field that is taller than the window, the platform follows the caret. Its error may show beneath.
+          const boxEnd = boxTop + boxHeight;
+          if (boxTop > top) scrollTo(boxTop);
+          else if (boxEnd < top + height / 2) scrollTo(boxEnd - height);
+          return;
+        }
         reveal(whole, typing ? SUGGESTIONS : 0);
-        if (boxHeight <= height || !whole) reveal(box);
+        reveal(box);
       });
     }
 

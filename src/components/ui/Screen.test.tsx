@@ -75,6 +75,22 @@ test.each([
   expect(scrollTo).toHaveBeenCalledTimes(1);
 });
 
+test('a note that is taller than the room left, with only its edge in sight, is scrolled to fill it', async () => {
+  await renderApp('today', { children: [aChild()] });
+  await openForm('diaper');
+  const input = await screen.findByLabelText('Note');
+  const scroller = scrollerOf(input);
+  const { scrollTo, measureLayout } = scroller.instance;
+  measureLayout.mockImplementation((_content, answer) => answer(20, 65, 350, 80));
+  await layOut(scroller, { height: 300 });
+  fireEvent(input, 'focus');
+  scrollTo.mockClear();
+
+  await moveKeyboard('Show', KEYBOARD);
+  await layOut(scroller, { height: 70 });
+  expect(scrollTo.mock.calls).toEqual([[{ y: 65, animated: false }]]);
+});
+
 test('a form’s main action leaves the scrolling content while the keyboard is up', async () => {
   await renderApp('sign-in');
   const content = within(scrollerOf(await screen.findByLabelText('E-mail')));
