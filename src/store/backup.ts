@@ -5,6 +5,7 @@ import { problemText } from '../i18n/problemText';
 import { currentRegion } from '../i18n/region';
 import { currentDiary } from '../services/currentDiary';
 import { pickFile } from '../services/device/pickFile';
+import { SAVING_IS_CERTAIN } from '../services/device/share';
 import { ask } from './dialog';
 import { saveFile } from './outgoingFiles';
 import { syncNow } from './sync';
@@ -20,7 +21,7 @@ export async function exportDiary(): Promise<string | null> {
   const name = `food-allergy-diary-${dayOf(Date.now(), currentRegion().zone)}.zip`;
   if (!(await saveFile({ name, mimeType: 'application/zip', bytes }))) return null;
   return sentences(
-    t('settings:exported', { name }),
+    t(SAVING_IS_CERTAIN ? 'settings:exported' : 'settings:exportOffered', { name }),
     leftOut > 0 && t('settings:photosLeftOut', { count: leftOut }),
     setAside > 0 && t('settings:setAside', { count: setAside }),
   );

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Provider } from 'react-redux';
 
 import { aChild, anEvent } from '../../../test/records';
-import { files } from '../../../test/standIns/native/disk';
+import { files, isAndroid } from '../../../test/standIns/native/disk';
 import { ORIGINAL } from '../../../test/standIns/native/documentPicker';
 import { phone, savedFiles } from '../../../test/standIns/native/phone';
 import { readEverything } from '../../db/backup';
@@ -33,7 +33,8 @@ test('Export gives a file that Restore reads on another phone, and leaves where 
     </Provider>,
   );
   press('Export');
-  await screen.findByText(/^Exported as/);
+  // iOS answers the same whether its sheet was used or cancelled.
+  await screen.findByText(isAndroid ? /^Exported as/ : /^You have a backup only if you saved/);
   expect(savedFiles()).toMatchObject([{ name: expect.stringMatching(/^food-allergy-diary-.*\.zip$/) }]);
 
   const second = await switchDiary(randomUUID());

@@ -10,6 +10,7 @@ export default {
   export: 'Export',
   restore: 'Restore',
   exported: 'Exported as {{name}}.',
+  exportOffered: 'You have a backup only if you saved or sent {{name}} from the share sheet.',
   exportFailed: 'The diary could not be exported. Check that the device has free space, then try again.',
   photosLeftOut_one:
     '{{count}} photo is not in it: it has not arrived on this device or is damaged, or the zip reached 500 MB.',

@@ -23,6 +23,9 @@ export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promis
   }
 }
 
+/** Whether true from `saveFile` means that the file was kept. */
+export const SAVING_IS_CERTAIN = Platform.OS !== 'ios';
+
 /** Lets the user keep a file, and answers as `shareFile` does. On iOS, Save to Files is in the share sheet. */
 export async function saveFile(file: OutgoingFile): Promise<boolean> {
   if (Platform.OS === 'ios') return shareFile(file);

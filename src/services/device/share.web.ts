@@ -29,6 +29,9 @@ export async function shareFile(outgoing: OutgoingFile): Promise<boolean> {
   }
 }
 
+/** Unlike a phone's sheet, a browser's says when it was cancelled. */
+export const SAVING_IS_CERTAIN = true;
+
 /** On an iPhone or iPad, Save to Files is in the share sheet, as it is in the phone app. */
 export async function saveFile(file: OutgoingFile): Promise<boolean> {
   const isIos = 'standalone' in navigator && navigator.maxTouchPoints > 0;
