@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 
 import { fullest, usual } from '../../../test/cardSamples';
 import { phoneRegion } from '../../../test/standIns/expoLocalization';
-import { files, PROJECT_CACHE, PROJECT_FILES, put } from '../../../test/standIns/native/disk';
+import { files, isAndroid, PROJECT_CACHE, PROJECT_FILES, put } from '../../../test/standIns/native/disk';
 import { openFile } from '../../../test/standIns/native/madeFiles';
 import { phone } from '../../../test/standIns/native/phone';
 import { usePhotoUri } from '../../store/photos';
@@ -97,15 +97,21 @@ test('a name and title with brackets, slashes and quotes give a readable file na
   expect((await sharedFile('pdf')).name).toBe('Zoë _ allergy card - Nursery Mon A new.pdf');
 });
 
-test('Print sends the PDF, and closing its dialog is no failure', async () => {
+test('Print sends the PDF, and closing its dialog is no failure, nor a sharing where the phone tells of it', async () => {
   phone.cancelsPrinting = true;
-  await showPanel();
+  const onShared = await showPanel();
   await press('Print');
   await someFrames();
   expect(screen.queryByRole('alert')).toBeNull();
   expect(phone.printed).toMatchObject([
     { margins: [36, 36, 36, 36], textZoom: 100, text: expect.stringContaining('Peanut') },
   ]);
+  expect(onShared).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+
+  onShared.mockClear();
+  phone.cancelsPrinting = false;
+  await press('Print');
+  await waitFor(() => expect(onShared).toHaveBeenCalledTimes(1));
 });
 
 test.each([

@@ -32,7 +32,7 @@ export function useCardOutput(prepare: () => Promise<CardSheet | null>, onShared
       const bytes = await makePdf(document());
       return shareFile({ name: safeFileName(title, 'pdf'), mimeType: 'application/pdf', bytes });
     },
-    print: ({ document }) => printDocument(document()).then(() => true),
+    print: ({ document }) => printDocument(document()),
   };
 
   const { run, busy, error } = useAction(

@@ -25,8 +25,8 @@ export async function renderPdf(document: PaperDocument): Promise<Uint8Array> {
   return fromBase64(base64);
 }
 
-/** Prints the PDF and not its HTML, since `printAsync` has no `textZoom`. */
-export async function openPrintDialog(document: PaperDocument): Promise<void> {
+/** Prints the PDF and not its HTML, since `printAsync` has no `textZoom`. Only iOS tells of a cancelled dialog. */
+export async function openPrintDialog(document: PaperDocument): Promise<boolean> {
   const { uri } = stageFile(safeFileName(document.title, 'pdf'), await renderPdf(document));
-  await printAsync({ uri }).catch(ignoring('ERR_PRINT_INCOMPLETE'));
+  return (await printAsync({ uri }).then(() => true, ignoring('ERR_PRINT_INCOMPLETE'))) ?? false;
 }

@@ -47,8 +47,9 @@ export async function renderPng(source: PaperDocument, width: number, pixelWidth
 let printed: HTMLIFrameElement | undefined;
 
 /** Some browsers read the frame after `print` returns, so it stays until the next one. */
-export async function openPrintDialog(source: PaperDocument): Promise<void> {
+export async function openPrintDialog(source: PaperDocument): Promise<boolean> {
   printed?.remove();
   printed = (await openFrame(source, printableArea(source.paper).width)).frame;
   printed.contentWindow?.print();
+  return true;
 }

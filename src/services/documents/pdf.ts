@@ -6,6 +6,6 @@ export const loadPrinter = () => import('../device/print');
 export const makePdf = async (document: PaperDocument): Promise<Uint8Array> =>
   (await loadPrinter()).renderPdf(document);
 
-/** Opens the system's print dialog. Closing it without printing is not a failure. */
-export const printDocument = async (document: PaperDocument): Promise<void> =>
+/** Opens the system's print dialog. False means that it was certainly closed without printing, which is no failure. */
+export const printDocument = async (document: PaperDocument): Promise<boolean> =>
   (await loadPrinter()).openPrintDialog(document);
