@@ -74,6 +74,7 @@ beforeEach(async () => {
   global.fetch = jest.fn(async (url) => ({
     ok: true,
     status: 200,
+    headers: new Headers(),
     json: async () => REPLIES[/api\/(\w+)/.exec(url)[1]],
   }));
 });
