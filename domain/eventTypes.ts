@@ -1,6 +1,6 @@
 import { EVENT_TYPES, type DiaryEvent, type EventOf, type EventType } from './records/event';
 import { foodsOf, milksOf, stoolsOf, suspectsOf, totalMl } from './records/eventParts';
-import { roundTo } from './units/convert';
+import { roundTo, type VolumeUnit } from './units/convert';
 
 /** What an entry adds to the day that it starts on. */
 export interface Totals {
@@ -33,7 +33,7 @@ interface Traits<Event> {
   words(event: Event): (string | undefined)[];
   /** Its columns in the spreadsheet. */
   columns: Record<string, (event: Event) => Cell | Cell[]>;
-  totals?(event: Event): Partial<Totals>;
+  totals?(event: Event, shownIn: VolumeUnit): Partial<Totals>;
 }
 
 const spaced = (name: string) => name.replace(/[A-Z]/g, ' $&');
@@ -91,9 +91,15 @@ export const EVENT_TRAITS = {
       secondVolumeMl: (event) => milksOf(event)[1]?.volumeMl,
       secondIsFormula: (event) => milksOf(event)[1]?.isFormula,
     },
-    totals: (event) => ({
-      formulaMl: totalMl(milksOf(event).filter(({ isFormula }) => isFormula)),
-      otherMilkMl: totalMl(milksOf(event).filter(({ isFormula }) => !isFormula)),
+    totals: (event, shownIn) => ({
+      formulaMl: totalMl(
+        milksOf(event).filter(({ isFormula }) => isFormula),
+        shownIn,
+      ),
+      otherMilkMl: totalMl(
+        milksOf(event).filter(({ isFormula }) => !isFormula),
+        shownIn,
+      ),
     }),
   },
   mood: {

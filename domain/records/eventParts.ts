@@ -1,3 +1,4 @@
+import { unroundedMl, type VolumeUnit } from '../units/convert';
 import type { EventOf, FoodDetail } from './event';
 
 // The parts of an event that are spread over several fields, each as one list, and back.
@@ -50,4 +51,6 @@ export function milksOf(bottle: EventOf<'bottle'>): Milk[] {
   return [first, second];
 }
 
-export const totalMl = (milks: Milk[]): number => milks.reduce((sum, { volumeMl }) => sum + volumeMl, 0);
+/** In millilitres, and such that it reads in `shownIn` as the sum of its parts. */
+export const totalMl = (milks: Pick<Milk, 'volumeMl'>[], shownIn: VolumeUnit = 'ml'): number =>
+  milks.reduce((sum, { volumeMl }) => sum + (shownIn === 'ml' ? volumeMl : unroundedMl(volumeMl)), 0);

@@ -1,6 +1,7 @@
 import { traitsOf, type Totals } from '../eventTypes';
 import { SEVERITIES, type DiaryEvent, type EventOf, type EventType } from '../records/event';
 import { dayOf, daysBetween, daysTouched, shiftDay, type Day } from '../time/calendar';
+import type { VolumeUnit } from '../units/convert';
 import { clockMinuteOf, sleepByDay, type SleepPiece } from './sleep';
 
 export type Severity = (typeof SEVERITIES)[number];
@@ -17,6 +18,8 @@ export interface DaySummary extends Totals {
   day: Day;
   /** False when no entry touches the day. Its totals are then unknown, not zero. */
   logged: boolean;
+  /** The totals again, to be shown in fluid ounces. */
+  forOunces: Totals;
   sleepMs: number;
   sleeps: SleepPiece[];
   /** Each entry that started on the day. */
@@ -31,10 +34,20 @@ export const MARGIN_DAYS = 2;
 
 const NOTHING: Totals = { formulaMl: 0, otherMilkMl: 0, breastMs: 0 };
 
+export const totalsIn = (unit: VolumeUnit, day: DaySummary): Totals => (unit === 'ml' ? day : day.forOunces);
+
 /** One child's totals for each day from `from` to `to`. An entry counts toward its day in the zone it was logged in. */
 export function summariseDays(events: DiaryEvent[], from: Day, to: Day): DaySummary[] {
   const summaries = Array.from({ length: daysBetween(from, to) + 1 }, (_, index): DaySummary => {
-    return { day: shiftDay(from, index), logged: false, sleepMs: 0, ...NOTHING, sleeps: [], moments: [] };
+    return {
+      day: shiftDay(from, index),
+      logged: false,
+      sleepMs: 0,
+      ...NOTHING,
+      forOunces: { ...NOTHING },
+      sleeps: [],
+      moments: [],
+    };
   });
   const byDay = new Map(summaries.map((summary) => [summary.day, summary]));
 
@@ -45,8 +58,10 @@ export function summariseDays(events: DiaryEvent[], from: Day, to: Day): DaySumm
     if (!summary) continue;
     const minute = clockMinuteOf(Date.parse(event.startAt), event.timeZone);
     summary.moments.push({ type: event.type, minute, ...('byParent' in event && { byParent: event.byParent }) });
-    const added = traitsOf(event.type)?.totals?.(event) ?? {};
-    for (const total of Object.keys(added) as (keyof Totals)[]) summary[total] += added[total] ?? 0;
+    for (const unit of ['ml', 'floz'] as const) {
+      const added = traitsOf(event.type)?.totals?.(event, unit) ?? {};
+      for (const total of Object.keys(added) as (keyof Totals)[]) totalsIn(unit, summary)[total] += added[total] ?? 0;
+    }
   }
 
   for (const piece of sleepByDay(events)) {

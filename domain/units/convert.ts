@@ -43,5 +43,11 @@ export const inchesFromCm = (cm: number): number => roundTo(cm / CM_PER_INCH, 10
 
 export const mlFromFluidOunces = (ounces: number): number => Math.round(ounces * ML_PER_FLUID_OUNCE);
 
+/** Undoes the rounding of quarter ounces to whole millilitres, which would make six bottles of 4 fl oz 23.9. */
+export function unroundedMl(ml: number): number {
+  const quarters = roundTo(ml / ML_PER_FLUID_OUNCE, 4);
+  return mlFromFluidOunces(quarters) === ml ? quarters * ML_PER_FLUID_OUNCE : ml;
+}
+
 /** US fluid ounces, to the nearest tenth or quarter, so that both read back as typed. */
 export const fluidOuncesFromMl = (ml: number): number => nearestTenthOrQuarter(ml / ML_PER_FLUID_OUNCE);

@@ -45,7 +45,7 @@ export function bottleWording(bottle: EventOf<'bottle'>, { volumeUnit }: UnitCho
   const alone = isFormula ? [productName || t('events:formula')] : [productName, t('events:notFormula')];
   const each = (milk: Milk) => t('feeds:bottle.milk', { amount: amountOf(milk.volumeMl), product: productText(milk) });
   return {
-    figure: amountOf(totalMl(milks)),
+    figure: amountOf(totalMl(milks, volumeUnit)),
     summary: second ? [milks.map(each).join(' + ')] : alone,
     fields: {
       amount: amountOf(volumeMl),

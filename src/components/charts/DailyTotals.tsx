@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TOTAL_TYPES, TOTALS } from '../../../domain/eventTypes';
 import { HOUR, MINUTE } from '../../../domain/time/calendar';
-import type { DaySummary } from '../../../domain/totals/days';
+import { totalsIn, type DaySummary } from '../../../domain/totals/days';
 import { fluidOuncesFromMl } from '../../../domain/units/convert';
 import { useSettings } from '../../store/store';
 import Panel from '../ui/Panel';
@@ -28,7 +28,7 @@ export default function DailyTotals({ days }: DailyTotalsProps) {
           title={t(`charts:total.${total}`, { unit: t(`units:name.${volumeUnit}`) })}
           tone={TOTAL_TYPES[total]}
           days={days}
-          amountOf={(day) => (total === 'breastMs' ? day[total] / MINUTE : inUnit(day[total]))}
+          amountOf={(day) => (total === 'breastMs' ? day[total] / MINUTE : inUnit(totalsIn(volumeUnit, day)[total]))}
         />
       ))}
       <DailyBars title={t('charts:sleep')} tone="sleep" days={days} amountOf={({ sleepMs }) => sleepMs / HOUR} />

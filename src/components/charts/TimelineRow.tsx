@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { HOUR, MINUTE } from '../../../domain/time/calendar';
-import type { DaySummary } from '../../../domain/totals/days';
+import { totalsIn, type DaySummary } from '../../../domain/totals/days';
 import { CLOCK_MINUTES } from '../../../domain/totals/sleep';
 import { roundTo } from '../../../domain/units/convert';
 import { dayText, timeText } from '../../i18n/dates';
@@ -44,9 +44,13 @@ export default function TimelineRow({ summary, region }: TimelineRowProps) {
     );
     return t('charts:trackPart', { type: title, times: times.join(', ') });
   });
-  const { formulaMl, sleepMs, otherMilkMl, breastMs } = summary;
+  const { formulaMl, otherMilkMl, breastMs } = totalsIn(volumeUnit, summary);
   const totals = [
-    t('charts:dayTotals', { day, formula: volumeText(formulaMl, volumeUnit), hours: roundTo(sleepMs / HOUR, 10) }),
+    t('charts:dayTotals', {
+      day,
+      formula: volumeText(formulaMl, volumeUnit),
+      hours: roundTo(summary.sleepMs / HOUR, 10),
+    }),
     otherMilkMl > 0 && t('charts:dayOtherMilk', { amount: volumeText(otherMilkMl, volumeUnit) }),
     breastMs > 0 && t('charts:dayBreast', { length: feedLengthText(breastMs / 1000) }),
   ];

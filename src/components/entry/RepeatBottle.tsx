@@ -21,7 +21,7 @@ export default function RepeatBottle({ child }: RepeatBottleProps) {
   const { volumeUnit } = useSettings();
   const last = useBottleToRepeat(child.id).currentData;
   const milks = last ? nextMilks(child, last) : [];
-  const amount = volumeText(totalMl(milks), volumeUnit);
+  const amount = volumeText(totalMl(milks, volumeUnit), volumeUnit);
   const repeat = useOneTap(async () => {
     if (last)
       toastSaved(t('forms:saved.repeatedBottle', { amount, name: child.name }), await repeatBottle(child, last));

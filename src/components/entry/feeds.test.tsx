@@ -184,6 +184,22 @@ describe('bottle', () => {
     expect(await screen.findByText('150 ml · Formula + Expressed')).toBeTruthy();
   });
 
+  test('ounces add up as they were typed, in a bottle and in a day', async () => {
+    const fours = ['01', '02', '03', '04', '05', '06'].map((hour) => bottle(`${hour}:00`, { volumeMl: 118 }));
+    await start('12:00', fours);
+    await openForm('bottle');
+    await press('fl oz');
+    type('Amount', '1');
+    await press('Add a second milk');
+    type('Second amount', '2.25');
+    expect(screen.getByText('3.25 fl oz in all')).toBeTruthy();
+    await save();
+    await screen.findByLabelText(/^Bottle, 12:00, 3.25 fl oz/);
+    await screen.findByText(/^3.25 fl oz · Formula A/);
+    await press('Charts');
+    await screen.findByText('6 Jan: 25 fl oz formula, 0 h sleep, 2.25 fl oz other milk or drink');
+  });
+
   test('0 ml is saved and never offered again', async () => {
     await start('12:00', [bottle('08:00', { volumeMl: 90 })]);
     await openForm('bottle');

@@ -4,7 +4,7 @@ import type { Child } from '../../../domain/records/child';
 import type { DiaryEvent } from '../../../domain/records/event';
 import type { Report } from '../../../domain/records/report';
 import { dayOf } from '../../../domain/time/calendar';
-import { countOf, startDayOf, type DaySummary } from '../../../domain/totals/days';
+import { countOf, startDayOf, totalsIn, type DaySummary } from '../../../domain/totals/days';
 import type { LinksById } from '../../db/reactions';
 import { ageText, dayText, durationText } from '../../i18n/dates';
 import { describeEvent, eventTimeText, type UnitChoice } from '../../i18n/describeEvent';
@@ -57,7 +57,10 @@ function columnsOf({ report: { types }, days }: ReportContent, { volumeUnit }: U
     (total) => types.includes(TOTAL_TYPES[total]) && (total === 'formulaMl' || hasAny((day) => day[total])),
   ).map((total): Column => ({
     title: t(`reports:pdf.column.${total}`),
-    text: (day) => (total === 'breastMs' ? feedLengthText(day[total] / 1000) : volumeText(day[total], volumeUnit)),
+    text: (day) =>
+      total === 'breastMs'
+        ? feedLengthText(day[total] / 1000)
+        : volumeText(totalsIn(volumeUnit, day)[total], volumeUnit),
   }));
   const sleep: Column = { title: t('reports:pdf.column.sleepMs'), text: (day) => durationText(day.sleepMs) };
   const counts = COUNTED_TYPES.filter((type) => types.includes(type)).map((type): Column => ({

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { secondMilkFields } from '../../../../domain/entries/bottles';
+import { totalMl } from '../../../../domain/records/eventParts';
 import type { VolumeUnit } from '../../../../domain/units/convert';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import { volumeText } from '../../../i18n/measures';
@@ -74,7 +75,9 @@ export default function BottleBody({ form }: BottleBodyProps) {
           />
           {first.metric !== undefined && second.metric !== undefined && (
             <Txt variant="title" tone="bottle">
-              {t('feeds:bottle.total', { amount: volumeText(first.metric + second.metric, unit) })}
+              {t('feeds:bottle.total', {
+                amount: volumeText(totalMl([{ volumeMl: first.metric }, { volumeMl: second.metric }], unit), unit),
+              })}
             </Txt>
           )}
         </View>
