@@ -200,6 +200,18 @@ describe('bottle', () => {
     await screen.findByText('6 Jan: 25 fl oz formula, 0 h sleep, 2.25 fl oz other milk or drink');
   });
 
+  test('a product typed over another counts as it does when it is tapped', async () => {
+    await start('12:00', [bottle('08:00')]);
+    await openForm('bottle');
+    type('Product', 'breast milk');
+    await save();
+    await stored({ productName: 'breast milk', isFormula: false });
+    await openForm('bottle');
+    type('Product', 'Formula A');
+    await save();
+    await stored({ productName: 'Formula A', isFormula: true });
+  });
+
   test('0 ml is saved and never offered again', async () => {
     await start('12:00', [bottle('08:00', { volumeMl: 90 })]);
     await openForm('bottle');

@@ -70,7 +70,8 @@ export default function MilkProduct({ milk, form, value, onChange }: MilkProduct
           selectTextOnFocus
           onChangeText={(name) => {
             setTyped(name);
-            onChange({ productId: undefined, productName: name || undefined, isFormula });
+            const known = own.find((product) => productKey(product) === productKey({ productName: name }));
+            onChange({ productId: undefined, isFormula, ...known, productName: name || undefined });
           }}
         />
       </FormPart>
