@@ -6,7 +6,9 @@ import { t } from './i18n';
 export function feedNames(feed: Feed): string[] {
   if (feed.type === 'meal') return feed.foods;
   if (feed.type === 'breastfeed') return [t('reactions:breastMilk')];
-  return milksOf(feed).flatMap(({ productName, isFormula }) => productName || (isFormula ? t('events:formula') : []));
+  return milksOf(feed)
+    .filter(({ volumeMl }) => volumeMl > 0)
+    .flatMap(({ productName, isFormula }) => productName || (isFormula ? t('events:formula') : []));
 }
 
 export const servingsOf = (feeds: Feed[]): Serving[] =>

@@ -138,6 +138,13 @@ describe('suspected foods', () => {
     expect(screen.getByText(`Suspected: ${suspects}`)).toBeTruthy();
   });
 
+  test('a bottle of which nothing was drunk is no serving', async () => {
+    const bottle = (time, volumeMl) => entry('bottle', time, { productName: 'Soy formula', volumeMl });
+    await start([bottle('09:00', 90), bottle('11:50', 0)]);
+    await openForm('symptom');
+    expect(factsOf('Soy formula')).toBe('3 h before');
+  });
+
   test('"last meal" is never the parent’s, and a breastfeed’s time is offered too', async () => {
     await start([entry('meal', '08:00'), entry('breastfeed', '09:00'), entry('meal', '10:00', { byParent: true })]);
     await openForm('symptom');
