@@ -5,6 +5,7 @@ import { problemsOf, type Problem } from '../records/problems';
 import { HOUR } from '../time/calendar';
 import type { Dose } from './medicines';
 import { isTooFarAhead } from './times';
+import type { EntryValues } from './values';
 
 /** A Medicine entry as a reaction's form holds it. */
 export interface Given {
@@ -46,6 +47,17 @@ export const allGiven = (saved: Dose[], changes: Given[] = []): Given[] => [
 /** Whether saving would store anything of it. A new one that was left blank is nothing. */
 export const isChange = (given: Given): boolean =>
   given.from ? !same(given, asGiven(given.from)) : Boolean(given.medicine?.trim() || given.dose?.trim());
+
+export type DraftedDose = Pick<Dose, 'medicine' | 'startAt'>;
+
+/** The doses that a draft names and the diary does not have yet. */
+export function draftedDoses({ fields, from, given = [] }: EntryValues): DraftedDose[] {
+  const { medicine } = fields as Partial<Dose>;
+  if (medicine) return from ? [] : [{ medicine, startAt: fields.startAt }];
+  return given.flatMap((one) =>
+    one.medicine && !one.from ? { medicine: one.medicine, startAt: givenAt(one, fields) } : [],
+  );
+}
 
 export const givenPath = ({ id }: Given, field: string): string => `given.${id}.${field}`;
 

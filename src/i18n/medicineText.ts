@@ -1,4 +1,5 @@
-import type { Dose } from '../../domain/entries/medicines';
+import type { DraftedDose } from '../../domain/entries/given';
+import { sameMedicine, type Dose } from '../../domain/entries/medicines';
 import type { Medicine } from '../../domain/records/child';
 import type { Problem } from '../../domain/records/problems';
 import type { Day } from '../../domain/time/calendar';
@@ -12,6 +13,13 @@ export function lastGivenText({ startAt, dose }: Dose, now: number): string {
   const ms = Date.parse(startAt);
   const given = t('medicines:lastGiven', { ago: agoText(ms, now).toLowerCase() });
   return [given, shortWhenText(ms, currentRegion().zone, now), dose].filter(Boolean).join(' · ');
+}
+
+/** "In an unfinished entry: 11:58", where a draft names this medicine. */
+export function draftedText(name: string, drafted: DraftedDose[], now: number): string | undefined {
+  const doses = drafted.filter(({ medicine }) => sameMedicine(medicine, name));
+  const times = doses.map(({ startAt }) => shortWhenText(Date.parse(startAt), currentRegion().zone, now));
+  return times[0] && t('medicines:drafted', { times: times.join(', ') });
 }
 
 export const hasExpired = ({ expiresOn }: Medicine, today: Day): boolean => Boolean(expiresOn && expiresOn < today);

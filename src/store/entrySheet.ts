@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { draftedDoses, type DraftedDose } from '../../domain/entries/given';
 import type { Dose } from '../../domain/entries/medicines';
 import { rankSigns, type Sign } from '../../domain/entries/symptoms';
 import { lastUpTo } from '../../domain/entries/times';
@@ -42,6 +43,8 @@ export interface EntryStart {
   usualSigns: Sign[];
   /** The latest dose of each medicine, newest first. */
   lastDoses: Dose[];
+  /** Doses in the drafts of other forms. They may well have been given. */
+  draftedDoses: DraftedDose[];
   /** What came before a reaction, at the time that its form opens on. */
   feeds?: FeedsBefore;
 }
@@ -90,6 +93,7 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
     type === 'symptom' ? latestEvents(sql, { childId, type, untilMs, count: RECENT_REACTIONS }) : [],
     type === 'symptom' || type === 'medicine' ? lastDoses(sql, childId, untilMs) : [],
   ]);
+  const own = drafts.filter(({ values, event }) => values.fields.type === type && event?.id === original?.id);
   return {
     id: original?.id ?? newId(),
     child,
@@ -98,10 +102,11 @@ async function readStart(sql: Reader, child: Child, type: EventType, now: number
       : newValues({ type, child, now, zone: currentRegion().zone, bottles: earlier.bottles }),
     original,
     draftKey,
-    drafts: drafts.filter(({ values, event }) => values.fields.type === type && event?.id === original?.id),
+    drafts: own,
     earlier,
     usualSigns: rankSigns(reactions),
     lastDoses: doses,
+    draftedDoses: drafts.flatMap((draft) => (own.includes(draft) ? [] : draftedDoses(draft.values))),
     feeds:
       type === 'symptom' ? await feedsBefore(sql, { childId, startAt: original?.startAt ?? isoOf(now) }) : undefined,
   } satisfies EntryStart;

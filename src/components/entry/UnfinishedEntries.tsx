@@ -2,6 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { draftedDoses } from '../../../domain/entries/given';
+import type { EntryFields } from '../../../domain/entries/values';
 import { whenText } from '../../i18n/entryText';
 import { deleteEntryDraft, useEntryDrafts } from '../../store/entryDrafts';
 import { openEntry, useEntrySheet } from '../../store/entrySheet';
@@ -22,14 +24,19 @@ export default function UnfinishedEntries({ childId, now }: UnfinishedEntriesPro
 
   return drafts.map((draft) => {
     const { type, startAt, timeZone } = draft.values.fields;
-    const what = t(`today:draft.${draft.event ? 'edit' : 'new'}`, { type: t(`forms:noun.${type}`) });
+    const { byParent } = draft.values.fields as EntryFields<'meal'>;
+    const medicines = [...new Set(draftedDoses(draft.values).map(({ medicine }) => medicine))].join(', ');
+    const when = whenText(Date.parse(startAt), timeZone, now);
+    const what = t(`today:draft.${draft.event ? 'edit' : 'new'}`, {
+      type: t(byParent ? 'feeds:meal.parentsNoun' : `forms:noun.${type}`),
+    });
     return (
       <View key={draft.key.slot} className="flex-row items-center gap-1">
         <Shortcut
           icon="history"
           tone={type}
           label={what}
-          detail={t('today:draft.continue', { when: whenText(Date.parse(startAt), timeZone, now) })}
+          detail={medicines ? t('today:draft.withDose', { when, medicines }) : t('today:draft.continue', { when })}
           className="flex-1"
           onPress={() => openEntry({ childId, type, event: draft.event, resumed: draft })}
         />

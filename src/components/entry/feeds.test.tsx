@@ -14,6 +14,7 @@ import {
 } from '../../../test/entryForms';
 import { aChild, anEvent } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
+import { moveEntrySheet } from '../../store/entrySheet';
 import { changeRecord } from '../../store/records';
 
 const ada = aChild({ allergens: ['Egg', 'Wheat'], formulaName: 'Formula A' });
@@ -324,6 +325,11 @@ describe('meal', () => {
     await press('Repeat Pear');
     await save();
     await stored({ foods: ['Pear'], byParent: true });
+
+    await openForm('meal');
+    await press('Repeat parent’s meal: Latte');
+    await act(async () => moveEntrySheet('closing'));
+    await screen.findByLabelText('Unfinished parent’s meal');
   });
 });
 

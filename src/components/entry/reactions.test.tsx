@@ -194,7 +194,7 @@ describe('medicine given for a reaction', () => {
     await resumeAt(at('12:20'));
     await openForm('symptom');
     await press('Resume');
-    expect(factsOf('Medicine given')).toBe('Cetirizine');
+    expect(factsOf('Medicine given')).toBe('12:00 · Cetirizine');
 
     let inserts = 0;
     sqliteHooks.before = async (statement) => {
@@ -211,6 +211,21 @@ describe('medicine given for a reaction', () => {
     expect(screen.getByText('Symptom and medicine saved for Ada')).toBeTruthy();
     await press('Undo');
     await waitFor(async () => expect(await storedEvents()).toEqual([]));
+  });
+
+  test('that is still in a draft is named on Today and in the Medicine form, tapped or typed', async () => {
+    await start();
+    await openForm('symptom');
+    await tap('Hives', 'Medicine given', 'Cetirizine', 'Another medicine');
+    type('Medicine', 'Inhaler');
+    await act(async () => moveEntrySheet('closing'));
+    await screen.findByText('Today 12:00 · Not saved yet: Cetirizine, Inhaler');
+    await resumeAt(at('12:20'));
+    await openForm('medicine');
+    expect(factsOf('Cetirizine')).toContain('In an unfinished entry: 12:00');
+    expect(factsOf('Pen')).not.toContain('unfinished');
+    type('Medicine', 'inhaler');
+    expect(screen.getAllByText('In an unfinished entry: 12:00')).toHaveLength(2);
   });
 
   test('can be typed and repeated; it follows a reaction that is long past, and a wrong one is refused in sight', async () => {

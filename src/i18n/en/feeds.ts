@@ -79,6 +79,7 @@ export default {
     suggestions: 'Recent and frequent',
     parentsSuggestions: 'Recent and frequent for the parent',
     parents: 'Parent’s meal',
+    parentsNoun: 'parent’s meal',
     parentsDetail: 'Eaten by the breastfeeding parent',
     parent: 'The breastfeeding parent',
     details: 'Amount and tags of {{food}}',

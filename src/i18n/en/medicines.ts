@@ -6,6 +6,7 @@ export default {
   offered: '{{name}}’s medicines',
   lastGiven: 'Last given {{ago}}',
   neverLogged: 'No dose logged',
+  drafted: 'In an unfinished entry: {{times}}',
   otherPhones: 'A dose logged on another phone shows here once both have synced.',
   keptAt: 'Kept: {{place}}',
   expires: 'Expires {{day}}',

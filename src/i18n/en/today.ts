@@ -15,6 +15,7 @@ export default {
     new: 'Unfinished {{type}}',
     edit: 'Unsaved changes to {{type}}',
     continue: '{{when}} · Tap to continue',
+    withDose: '{{when}} · Not saved yet: {{medicines}}',
     drop: 'Delete draft: {{what}}',
   },
   refreshFailed: 'Not refreshed. {{why}}',

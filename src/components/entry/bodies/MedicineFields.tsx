@@ -5,13 +5,13 @@ import { findMedicine, renamed, type Named } from '../../../../domain/entries/me
 import { MEDICINE_LIMITS } from '../../../../domain/records/fields';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import type { Medicines } from '../../../hooks/useKnownMedicines';
-import { lastGivenText, medicineProblemText } from '../../../i18n/medicineText';
+import { draftedText, lastGivenText, medicineProblemText } from '../../../i18n/medicineText';
 import TextField from '../../ui/TextField';
 import Txt from '../../ui/Txt';
 import FormPart from '../parts/FormPart';
 
 interface MedicineFieldsProps {
-  form: Pick<EntryForm, 'now' | 'problem'>;
+  form: Pick<EntryForm, 'now' | 'problem' | 'start'>;
   value: Named;
   /** Left out for a saved dose, whose name is only being corrected. */
   medicines?: Medicines;
@@ -27,7 +27,9 @@ export default function MedicineFields(props: MedicineFieldsProps) {
   const { known = [], offered = [] } = medicines ?? {};
   // The list says it too, but is out of sight while the keyboard is up.
   const [typed, setTyped] = useState(false);
-  const last = (typed || !findMedicine(offered, value.medicine)) && findMedicine(known, value.medicine)?.last;
+  const last = findMedicine(known, value.medicine)?.last;
+  const drafted = medicines && draftedText(value.medicine ?? '', form.start.draftedDoses, form.now);
+  const earlier = [last && lastGivenText(last, form.now), drafted].filter(Boolean).join('\n');
   return (
     <>
       <FormPart path={pathOf('medicine')}>
@@ -42,9 +44,9 @@ export default function MedicineFields(props: MedicineFieldsProps) {
           }}
           autoCorrect={false}
         />
-        {last ? (
+        {earlier && (typed || !findMedicine(offered, value.medicine)) ? (
           <Txt role="status" tone="caution">
-            {lastGivenText(last, form.now)}
+            {earlier}
           </Txt>
         ) : null}
       </FormPart>

@@ -4,7 +4,7 @@ import type { KnownMedicine } from '../../../../domain/entries/medicines';
 import { HOUR } from '../../../../domain/time/calendar';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 import { useCurrentDay } from '../../../hooks/useNow';
-import { expiryText, hasExpired, keptText, lastGivenText } from '../../../i18n/medicineText';
+import { draftedText, expiryText, hasExpired, keptText, lastGivenText } from '../../../i18n/medicineText';
 import { useSession } from '../../../store/session';
 import ChipGroup from '../../ui/ChipGroup';
 import Txt from '../../ui/Txt';
@@ -34,7 +34,7 @@ export default function MedicineOptions({
   const shared = useSession().account !== null;
   if (medicines.length === 0) return null;
 
-  function linesOf({ last, listed }: KnownMedicine): OptionLine[] {
+  function linesOf({ name, last, listed }: KnownMedicine): OptionLine[] {
     const recent = last && now - Date.parse(last.startAt) < RECENT_MS;
     const given = last ? lastGivenText(last, now) : t('medicines:neverLogged');
     const stock = listed.map((one): OptionLine => {
@@ -44,7 +44,12 @@ export default function MedicineOptions({
         .join(' · ');
       return { text, tone: expired ? 'danger' : 'faint' };
     });
-    return [{ text: given, tone: recent ? 'caution' : 'muted' }, ...stock.filter(({ text }) => text)];
+    const lines: OptionLine[] = [
+      { text: given, tone: recent ? 'caution' : 'muted' },
+      { text: draftedText(name, start.draftedDoses, now) ?? '', tone: 'caution' },
+      ...stock,
+    ];
+    return lines.filter(({ text }) => text);
   }
 
   return (

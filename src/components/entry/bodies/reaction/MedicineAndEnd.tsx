@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { allGiven } from '../../../../../domain/entries/given';
+import { allGiven, givenAt } from '../../../../../domain/entries/given';
 import type { EntryForm } from '../../../../hooks/useEntryForm';
 import type { Medicines } from '../../../../hooks/useKnownMedicines';
 import { shortWhenText } from '../../../../i18n/entryText';
@@ -31,14 +31,18 @@ export default function MedicineAndEnd({ form, medicines }: MedicineAndEndProps)
   }
   if (!open.end && form.problem('endAt')) setOpen({ ...open, end: true });
 
-  const names = given.flatMap(({ medicine, removed }) => (removed ? [] : medicine?.trim() || []));
+  const when = (instant: string) => shortWhenText(Date.parse(instant), timeZone, form.now);
+  // The time comes first: the app may have chosen it, and its field can be out of sight.
+  const doses = given
+    .filter(({ medicine, removed }) => medicine?.trim() && !removed)
+    .map((one) => `${when(givenAt(one, form.fields))} · ${one.medicine}`);
   const parts = [
-    { part: 'medicine', label: t('medicines:given.title'), tone: 'medicine', detail: names.join(', ') },
+    { part: 'medicine', label: t('medicines:given.title'), tone: 'medicine', detail: doses.join(', ') },
     {
       part: 'end',
       label: t('reactions:end'),
       tone: 'symptom',
-      detail: endAt && shortWhenText(Date.parse(endAt), timeZone, form.now),
+      detail: endAt && when(endAt),
     },
   ] as const;
 
