@@ -21,8 +21,11 @@ const COMMON: Symptom[] = ['rash', 'hives', 'swelling', 'vomit', 'diarrhea', 're
 
 export const isUrgent = (symptom?: Symptom): boolean => SYMPTOM_GROUPS.urgent.some((one) => one === symptom);
 
-export const needsReminder = ({ symptoms = [], severity }: Signs & { severity?: number }): boolean =>
-  severity === 5 || symptoms.some(isUrgent);
+/** The urgent signs as people type them. */
+const URGENT_WORDS = /wheez|breath|gasp|throat|voice|hoarse|stridor|floppy|\b(limp|pale)\b/i;
+
+export const needsReminder = ({ symptoms = [], ownSymptoms = [], severity }: Signs & { severity?: number }): boolean =>
+  severity === 5 || symptoms.some(isUrgent) || ownSymptoms.some((words) => URGENT_WORDS.test(words));
 
 export const signKey = (sign: Sign): string => sign.symptom ?? `words ${spellingKey(sign.words)}`;
 

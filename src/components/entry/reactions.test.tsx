@@ -85,6 +85,18 @@ describe('symptoms', () => {
     });
   });
 
+  test('an urgent sign in the user’s own words brings the reminder', async () => {
+    await start();
+    await openForm('symptom');
+    await press('More symptoms');
+    const reminded = (words) => {
+      type('In your own words', words);
+      return screen.queryByText(/call your local emergency/) !== null;
+    };
+    const typed = ['Wheezing', 'can’t breathe', 'went limp', 'tight throat', 'limping', 'red cheeks'];
+    expect(typed.filter(reminded)).toEqual(typed.slice(0, 4));
+  });
+
   test('the user’s own words are enough, and words that are too long stay to be edited', async () => {
     await start();
     await openForm('symptom');
