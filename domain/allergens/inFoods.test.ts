@@ -18,6 +18,13 @@ test.each([
   ['almond milk', ['Tree nuts']],
   ['egg-free cake with milk', ['Milk']],
   ['パン【wheat、egg】', ['Egg', 'Wheat']],
+  ['egg🥚', ['Egg']],
+  ['2eggs', ['Egg']],
+  ['‘egg’•wheat*', ['Egg', 'Wheat']],
+  ['«egg»؟', ['Egg']],
+  ['mixed nuts', ['Tree nuts']],
+  ['hazelnut milk chocolate', ['Milk', 'Tree nuts']],
+  ['milk free of lactose', ['Milk']],
 ])('%s names %j', (food, named) => expect(marks(food)).toEqual(named));
 
 test.each([
@@ -28,6 +35,8 @@ test.each([
   'eggplant',
   'egg plant',
   'nutmeg',
+  'nut-free bar',
+  'mother’s milk',
   'water chestnut',
   'sulphates',
   'buckwheat',
@@ -50,6 +59,7 @@ test('a tag marks a food whatever its name says, and a member marks its group bu
 test('an allergen in the user’s own words is found by whole words, in any script', () => {
   expect(marks('Mangoes and cherries', ['mango', 'cherry', 'man'])).toEqual(['mango', 'cherry']);
   expect(marks('warm milk', ['milk (baked, ok)'])).toEqual(['milk (baked, ok)']);
+  expect(marks('prawns with cashews', ['Shellfish', 'nuts', 'seeds'])).toEqual(['Shellfish', 'nuts']);
   expect(marks('ゆで卵', ['卵'])).toEqual(['卵']);
   expect(['nước dừa', 'nuoc dua', 'nước dứa'].map((food) => marks(food, ['dừa']).length)).toEqual([1, 1, 0]);
 });

@@ -1,7 +1,7 @@
 import { fold, spellingKey } from '../fold';
 import type { FoodDetail } from '../records/event';
-import { LIST_PUNCTUATION, splitList } from '../splitList';
-import { allergenKey, allergensIn, findAllergen, NAMES, type CatalogueAllergen } from './catalogue';
+import { splitList } from '../splitList';
+import { allergenKey, allergensIn, findAllergen, nameKey, NAMES, type CatalogueAllergen } from './catalogue';
 
 /** A profile that lists the group is told of each of these. A tag of the group never stands for one of them. */
 const MEMBERS: Partial<Record<string, CatalogueAllergen[]>> = {
@@ -9,6 +9,12 @@ const MEMBERS: Partial<Record<string, CatalogueAllergen[]>> = {
   Crustaceans: ['Shrimp', 'Crab', 'Lobster'],
   Gluten: ['Wheat', 'Barley', 'Rye'],
 };
+
+/** Everyday words on a profile for more than one of the catalogue's allergens. */
+const WIDER = new Map<string, CatalogueAllergen[]>([
+  ['nut', ['Tree nuts', 'Peanut']],
+  ['shellfish', ['Crustaceans', 'Molluscs']],
+]);
 
 /** Straight after one of these words, the allergen's name is another food's: "oat milk", "water chestnut". */
 const NOT_AFTER: Partial<Record<CatalogueAllergen, RegExp>> = {
@@ -26,6 +32,9 @@ const NOT_BEFORE: Partial<Record<CatalogueAllergen, RegExp>> = {
 const COMPOUNDS = Object.entries({
   buttermilk: 'Milk',
   milkshake: 'Milk',
+  nut: 'Tree nuts',
+  nuts: 'Tree nuts',
+  peanutbutter: 'Peanut',
   eggy: 'Egg',
   eggnog: 'Egg',
   wholewheat: 'Wheat',
@@ -35,21 +44,23 @@ const COMPOUNDS = Object.entries({
   popcorn: 'Corn',
 } as const);
 
-const BREAKS = `${LIST_PUNCTUATION}.:!?/&+"“”。`;
+/** All but letters, digits, spaces, dashes and an apostrophe inside a word. */
+const BREAKS = /[^\p{L}\p{M}\p{N}\s'\u2010-\u2015-]|\B'|'\B/gu;
 /** Scripts that put no spaces between words: Thai, Lao, Myanmar, Khmer, kana and Chinese characters. */
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
 
 /** The words of a text. Each break is a word too, so that no phrase runs across "rice, milk". */
 const wordsOf = (text: string): string[] =>
-  [...spellingKey(text)]
-    .map((character) => (BREAKS.includes(character) ? ' , ' : character))
-    .join('')
+  spellingKey(text)
+    .replace(BREAKS, ' , ')
+    .replace(/\d+/g, ' $& ')
     .split(/[\s\u2010-\u2015-]+/)
     .filter(Boolean);
 
 /** Whether the words from `start` up to `end` are said to be left out: "no egg", "egg-free". */
 const isLeftOut = (words: string[], start: number, end: number) =>
-  /^(no|non|without)$/.test(words[start - 1] ?? '') || (words[end] === 'free' && words[end + 1] !== 'range');
+  /^(no|non|without)$/.test(words[start - 1] ?? '') ||
+  (words[end] === 'free' && !/^(range|of)$/.test(words[end + 1] ?? ''));
 
 const PHRASES = [...NAMES, ...COMPOUNDS]
   .map(([name, label]) => ({ phrase: wordsOf(fold(name)), label }))
@@ -64,8 +75,10 @@ function catalogueNamedIn(text: string): CatalogueAllergen[] {
     const end = at + (found?.phrase.length ?? 1);
     if (found && !isLeftOut(words, at, end)) {
       const { label } = found;
-      if (!NOT_AFTER[label]?.test(words.slice(0, at).join(' ')) && !NOT_BEFORE[label]?.test(words[end] ?? ''))
-        named.push(label);
+      const [before, next = ''] = [words.slice(0, at).join(' '), words[end]];
+      // "Hazelnut milk chocolate" is milk chocolate.
+      const isOther = (NOT_AFTER[label]?.test(before) && next !== 'chocolate') || NOT_BEFORE[label]?.test(next);
+      if (!isOther) named.push(label);
     }
     at = end;
   }
@@ -101,8 +114,9 @@ export function listedAllergensIn(foods: FoodDetail[], listed: string[]): string
   const found = new Set<string>([...texts.flatMap(catalogueNamedIn), ...tags.map(allergenKey)]);
   const isFound = (name: string) => {
     const label = findAllergen(name);
-    if (!label) return texts.some((text) => hasOwnWords(text, name));
-    return [label, ...(MEMBERS[label] ?? [])].some((one) => found.has(one));
+    if (!label && texts.some((text) => hasOwnWords(text, name))) return true;
+    const labels = label ? [label] : (WIDER.get(singular(nameKey(name))) ?? []);
+    return labels.flatMap((one) => [one, ...(MEMBERS[one] ?? [])]).some((one) => found.has(one));
   };
   return listed.filter((allergen) => found.has(allergenKey(allergen)) || namesOf(allergen).some(isFound));
 }
