@@ -1,4 +1,4 @@
-import { traitsOf, type Totals } from '../eventTypes';
+import { TOTALS, traitsOf, type Totals } from '../eventTypes';
 import { SEVERITIES, type DiaryEvent, type EventOf, type EventType } from '../records/event';
 import { dayOf, daysBetween, daysTouched, shiftDay, type Day } from '../time/calendar';
 import type { VolumeUnit } from '../units/convert';
@@ -94,3 +94,7 @@ export const RANGE_CHOICES = [7, 14, 30] as const;
 
 /** `count` days that end with `today`. */
 export const lastDays = (count: number, today: Day) => ({ from: shiftDay(today, 1 - count), to: today });
+
+/** The totals worth showing: those with anything in them, and formula wherever a profile has the Bottle tile. */
+export const shownTotals = (days: DaySummary[], tiles: EventType[]): (keyof Totals)[] =>
+  TOTALS.filter((total) => (total === 'formulaMl' && tiles.includes('bottle')) || days.some((day) => day[total] > 0));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { TOTAL_TYPES, TOTALS } from '../../../domain/eventTypes';
+import { TOTAL_TYPES, type Totals } from '../../../domain/eventTypes';
 import { HOUR, MINUTE } from '../../../domain/time/calendar';
 import { totalsIn, type DaySummary } from '../../../domain/totals/days';
 import { fluidOuncesFromMl } from '../../../domain/units/convert';
@@ -11,9 +11,10 @@ import DailyBars from './DailyBars';
 
 interface DailyTotalsProps {
   days: DaySummary[];
+  totals: (keyof Totals)[];
 }
 
-export default function DailyTotals({ days }: DailyTotalsProps) {
+export default function DailyTotals({ days, totals }: DailyTotalsProps) {
   const { t } = useTranslation();
   const { volumeUnit } = useSettings();
   const inUnit = (ml: number) => (volumeUnit === 'ml' ? ml : fluidOuncesFromMl(ml));
@@ -22,7 +23,7 @@ export default function DailyTotals({ days }: DailyTotalsProps) {
       <Txt variant="title" heading={2}>
         {t('charts:totals')}
       </Txt>
-      {TOTALS.filter((total) => total === 'formulaMl' || days.some((day) => day[total] > 0)).map((total) => (
+      {totals.map((total) => (
         <DailyBars
           key={total}
           title={t(`charts:total.${total}`, { unit: t(`units:name.${volumeUnit}`) })}

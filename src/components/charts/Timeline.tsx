@@ -15,13 +15,14 @@ import TimelineRow, { clockText } from './TimelineRow';
 
 interface TimelineProps {
   days: DaySummary[];
+  withFormula: boolean;
 }
 
 /** The hours are labelled again after this many rows, so that they are always in sight. */
 const ROWS_PER_AXIS = 7;
 
 /** A row for each day, newest first, from midnight to midnight. */
-export default function Timeline({ days }: TimelineProps) {
+export default function Timeline({ days, withFormula }: TimelineProps) {
   const { t } = useTranslation();
   const region = currentRegion();
   const hours = [0.25, 0.5, 0.75].map((at) => ({ at, label: clockText(at * CLOCK_MINUTES, region) }));
@@ -46,7 +47,7 @@ export default function Timeline({ days }: TimelineProps) {
         {[...days].reverse().map((summary, index) => (
           <Fragment key={summary.day}>
             {index % ROWS_PER_AXIS === 0 && <AxisLabels ticks={hours} />}
-            <TimelineRow summary={summary} region={region} />
+            <TimelineRow summary={summary} region={region} withFormula={withFormula} />
           </Fragment>
         ))}
       </View>

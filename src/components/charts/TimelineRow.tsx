@@ -19,11 +19,12 @@ import TimelineMark, { TRACK_HEIGHT } from './TimelineMark';
 interface TimelineRowProps {
   summary: DaySummary;
   region: Region;
+  withFormula: boolean;
 }
 
 export const clockText = (minute: number, region: Region) => timeText(minute * MINUTE, 'UTC', region);
 
-export default function TimelineRow({ summary, region }: TimelineRowProps) {
+export default function TimelineRow({ summary, region, withFormula }: TimelineRowProps) {
   const { t } = useTranslation();
   const { volumeUnit } = useSettings();
   const day = dayText(summary.day, 'short', region);
@@ -46,7 +47,7 @@ export default function TimelineRow({ summary, region }: TimelineRowProps) {
   });
   const { formulaMl, otherMilkMl, breastMs } = totalsIn(volumeUnit, summary);
   const totals = [
-    t('charts:dayTotals', {
+    t(withFormula ? 'charts:dayTotals' : 'charts:daySleep', {
       day,
       formula: volumeText(formulaMl, volumeUnit),
       hours: roundTo(summary.sleepMs / HOUR, 10),

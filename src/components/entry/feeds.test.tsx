@@ -348,3 +348,11 @@ test('Charts show both new types, a parent’s meal and the new totals', async (
   ).toBeTruthy();
   expect(screen.getByText('Breastfeeding, minutes')).toBeTruthy();
 });
+
+test('Charts tell an adult of no formula', async () => {
+  const adult = aChild({ birthDate: '1990-04-02' });
+  setClock(at('12:00'));
+  await renderApp('charts', { children: [adult], events: [anEvent(adult, 'meal', { startAt: at('08:00') })] });
+  await screen.findByText('6 Jan: 0 h sleep');
+  expect(screen.queryByText(/formula/i)).toBeNull();
+});

@@ -5,6 +5,7 @@ export default {
   emptyHint: 'Nothing is logged in the last {{count}} days.',
   timeline: 'Timeline',
   dayTotals: '{{day}}: {{formula}} formula, {{hours}} h sleep',
+  daySleep: '{{day}}: {{hours}} h sleep',
   dayOtherMilk: '{{amount}} other milk or drink',
   dayBreast: '{{length}} breastfeeding',
   dayEmpty: '{{day}}: no entries',

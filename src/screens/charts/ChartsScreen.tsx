@@ -3,7 +3,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lastDays } from '../../../domain/totals/days';
+import { tilesOf } from '../../../domain/tiles';
+import { lastDays, shownTotals } from '../../../domain/totals/days';
 import DailyTotals from '../../components/charts/DailyTotals';
 import DaysSwitch from '../../components/charts/DaysSwitch';
 import SeverityCounts from '../../components/charts/SeverityCounts';
@@ -34,17 +35,18 @@ export default function ChartsScreen() {
           <ChildChips />
           <DaysSwitch value={count} onChange={setCount} />
           <Loaded query={totals}>
-            {({ days, severities }) =>
-              days.some((day) => day.logged) ? (
+            {({ days, severities }) => {
+              const shown = shownTotals(days, tilesOf(child, today));
+              return days.some((day) => day.logged) ? (
                 <>
-                  <Timeline days={days} />
-                  <DailyTotals days={days} />
+                  <Timeline days={days} withFormula={shown.includes('formulaMl')} />
+                  <DailyTotals days={days} totals={shown} />
                   <SeverityCounts counts={severities} />
                 </>
               ) : (
                 <EmptyState icon="chart-bar" title={t('charts:empty')} message={t('charts:emptyHint', { count })} />
-              )
-            }
+              );
+            }}
           </Loaded>
         </>
       )}

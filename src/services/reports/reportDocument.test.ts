@@ -10,12 +10,12 @@ import { reportDocument } from './reportDocument';
 const child = aChild({ name: '<i>Ada</i>', allergens: ['Milk', 'Egg'] });
 const at = (type, clock, fields = {}) => anEvent(child, type, { startAt: `2026-${clock}:00+01:00`, ...fields });
 
-async function markupOf(events, fields = {}) {
+async function markupOf(events, fields = {}, profile = child) {
   const diary = await openDiary(randomUUID());
   await diary.write((sql) => putRecords(sql, 'events', events));
   const report = aReport(child, { from: '2026-05-01', to: '2026-05-02', ...fields });
   const figures = await diary.read((sql) => reportFigures(sql, report));
-  return reportDocument({ report, child, ...figures }, { units: 'metric', volumeUnit: 'ml' }, 0).body.markup;
+  return reportDocument({ report, child: profile, ...figures }, { units: 'metric', volumeUnit: 'ml' }, 0).body.markup;
 }
 
 const textOf = (markup) => markup.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
@@ -48,6 +48,11 @@ test('each milk and the breast have their own totals, and a parent’s meal is l
     /Other milk or drink At the breast Meals Bottles Medicines Breastfeeds .* 120 ml 30 ml 15 min 0 1 1 1 /,
   );
   expect(text).toMatch(/Parent’s meal Fried egg · Listed allergen: Egg .*no mark can still hold/);
+});
+
+test('an adult’s totals have no infant’s columns, but for a type that was logged', async () => {
+  const text = textOf(await markupOf([at('diaper', '05-01T11:00')], {}, { ...child, birthDate: '1990-04-02' }));
+  expect(text).toContain('Date Sleep Diapers Symptoms Meals Medicines Fri');
 });
 
 test('a type that was left out is in neither table', async () => {

@@ -1,10 +1,11 @@
-import { COUNTED_TYPES, TOTAL_TYPES, TOTALS } from '../../../domain/eventTypes';
+import { COUNTED_TYPES, TOTAL_TYPES } from '../../../domain/eventTypes';
 import { INKS } from '../../../domain/paper';
 import type { Child } from '../../../domain/records/child';
-import type { DiaryEvent } from '../../../domain/records/event';
+import type { DiaryEvent, EventType } from '../../../domain/records/event';
 import type { Report } from '../../../domain/records/report';
+import { tilesOf } from '../../../domain/tiles';
 import { dayOf } from '../../../domain/time/calendar';
-import { countOf, startDayOf, totalsIn, type DaySummary } from '../../../domain/totals/days';
+import { countOf, shownTotals, startDayOf, totalsIn, type DaySummary } from '../../../domain/totals/days';
 import type { LinksById } from '../../db/reactions';
 import { ageText, dayText, durationText } from '../../i18n/dates';
 import { describeEvent, eventTimeText, type UnitChoice } from '../../i18n/describeEvent';
@@ -50,20 +51,22 @@ interface Column {
   text: (day: DaySummary) => string | number;
 }
 
-/** The totals of the report's types, then their counts. A total other than formula comes only where there is any. */
-function columnsOf({ report: { types }, days }: ReportContent, { volumeUnit }: UnitChoice): Column[] {
-  const hasAny = (amountOf: (day: DaySummary) => number) => days.some((day) => amountOf(day) > 0);
-  const totals = TOTALS.filter(
-    (total) => types.includes(TOTAL_TYPES[total]) && (total === 'formulaMl' || hasAny((day) => day[total])),
-  ).map((total): Column => ({
-    title: t(`reports:pdf.column.${total}`),
-    text: (day) =>
-      total === 'breastMs'
-        ? feedLengthText(day[total] / 1000)
-        : volumeText(totalsIn(volumeUnit, day)[total], volumeUnit),
-  }));
+/** The totals of the report's types, then their counts. A type whose tile is hidden comes only where there is any. */
+function columnsOf({ report: { types, to }, child, days }: ReportContent, { volumeUnit }: UnitChoice): Column[] {
+  const tiles = tilesOf(child, to);
+  const isShown = (type: EventType) =>
+    types.includes(type) && (tiles.includes(type) || days.some((day) => countOf(day, type) > 0));
+  const totals = shownTotals(days, tiles)
+    .filter((total) => types.includes(TOTAL_TYPES[total]))
+    .map((total): Column => ({
+      title: t(`reports:pdf.column.${total}`),
+      text: (day) =>
+        total === 'breastMs'
+          ? feedLengthText(day[total] / 1000)
+          : volumeText(totalsIn(volumeUnit, day)[total], volumeUnit),
+    }));
   const sleep: Column = { title: t('reports:pdf.column.sleepMs'), text: (day) => durationText(day.sleepMs) };
-  const counts = COUNTED_TYPES.filter((type) => types.includes(type)).map((type): Column => ({
+  const counts = COUNTED_TYPES.filter(isShown).map((type): Column => ({
     title: t(`reports:pdf.column.${type}`),
     text: (day) => countOf(day, type),
   }));
