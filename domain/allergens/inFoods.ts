@@ -1,6 +1,6 @@
 import { fold, spellingKey } from '../fold';
 import type { FoodDetail } from '../records/event';
-import { splitList } from '../splitList';
+import { LIST_PUNCTUATION, splitList } from '../splitList';
 import { allergenKey, allergensIn, findAllergen, nameKey, NAMES, type CatalogueAllergen } from './catalogue';
 
 /** A profile that lists the group is told of each of these. A tag of the group never stands for one of them. */
@@ -44,14 +44,16 @@ const COMPOUNDS = Object.entries({
   popcorn: 'Corn',
 } as const);
 
-/** All but letters, digits, spaces, dashes and an apostrophe inside a word. */
-const BREAKS = /[^\p{L}\p{M}\p{N}\s'\u2010-\u2015-]|\B'|'\B/gu;
+/** Punctuation, symbols and emoji, but for dashes and an apostrophe inside a word. */
+const BREAKS = /[!-&(-,./:-@[-`{-~¡-¿؟।\u2016-\u2bff\u3001\u3002\ufe0f\u{1f000}-\u{1faff}]|\B'|'\B/gu;
 /** Scripts that put no spaces between words: Thai, Lao, Myanmar, Khmer, kana and Chinese characters. */
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
 
 /** The words of a text. Each break is a word too, so that no phrase runs across "rice, milk". */
 const wordsOf = (text: string): string[] =>
-  spellingKey(text)
+  [...spellingKey(text)]
+    .map((character) => (LIST_PUNCTUATION.includes(character) ? ',' : character))
+    .join('')
     .replace(BREAKS, ' , ')
     .replace(/\d+/g, ' $& ')
     .split(/[\s\u2010-\u2015-]+/)
