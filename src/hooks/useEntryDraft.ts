@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { EntryValues } from '../../domain/entries/values';
 import { discardDraft, keepDraft } from '../store/drafts';
@@ -22,6 +22,12 @@ export function useEntryDraft(
   const keptUntouched = useRef(false);
   const discard = useDraftKeeper(key, edited ? values : null, values.fields.photoIds);
   const touched = values !== initial;
+
+  // The draft of a form that is back as it opened would offer the change that was taken back.
+  const takenBack = touched && !edited;
+  useEffect(() => {
+    if (takenBack) discardDraft(key).catch(ignore);
+  }, [takenBack, key]);
 
   return {
     offered: offered?.values,

@@ -172,6 +172,18 @@ describe('drafts', () => {
     expect((await storedEvents()).map(({ note }) => note)).toEqual(['Second', 'First']);
   });
 
+  test('a change that was taken back leaves none', async () => {
+    await start(NOON);
+    await leaveDraft('Kept');
+    await openForm('mood');
+    type('Note', 'Slip');
+    type('Note', '');
+    await kill();
+    await press('Unfinished mood');
+    await screen.findByLabelText('Save');
+    expect(valueOf('Note')).toBe('Kept');
+  });
+
   test('deleting one has Undo, on Today and in the form', async () => {
     await start(NOON);
     await leaveDraft('Kept');
