@@ -57,8 +57,12 @@ const cardFields = (card: AllergyCard, { units }: UnitChoice): Fields => ({
 
 function fieldsOf(record: AnyRecord, choice: UnitChoice): Fields {
   if (record.deleted) return {};
-  if ('startAt' in record)
-    return Object.fromEntries(eventFields(record, choice).map(({ label, value }) => [label, value]));
+  if ('startAt' in record) {
+    return {
+      ...(record.type === 'breastfeed' && { [t('events:field.timer')]: t('feeds:breastfeed.timerEnded') }),
+      ...Object.fromEntries(eventFields(record, choice).map(({ label, value }) => [label, value])),
+    };
+  }
   if ('contacts' in record) return cardFields(record, choice);
   return 'name' in record ? childFields(record) : {};
 }

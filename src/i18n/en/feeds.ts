@@ -40,6 +40,7 @@ export default {
     runningOn: 'Timer running on the {{side}}',
     timerRunning: 'Timer running',
     timerPaused: 'Timer paused',
+    timerEnded: 'Ended',
     since: '{{state}} since {{time}}',
   },
   bottle: {

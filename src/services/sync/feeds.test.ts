@@ -114,8 +114,15 @@ test.each([
   ['meal', { byParent: true }, ['Eaten by']],
   ['meal', { foodDetails: [{ food: 'Rice', amount: '1' }] }, ['Foods']],
   ['meal', { foodDetails: [{ food: 'Rice', allergens: ['Soy'] }] }, ['Foods']],
-  ['breastfeed', { lastSide: 'right', timer: 'paused', timerSince: AT }, ['Last side', 'Timer']],
+  ['breastfeed', { lastSide: 'right', timer: 'paused', timerSince: AT }, ['Timer', 'Last side']],
 ])('two copies of a %s that differ by %j show it', (type, fields, labels) => {
   const found = differences([entry(type), entry(type, fields)], { units: 'metric', volumeUnit: 'ml' });
   expect(found.map(({ label }) => label)).toEqual(labels);
+});
+
+test('a breastfeed that one phone has ended says so beside the running copy', () => {
+  const copies = [entry('breastfeed'), entry('breastfeed', { timer: 'left', timerSince: AT })];
+  expect(differences(copies, { units: 'metric', volumeUnit: 'ml' })).toEqual([
+    { label: 'Timer', values: ['Ended', expect.stringContaining('running on the left')] },
+  ]);
 });
