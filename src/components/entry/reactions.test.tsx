@@ -269,7 +269,7 @@ describe('medicine given for a reaction', () => {
     expect(await stored('medicine')).toEqual([dose]);
 
     await edit((await stored('symptom'))[0]);
-    await waitFor(() => expect(factsOf('Medicine given')).toBe('Cetirizine'));
+    await waitFor(() => expect(factsOf('Medicine given')).toBe('10:10 · Cetirizine'));
     await pick('Time', '08:00');
     expect([shown('Time given'), screen.getAllByText(/keeps its own time/).length]).toEqual(['10:10', 1]);
     await press('Move it too');
