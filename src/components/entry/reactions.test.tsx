@@ -302,6 +302,18 @@ describe('medicine given for a reaction', () => {
     await press('Undo');
     expect(await screen.findByText(/Given: Cetirizine/)).toBeTruthy();
   });
+
+  test('Delete takes away the Undo of an earlier save', async () => {
+    await start([reaction, dose]);
+    await press('Add wet diaper');
+    await screen.findByLabelText('Undo');
+    await press(/^Symptom, 10:00/);
+    await screen.findByText('Medicine given');
+    await press('Delete');
+    await screen.findByLabelText('Delete both');
+    expect(screen.queryByLabelText('Undo', { includeHiddenElements: true })).toBeNull();
+    await press('Cancel');
+  });
 });
 
 describe('the Medicine form', () => {

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../config/routes';
 import { useAction } from '../../hooks/useAction';
 import { eventFields, typeTitle } from '../../i18n/describeEvent';
 import { dosesText } from '../../i18n/reactionText';
-import { toastSaved } from '../../services/toast';
+import { hideToast, toastSaved } from '../../services/toast';
 import { useChild } from '../../store/children';
 import { ask } from '../../store/dialog';
 import { openEntry } from '../../store/entrySheet';
@@ -38,6 +38,8 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
   const title = event ? typeTitle(event) : t('events:entry');
 
   const remove = useAction(async (doomed: DiaryEvent) => {
+    // An Undo tapped before this one's appears would take back another entry.
+    hideToast();
     const doses = links?.doses ?? [];
     const both =
       doses.length > 0 &&
