@@ -60,6 +60,13 @@ test('required fields and the urgent signs are in the first view between a phone
   }
 });
 
+test('a dose that takes an earlier reaction’s time shows it, with Given now in sight', async ({ page }) => {
+  await openAtNoon(page);
+  for (const name of ['Log symptom', 'Yesterday', 'Wheeze', 'Medicine given', 'Cetirizine'])
+    await field(page, name).click();
+  for (const name of ['Time given', 'Given now']) await expect(field(page, name)).toBeInViewport({ ratio: 0.95 });
+});
+
 test('a reaction with every part open is accessible, and fits 320 wide with 200% text', async ({ page }) => {
   await openAtNoon(page);
   await page.setViewportSize({ width: 320, height: 568 });

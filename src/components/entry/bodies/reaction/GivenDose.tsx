@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,6 +32,9 @@ export default function GivenDose({ form, given, place, medicines, onChange, onR
   const { t } = useTranslation();
   const { fields, now } = form;
   const { from } = given;
+  const at = Date.parse(givenAt(given, fields));
+  // A dose that took an earlier reaction's time may have been given just now, so that time is brought into sight.
+  const [isBackdated] = useState(!given.startAt && at < Date.parse(given.addedAt) && Boolean(given.medicine));
   if (from && given.removed) {
     return (
       <Notice tone="caution" message={t('medicines:given.removed', { medicine: from.medicine })}>
@@ -43,7 +47,6 @@ export default function GivenDose({ form, given, place, medicines, onChange, onR
   const timePath = givenPath(given, 'startAt');
   const error = form.error(timePath);
   const start = Date.parse(fields.startAt);
-  const at = Date.parse(givenAt(given, fields));
   const setAt = (ms: number) => onChange({ startAt: isoOf(ms) });
   // The other parent goes by a saved dose's time, so it never moves unasked.
   const shift = from && form.from && given.startAt === from.startAt ? start - Date.parse(form.from.startAt) : 0;
@@ -84,15 +87,17 @@ export default function GivenDose({ form, given, place, medicines, onChange, onR
           )}
         </Notice>
       )}
-      <View className="flex-row flex-wrap gap-2">
-        {at !== minuteOf(now) && (
-          <Chip label={t('medicines:given.now')} onPress={() => setAt(minuteOf(Date.now()))} className="grow" />
-        )}
-        {at !== start && <Chip label={t('medicines:given.atStart')} onPress={() => setAt(start)} className="grow" />}
-        {given.medicine ? (
-          <Chip icon="plus" label={t('medicines:given.again')} onPress={onRepeat} className="grow" />
-        ) : null}
-      </View>
+      <FormPart urgent={isBackdated}>
+        <View className="flex-row flex-wrap gap-2">
+          {at !== minuteOf(now) && (
+            <Chip label={t('medicines:given.now')} onPress={() => setAt(minuteOf(Date.now()))} className="grow" />
+          )}
+          {at !== start && <Chip label={t('medicines:given.atStart')} onPress={() => setAt(start)} className="grow" />}
+          {given.medicine ? (
+            <Chip icon="plus" label={t('medicines:given.again')} onPress={onRepeat} className="grow" />
+          ) : null}
+        </View>
+      </FormPart>
     </Panel>
   );
 }
