@@ -59,6 +59,7 @@ test('a tag marks a food whatever its name says, and a member marks its group bu
 test('an allergen in the user’s own words is found by whole words, in any script', () => {
   expect(marks('Mangoes and cherries', ['mango', 'cherry', 'man'])).toEqual(['mango', 'cherry']);
   expect(marks('warm milk', ['milk (baked, ok)'])).toEqual(['milk (baked, ok)']);
+  expect(marks('salmon pasta', ['Fish', 'Egg'])).toEqual(['Fish']);
   expect(marks('prawns with cashews', ['Shellfish', 'nuts', 'seeds'])).toEqual(['Shellfish', 'nuts']);
   expect(marks('ゆで卵', ['卵'])).toEqual(['卵']);
   expect(['nước dừa', 'nuoc dua', 'nước dứa'].map((food) => marks(food, ['dừa']).length)).toEqual([1, 1, 0]);

@@ -28,13 +28,21 @@ const NOT_BEFORE: Partial<Record<CatalogueAllergen, RegExp>> = {
   Beef: /^tomato(es)?$/,
 };
 
-/** Single words that hold an allergen's name and mean it. */
+/** Single words that hold an allergen's name and mean it, and the commonest fish. */
 const COMPOUNDS = Object.entries({
   buttermilk: 'Milk',
   milkshake: 'Milk',
   nut: 'Tree nuts',
   nuts: 'Tree nuts',
   peanutbutter: 'Peanut',
+  salmon: 'Fish',
+  tuna: 'Fish',
+  cod: 'Fish',
+  haddock: 'Fish',
+  trout: 'Fish',
+  mackerel: 'Fish',
+  sardine: 'Fish',
+  sardines: 'Fish',
   eggy: 'Egg',
   eggnog: 'Egg',
   wholewheat: 'Wheat',
