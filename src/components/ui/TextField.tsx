@@ -1,6 +1,6 @@
 import { useId, type ComponentType, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { useRoomAboveKeyboard } from '../../hooks/useKeyboard';
 import { useFieldInSight } from '../../hooks/useReveal';
@@ -23,7 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 
 const COUNT_FROM = 0.8;
 
-/** A long text scrolls inside its field, and leaves this much above the keyboard for the title, label and Save. */
+/** A long text scrolls inside its field, so that its error stays near. Above a keyboard it leaves this much for the rest. */
 const AROUND_A_LONG_TEXT = 270;
 const SHORTEST_LONG_TEXT = 80;
 
@@ -42,6 +42,8 @@ export default function TextField({
   const errorId = useId();
   const { whole, box, focus } = useFieldInSight(rest);
   const room = useRoomAboveKeyboard();
+  const { height } = useWindowDimensions();
+  const tallest = room === undefined ? height / 2 : room - AROUND_A_LONG_TEXT;
   const length = rest.value?.trim().length ?? 0;
   return (
     <View {...whole} className={`gap-2 ${className}`}>
@@ -56,11 +58,7 @@ export default function TextField({
           keyboardAppearance="dark"
           textAlignVertical={rest.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 rounded-field border bg-field px-4 py-3 font-regular text-base text-ink ${rest.multiline ? 'min-h-20' : 'min-h-12'} ${error ? 'border-danger' : 'border-edge'}`}
-          style={[
-            room !== undefined &&
-              rest.multiline && { maxHeight: Math.max(SHORTEST_LONG_TEXT, room - AROUND_A_LONG_TEXT) },
-            style,
-          ]}
+          style={[rest.multiline && { maxHeight: Math.max(SHORTEST_LONG_TEXT, tallest) }, style]}
           {...rest}
           {...focus}
         />
