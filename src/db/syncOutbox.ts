@@ -47,6 +47,17 @@ export async function pushEverythingAgain(sql: Writer): Promise<void> {
 const REFUSED = "sync_state = 'local' AND refusal IS NOT NULL";
 const REFUSALS_LISTED = 20;
 
+/** Whether any record is in conflict, refused or unreadable, in one statement. */
+export async function mayHaveTrouble(sql: Reader): Promise<boolean> {
+  const sources = RECORD_KINDS.flatMap((kind) =>
+    [inState('conflict'), REFUSED].map((where) => `${kind} WHERE ${where}`),
+  );
+  const [row] = await sql.all<{ any: number }>(
+    `SELECT ${[...sources, 'unreadable'].map((source) => `EXISTS (SELECT 1 FROM ${source})`).join(' OR ')} AS any`,
+  );
+  return row?.any === 1;
+}
+
 export interface Refused {
   kind: RecordKind;
   record: AnyRecord;

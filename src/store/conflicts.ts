@@ -9,7 +9,7 @@ import {
   unsettle,
   type Conflict,
 } from '../db/syncConflicts';
-import { listRefused } from '../db/syncOutbox';
+import { listRefused, mayHaveTrouble } from '../db/syncOutbox';
 import { countUnreadable } from '../db/syncUnreadable';
 import { currentDiary } from '../services/currentDiary';
 import type { Outcome } from '../services/toast';
@@ -19,6 +19,8 @@ export type { Conflict, HeldChild } from '../db/syncConflicts';
 export type { Refused } from '../db/syncOutbox';
 
 const useTroubleQuery = liveQuery('syncTrouble', [...RECORD_KINDS, 'unreadable'], async (sql) => {
+  // Today asks at every save, and there is seldom any.
+  if (!(await mayHaveTrouble(sql))) return null;
   const trouble = {
     conflicts: await countConflicts(sql),
     allergenConflicts: await countConflicts(sql, ['children', 'cards']),

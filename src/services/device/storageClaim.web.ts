@@ -1,14 +1,15 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import type { claimStorage as onPhones } from './storageClaim';
 
 const LOCK = 'diary';
 const SQLITE_FOLDER = 'expo-sqlite';
+const RELOADED_TO_WAIT = 'reloaded-to-wait';
 const LONGEST_WAIT_MS = 15_000;
 const untilTheTabCloses = () => new Promise<never>(() => {});
 
 /** A page's lock goes with the page, but its SQLite worker, if busy, keeps the files for some seconds more. */
 async function untilFilesAreFree(): Promise<void> {
-  // With no folder yet, this throws, and a first visit is spared the worker.
-  await (await navigator.storage.getDirectory()).getDirectoryHandle(SQLITE_FOLDER);
   const worker = new Worker('/files-free.js');
   await new Promise((answered) => {
     worker.onmessage = worker.onerror = answered;
@@ -22,8 +23,7 @@ export const claimStorage: typeof onPhones = (onObstacle) =>
   new Promise((claimed) => {
     if (!window.isSecureContext) return onObstacle('insecure');
     const hold = () => {
-      // Whatever else is wrong with the storage is found, and said, when the diary is opened.
-      untilFilesAreFree().then(claimed, () => claimed());
+      claimed();
       return untilTheTabCloses();
     };
     void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
@@ -32,3 +32,21 @@ export const claimStorage: typeof onPhones = (onObstacle) =>
       return navigator.locks.request(LOCK, hold);
     });
   });
+
+/**
+ * Starts SQLite's worker, which takes the files, without waiting to know which diary is wanted. A worker that fails to
+ * take them cannot try again, so the page is loaded once more, and then waits for them first.
+ */
+export async function startStorage(): Promise<void> {
+  const isSecondTry = sessionStorage.getItem(RELOADED_TO_WAIT) !== null;
+  sessionStorage.removeItem(RELOADED_TO_WAIT);
+  if (isSecondTry) await untilFilesAreFree();
+  try {
+    await (await openDatabaseAsync(':memory:')).closeAsync();
+  } catch (error) {
+    if (isSecondTry) throw error;
+    sessionStorage.setItem(RELOADED_TO_WAIT, '');
+    location.reload();
+    await untilTheTabCloses();
+  }
+}

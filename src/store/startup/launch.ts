@@ -4,7 +4,7 @@ import { loadAsync } from 'expo-font';
 import { NewerDatabaseError } from '../../db/migrations/migrate';
 import { loadAccounts } from '../../services/account/remembered';
 import { sweepSharedFiles } from '../../services/device/share';
-import { claimStorage, type StorageObstacle } from '../../services/device/storageClaim';
+import { claimStorage, startStorage, type StorageObstacle } from '../../services/device/storageClaim';
 import { fontFiles } from '../../theme/fonts';
 import { loadSettings, settingsChanged } from '../settings';
 import { addSlice, store } from '../store';
@@ -27,10 +27,12 @@ const reach = (phase: Phase) => void store.dispatch(slice.actions.reached(phase)
 export async function launch(): Promise<void> {
   try {
     await claimStorage(reach);
+    const opening = startStorage().then(openFirstDiary);
+    // Its failure is heard below.
+    opening.catch(() => undefined);
     const [settings, { current }] = await Promise.all([loadSettings(), loadAccounts()]);
     // A browser that is killed may lose the latest settings, though never the account.
     store.dispatch(settingsChanged({ ...settings, ...(current && { welcomed: true }) }));
-    const opening = openFirstDiary();
     // Without its fonts the app still works, in the system's.
     const fonts = loadAsync(fontFiles).catch(() => undefined);
     await Promise.race([fonts, opening.then(() => fonts)]);
