@@ -1,5 +1,7 @@
 import { EVENT_LIMITS, EVENT_TYPES, type EventOf, type EventType } from '../../domain/records/event';
+import { milksOf, totalMl } from '../../domain/records/eventParts';
 import type { Reader } from './connection';
+import { HOLDS_MILK } from './feeds';
 import { selectRecords } from './records';
 
 export interface ChildAt {
@@ -9,14 +11,19 @@ export interface ChildAt {
 
 export type LatestEntries = { [Type in EventType]?: EventOf<Type> };
 
-const LATEST_OF_EACH_TYPE = EVENT_TYPES.map(
-  (type) =>
-    `(SELECT rowid FROM events WHERE deleted = 0 AND child_id = (SELECT id FROM child) AND type = '${type}'
-      ${type === 'meal' ? "AND data ->> 'byParent' IS NOT 1" : ''}
-      AND start_ms <= (SELECT until_ms FROM child) ORDER BY start_ms DESC, rowid DESC LIMIT 1)`,
-);
+const latestOf = (type: EventType, only = '1') =>
+  `(SELECT rowid FROM events WHERE deleted = 0 AND child_id = (SELECT id FROM child) AND type = '${type}' AND ${only}
+    AND start_ms <= (SELECT until_ms FROM child) ORDER BY start_ms DESC, rowid DESC LIMIT 1)`;
 
-/** A child's latest entry of each type up to a moment, and the sleeps that have no end yet, oldest first. */
+const LATEST = [
+  ...EVENT_TYPES.map((type) => (type === 'meal' ? latestOf(type, "data ->> 'byParent' IS NOT 1") : latestOf(type))),
+  latestOf('bottle', HOLDS_MILK),
+];
+
+/**
+ * What Today's tiles show of a child up to a moment: the latest entry of each type, the last bottle that was not empty,
+ * and the sleeps and timed breastfeeds that have no end yet, oldest first. It is one statement, since a launch waits for it.
+ */
 export async function quickLogEntries(sql: Reader, { childId, atMs }: ChildAt) {
   const events = await selectRecords(
     sql,
@@ -26,13 +33,18 @@ export async function quickLogEntries(sql: Reader, { childId, atMs }: ChildAt) {
        SELECT rowid FROM events INDEXED BY events_running
        WHERE deleted = 0 AND type = 'sleep' AND end_ms IS NULL AND child_id = (SELECT id FROM child)
          AND start_ms <= (SELECT until_ms FROM child)
-       UNION ALL VALUES ${LATEST_OF_EACH_TYPE.map((latest) => `(${latest})`).join()})
+       UNION ALL SELECT rowid FROM events INDEXED BY events_timed
+       WHERE deleted = 0 AND type = 'breastfeed' AND data ->> 'timer' IS NOT NULL AND child_id = (SELECT id FROM child)
+       UNION ALL VALUES ${LATEST.map((latest) => `(${latest})`).join()})
      ORDER BY start_ms, rowid`,
     [childId, atMs],
   );
+  const begun = events.filter(({ startAt }) => Date.parse(startAt) <= atMs);
   return {
-    latest: Object.fromEntries(events.map((event) => [event.type, event])) as LatestEntries,
+    latest: Object.fromEntries(begun.map((event) => [event.type, event])) as LatestEntries,
+    bottle: events.filter((event) => event.type === 'bottle').find((bottle) => totalMl(milksOf(bottle)) > 0),
     running: events.filter((event): event is EventOf<'sleep'> => event.type === 'sleep' && !event.endAt),
+    timed: events.filter((event): event is EventOf<'breastfeed'> => event.type === 'breastfeed' && !!event.timer),
   };
 }
 

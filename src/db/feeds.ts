@@ -1,23 +1,15 @@
-import type { Breastfeed } from '../../domain/entries/breastfeed';
 import { rememberTags } from '../../domain/entries/meals';
 import type { EventOf, FoodDetail } from '../../domain/records/event';
 import type { Reader } from './connection';
 import { selectRecords } from './records';
 
+export const HOLDS_MILK = "(data ->> 'volumeMl' > 0 OR data ->> 'secondVolumeMl' > 0)";
+
 /** A profile's latest bottles that were not empty, newest first. */
 export async function recentBottles(sql: Reader, childId: string, untilMs: number, count: number) {
   const rest = `AND child_id = ? AND type = 'bottle' AND start_ms <= ?
-    AND (data ->> 'volumeMl' > 0 OR data ->> 'secondVolumeMl' > 0) ORDER BY start_ms DESC, rowid DESC LIMIT ?`;
+    AND ${HOLDS_MILK} ORDER BY start_ms DESC, rowid DESC LIMIT ?`;
   return (await selectRecords(sql, 'events', rest, [childId, untilMs, count])) as EventOf<'bottle'>[];
-}
-
-/** A profile's breastfeeds whose timer has not been ended, oldest first. */
-export async function timedBreastfeeds(sql: Reader, childId: string) {
-  const rest = `AND rowid IN (
-      SELECT rowid FROM events INDEXED BY events_timed
-      WHERE deleted = 0 AND type = 'breastfeed' AND data ->> 'timer' IS NOT NULL AND child_id = ?)
-    ORDER BY start_ms, rowid`;
-  return (await selectRecords(sql, 'events', rest, [childId])) as Breastfeed[];
 }
 
 /** The tags of each food that a profile has ever had tagged. */

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isForgotten } from '../../domain/entries/breastfeed';
 import { draftedDoses, type DraftedDose } from '../../domain/entries/given';
 import type { Dose } from '../../domain/entries/medicines';
 import { rankSigns, type Sign } from '../../domain/entries/symptoms';
@@ -19,7 +20,7 @@ import { currentRegion } from '../i18n/region';
 import { onDiarySwitch } from '../services/currentDiary';
 import { hideToast, toast } from '../services/toast';
 import { readDiary } from './diaryApi';
-import { breastfeedUnderWay, readEarlierFeeds, type EarlierFeeds } from './feeds';
+import { readEarlierFeeds, type EarlierFeeds } from './feeds';
 import { newId } from './records';
 import { addSlice, store } from './store';
 
@@ -124,10 +125,11 @@ export interface EntryRequest {
   another?: boolean;
 }
 
-/** The sleep or breastfeed that is running, which its tile opens. */
+/** The running sleep or breastfeed that its tile opens. A breastfeed that was left behind stays on Today, to be settled. */
 async function underWay(sql: Reader, childId: string, type: EventType | undefined, now: number) {
-  if (type === 'breastfeed') return breastfeedUnderWay(sql, childId, now);
-  if (type === 'sleep') return (await quickLogEntries(sql, { childId, atMs: lastUpTo(now) })).running.at(-1);
+  if (type !== 'sleep' && type !== 'breastfeed') return;
+  const { running, timed } = await quickLogEntries(sql, { childId, atMs: lastUpTo(now) });
+  return (type === 'sleep' ? running : timed.filter((feed) => !isForgotten(feed, now))).at(-1);
 }
 
 export function openEntry({ childId, event, type = event?.type, resumed, another }: EntryRequest): void {

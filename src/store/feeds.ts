@@ -1,12 +1,11 @@
-import { isForgotten, moveTimer, type Breastfeed, type Timing } from '../../domain/entries/breastfeed';
+import { moveTimer, type Breastfeed, type Timing } from '../../domain/entries/breastfeed';
 import type { PastMeal } from '../../domain/entries/meals';
-import { lastUpTo } from '../../domain/entries/times';
 import type { EventOf, EventType, FoodDetail } from '../../domain/records/event';
 import type { Reader } from '../db/connection';
 import { latestEvents } from '../db/events';
-import { recentBottles, rememberedTags, timedBreastfeeds } from '../db/feeds';
+import { recentBottles, rememberedTags } from '../db/feeds';
 import { findRecord } from '../db/records';
-import { liveQuery, readDiary } from './diaryApi';
+import { readDiary } from './diaryApi';
 import { changeRecord } from './records';
 
 const RECENT = 60;
@@ -28,17 +27,6 @@ export async function readEarlierFeeds(sql: Reader, childId: string, type: Event
   ]);
   return { bottles, meals, tags, breastfeed } satisfies EarlierFeeds;
 }
-
-/** The breastfeed that its tile opens in place of a new one. One that was left behind stays on Today, to be settled. */
-export const breastfeedUnderWay = async (sql: Reader, childId: string, now: number) =>
-  (await timedBreastfeeds(sql, childId)).filter((feed) => !isForgotten(feed, now)).at(-1);
-
-export const useTimedBreastfeeds = liveQuery('timedBreastfeeds', ['events'], timedBreastfeeds);
-
-export const useBottleToRepeat = liveQuery('bottleToRepeat', ['events'], async (sql, childId: string) => {
-  const [last] = await recentBottles(sql, childId, lastUpTo(Date.now()), 1);
-  return last ?? null;
-});
 
 /** Moves the stored timer, wherever an earlier tap or the other phone has left it. Gives null where it has ended. */
 export async function moveStoredTimer(id: string, to: Timing['timer']) {

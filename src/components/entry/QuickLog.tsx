@@ -11,9 +11,9 @@ import { lastBreastfeedText } from '../../i18n/describeFeeds';
 import { toastSaved } from '../../services/toast';
 import { logWetDiaper, useQuickLogEntries } from '../../store/entries';
 import KeepClear from '../ui/KeepClear';
+import BreastTimer from './bodies/feeds/BreastTimer';
 import Shortcut from './parts/Shortcut';
 import RepeatBottle from './RepeatBottle';
-import RunningBreastfeeds from './RunningBreastfeeds';
 import RunningSleep from './RunningSleep';
 import TypeTiles from './TypeTiles';
 import UnfinishedEntries from './UnfinishedEntries';
@@ -50,7 +50,9 @@ export default function QuickLog({ child }: QuickLogProps) {
         {entries?.running.map((sleep) => (
           <RunningSleep key={sleep.id} sleep={sleep} childName={name} now={now} />
         ))}
-        <RunningBreastfeeds child={child} />
+        {entries?.timed.map((feed) => (
+          <BreastTimer key={feed.id} feed={feed} childName={name} />
+        ))}
         <TypeTiles childId={child.id} types={tiles} detailOf={sinceLast} />
         {/* The diaper comes first, so that it stays in place when a first bottle brings its button. */}
         <View className="flex-row flex-wrap gap-2">
@@ -64,7 +66,7 @@ export default function QuickLog({ child }: QuickLogProps) {
               onPress={onWetDiaper}
             />
           )}
-          {tiles.includes('bottle') && <RepeatBottle child={child} />}
+          {tiles.includes('bottle') && entries?.bottle && <RepeatBottle child={child} last={entries.bottle} />}
         </View>
       </KeepClear>
       <UnfinishedEntries childId={child.id} now={now} />

@@ -6,7 +6,7 @@ import { moveTimer } from '../../../domain/entries/breastfeed';
 import { newDevice, syncInTurn } from '../../../test/devices';
 import { aChild, anEvent } from '../../../test/records';
 import { startStandIn } from '../../../test/standIns/server';
-import { timedBreastfeeds } from '../../db/feeds';
+import { quickLogEntries } from '../../db/entries';
 import { historyPage } from '../../db/history';
 import { differences } from '../../i18n/describeCopy';
 import { backUp, restore } from '../backup/transfer';
@@ -86,7 +86,8 @@ test('medicine, breastfeeds and every newer field sync, export, restore and are 
 
 test('the other phone moves a running timer, and two ends that cross are both kept and told apart', async () => {
   const after = (seconds) => Date.parse(AT) + seconds * 1000;
-  const running = async (phone) => (await phone.diary.read((sql) => timedBreastfeeds(sql, child.id)))[0];
+  const running = async (phone) =>
+    (await phone.diary.read((sql) => quickLogEntries(sql, { childId: child.id, atMs: after(0) }))).timed[0];
   const move = async (phone, to, seconds) => {
     const feed = await running(phone);
     return phone.edit('events', feed, moveTimer(feed, to, after(seconds)));
