@@ -8,7 +8,8 @@ export interface Edits<Value> {
 
 const isBlank = (value: unknown) => value == null || value === '' || (Array.isArray(value) && value.length === 0);
 
-const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
 
 /** Equal JSON, whatever the order of its keys. A missing value is the same as empty text or an empty list. */
 export function same(one: unknown, other: unknown): boolean {

@@ -1,9 +1,7 @@
-import { afterReceiving, sidesOf, type Holding, type Side } from './conflicts';
+import { afterReceiving, copiesOf, sidesOf, type Holding, type Side } from './conflicts';
 import { isDeleted, RESTORED, revisionOf, verdict, type Copy } from './copies';
 
 // Taking a record from one diary to another on the device, directly or through a backup.
-
-const copiesOf = ({ shown, rivals }: Holding): Copy[] => [shown, ...(rivals?.others ?? [])];
 
 /** The copies to take along, the shown one first. A child's deletion stays behind, or it would take the entries too. */
 export function sidesToCarry(holding: Holding): Side[] {

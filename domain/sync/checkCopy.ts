@@ -1,11 +1,10 @@
+import { isObject } from '../records/joinValues';
 import { childIdOf, RECORD_KINDS, recordSchemas, type AnyRecord, type RecordKind } from '../records/kinds';
 import { problemsOf, type Problem } from '../records/problems';
 import type { Copy } from './copies';
 
 /** A copy as it comes over the network. */
 export type SentCopy = Omit<Copy, 'kind' | 'record'> & { kind: string; record?: unknown };
-
-const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
 /** The path of a field that `sent` has and that the schema left out of `read`. */
 function strippedPath(sent: unknown, read: unknown): string | undefined {

@@ -20,6 +20,12 @@ export interface Holding {
   synced: boolean;
 }
 
+/** The shown one first. */
+export const copiesOf = ({ shown, rivals }: Pick<Holding, 'shown' | 'rivals'>): Copy[] => [
+  shown,
+  ...(rivals?.others ?? []),
+];
+
 /** `spare` lends its words where every copy is purged. */
 export function sidesOf(copies: Copy[], spare?: AnyRecord): Side[] {
   const words = copies.find((copy) => copy.record)?.record ?? spare;
@@ -57,7 +63,7 @@ export function afterReceiving(held: Holding | undefined, theirs: Copy): Holding
   const taken = { shown: theirs, rivals: null, synced: true };
   if (!held || held.synced) return taken;
 
-  const copies = [held.shown, ...(held.rivals?.others ?? [])];
+  const copies = copiesOf(held);
   // One that a copy here was built on is no news, and settles nothing.
   if (copies.some((copy) => verdict(copy, theirs) === 'device')) return held;
   const standing = copies.filter((copy) => verdict(copy, theirs) === 'conflict');

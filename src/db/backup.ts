@@ -2,11 +2,11 @@ import { composeDiaryFile } from '../../domain/backup/compose';
 import type { DiaryFile, DiaryRecords } from '../../domain/backup/diaryFile';
 import type { Holdings } from '../../domain/backup/merge';
 import { RECORD_KINDS, type AnyRecord, type RecordKind } from '../../domain/records/kinds';
-import { LINEAGE_LENGTH, RESTORED, REVISION_BYTES } from '../../domain/sync/copies';
+import { RESTORED, REVISION_BYTES } from '../../domain/sync/copies';
 import type { Reader, Writer } from './connection';
 import { STILL_WANTED } from './handOver';
 import { notePhotos } from './photos';
-import { columnsOf, upsertRows } from './records';
+import { asNewRevision, columnsOf, upsertRows } from './records';
 import { selectHoldings } from './syncRows';
 
 export async function readEverything(sql: Reader): Promise<DiaryFile> {
@@ -35,13 +35,7 @@ export async function readHoldings(sql: Reader): Promise<Holdings> {
 export const AS_RESTORED = `(rival IS NULL AND lineage LIKE '${'_'.repeat(2 * REVISION_BYTES)} ${RESTORED}%')`;
 
 async function putRestored(sql: Writer, kind: RecordKind, records: AnyRecord[]): Promise<void> {
-  await upsertRows(sql, kind, records.map(columnsOf), {
-    sync_state: ["'local'", "iif(rival IS NULL, 'local', 'conflict')"],
-    lineage: [
-      `lower(hex(randomblob(${REVISION_BYTES}))) || ' ${RESTORED}'`,
-      `substr(excluded.lineage || ' ' || lineage, 1, ${LINEAGE_LENGTH})`,
-    ],
-  });
+  await upsertRows(sql, kind, records.map(columnsOf), asNewRevision(RESTORED));
   await notePhotos(sql, kind, records, 'pending');
 }
 

@@ -1,7 +1,7 @@
 import { applyEdit, type Edit } from '../../domain/records/edit';
 import { sameRecord } from '../../domain/records/join';
 import { childIdOf, nextUpdatedAt, type RecordKind, type RecordOf } from '../../domain/records/kinds';
-import { inConflict, isHeldBack, sidesOf, type Side } from '../../domain/sync/conflicts';
+import { copiesOf, inConflict, isHeldBack, sidesOf, type Side } from '../../domain/sync/conflicts';
 import { joinLineages, revisionOf } from '../../domain/sync/copies';
 import type { Writer } from './connection';
 import { notePhotos } from './photos';
@@ -50,7 +50,7 @@ export async function saveChange<Kind extends RecordKind>(
     return { saved, before: null, clashed: false };
   }
 
-  const sides = sidesOf([held.shown, ...(held.rivals?.others ?? [])], to);
+  const sides = sidesOf(copiesOf(held), to);
   // A conflict can put another copy on show while a form is open.
   const target = sides.find(({ record }) => from && sameRecord(record, from)) ?? sides[0]!;
   const before = target.record as RecordOf[Kind];

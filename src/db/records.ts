@@ -59,15 +59,18 @@ export const newLineage = () =>
     .replace('-', '')
     .slice(0, 2 * REVISION_BYTES);
 
+/** For `upsertRows`: each row becomes a new revision that waits for sync. A `mark` stands second in its lineage. */
+export const asNewRevision = (mark?: string): Parameters<typeof upsertRows>[3] => ({
+  sync_state: ["'local'", "iif(rival IS NULL, 'local', 'conflict')"],
+  lineage: [
+    `lower(hex(randomblob(${REVISION_BYTES})))${mark ? ` || ' ${mark}'` : ''}`,
+    `substr(excluded.lineage || ' ' || lineage, 1, ${LINEAGE_LENGTH})`,
+  ],
+});
+
 /** Stores checked records as they are, each as a new revision. A record in conflict stays so until it is settled. */
 export async function putRecords<Kind extends RecordKind>(sql: Writer, kind: Kind, records: RecordOf[Kind][]) {
   const rows = records.map(columnsOf).map((row) => ({ ...row, own_ms: row.updated_ms }));
-  await upsertRows(sql, kind, rows, {
-    sync_state: ["'local'", "iif(rival IS NULL, 'local', 'conflict')"],
-    lineage: [
-      `lower(hex(randomblob(${REVISION_BYTES})))`,
-      `substr(excluded.lineage || ' ' || lineage, 1, ${LINEAGE_LENGTH})`,
-    ],
-  });
+  await upsertRows(sql, kind, rows, asNewRevision());
   await notePhotos(sql, kind, records, 'pending');
 }

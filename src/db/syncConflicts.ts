@@ -1,6 +1,14 @@
 import type { Child } from '../../domain/records/child';
 import { nextUpdatedAt, RECORD_KINDS, type RecordKind, type RecordOf } from '../../domain/records/kinds';
-import { inConflict, originOf, sidesOf, withAllergensOf, type Origin, type Side } from '../../domain/sync/conflicts';
+import {
+  copiesOf,
+  inConflict,
+  originOf,
+  sidesOf,
+  withAllergensOf,
+  type Origin,
+  type Side,
+} from '../../domain/sync/conflicts';
 import { joinLineages, revisionOf, sayTheSame } from '../../domain/sync/copies';
 import { deleteChild } from './children';
 import type { Reader, Writer } from './connection';
@@ -16,7 +24,7 @@ export type Conflict = (Side & { origin: Origin })[];
 async function selectConflicts(sql: Reader, kind: RecordKind, where: string, params?: string[]): Promise<Conflict[]> {
   const holdings = await selectHoldings(sql, kind, where, params);
   return holdings.map(({ shown, rivals }) =>
-    sidesOf([shown, ...(rivals?.others ?? [])]).map((side) => ({
+    sidesOf(copiesOf({ shown, rivals })).map((side) => ({
       ...side,
       origin: originOf(side, rivals?.received ?? []),
     })),
@@ -56,7 +64,7 @@ export async function unsettle(sql: Writer, conflict: Conflict, chosen: Side): P
   const { shown, rivals } = held;
   const unchanged = sayTheSame(shown, chosen);
   const standing = sidesOf(
-    [unchanged ? { ...shown, record: chosen.record } : shown, ...(rivals?.others ?? [])],
+    copiesOf({ shown: unchanged ? { ...shown, record: chosen.record } : shown, rivals }),
     chosen.record,
   );
   const received = [...(rivals?.received ?? [])];
